@@ -1,0 +1,5 @@
+package: api
+output: internal/api/models.gen.go
+generate: { models: true }
+compatibility: { always-prefix-enum-values: true }
+output-options: { name-normalizer: ToCamelCaseWithInitialisms, skip-prune: true }

@@ -1,0 +1,290 @@
+# Code generated from areas/*.yaml by `npm run generate`. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Isara API
+  version: 1.0.0
+paths:
+  /me:
+    get:
+      operationId: getMe
+      tags:
+        - Me
+      x-access: session
+      responses:
+        "200":
+          description: The caller's account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/request:
+    post:
+      operationId: requestSignInCode
+      summary: Emails a six-digit code. The answer is the same whether or not the account exists.
+      x-access: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                locale:
+                  $ref: "#/components/schemas/Locale"
+      responses:
+        "204":
+          description: The mail server accepted the message.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      summary: Exchanges a code for a session token, and creates the account on first sign-in.
+      x-access: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+                - code
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                code:
+                  type: string
+                  maxLength: 32
+                  description: Spaces are ignored.
+                locale:
+                  $ref: "#/components/schemas/Locale"
+      responses:
+        "200":
+          description: The new session.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - token
+                properties:
+                  token:
+                    type: string
+                    description: "Send as `Authorization: Bearer <token>`."
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/session:
+    delete:
+      operationId: revokeSession
+      summary: Signs this device out.
+      x-access: session
+      responses:
+        "204":
+          description: Revoked.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/sessions:
+    delete:
+      operationId: revokeAllSessions
+      summary: Signs every device out.
+      x-access: session
+      responses:
+        "204":
+          description: Revoked.
+        default:
+          $ref: "#/components/responses/Problem"
+  /healthz:
+    get:
+      operationId: getReadiness
+      summary: Answers 200 when the server can reach PostgreSQL.
+      x-access: public
+      x-alarm-path: true
+      responses:
+        "200":
+          description: Ready.
+        default:
+          $ref: "#/components/responses/Problem"
+  /livez:
+    get:
+      operationId: getLiveness
+      summary: Answers 200 while the process serves requests.
+      x-access: public
+      responses:
+        "200":
+          description: Alive.
+        default:
+          $ref: "#/components/responses/Problem"
+  /events:
+    get:
+      operationId: openEventSocket
+      summary: Upgrades to a WebSocket that carries one Event per text frame.
+      x-access: session
+      responses:
+        "101":
+          description: Events are hints; a client that missed one catches up over HTTP.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Event"
+        default:
+          $ref: "#/components/responses/Problem"
+components:
+  schemas:
+    IDStatus:
+      type: string
+      enum:
+        - none
+        - pending
+        - verified
+        - failed
+    AccountState:
+      type: string
+      enum:
+        - onboarding
+        - underage
+        - banned
+        - active
+    Me:
+      type: object
+      required:
+        - id
+        - email
+        - locale
+        - accountState
+        - idStatus
+        - trialEndsAt
+        - isLocked
+        - role
+        - hasProfile
+        - operatorEmail
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        locale:
+          $ref: "#/components/schemas/Locale"
+        accountState:
+          $ref: "#/components/schemas/AccountState"
+        idStatus:
+          $ref: "#/components/schemas/IDStatus"
+        trialEndsAt:
+          type: string
+          format: date-time
+        isLocked:
+          type: boolean
+          description: The trial has ended without verification.
+        role:
+          type: string
+          enum:
+            - member
+            - moderator
+        hasProfile:
+          type: boolean
+        age:
+          type: integer
+        banReason:
+          type: string
+        operatorEmail:
+          type: string
+          description: The address for appeals and questions.
+    Problem:
+      type: object
+      required:
+        - status
+        - title
+        - code
+        - detail
+      properties:
+        status:
+          type: integer
+        title:
+          type: string
+        code:
+          type: string
+          description: Stable identifier that the app maps to user text.
+        detail:
+          type: string
+          description: Technical description for developers.
+    Locale:
+      type: string
+      enum:
+        - de
+        - en
+    ReviewStatus:
+      type: string
+      enum:
+        - pending
+        - approved
+        - rejected
+    Coordinates:
+      type: object
+      required:
+        - lat
+        - lng
+      properties:
+        lat:
+          type: number
+          format: double
+          minimum: -90
+          maximum: 90
+        lng:
+          type: number
+          format: double
+          minimum: -180
+          maximum: 180
+    EventType:
+      type: string
+      enum:
+        - message
+        - match
+        - checkin.scan
+        - alarm
+        - connection
+        - meetup
+        - friend
+        - account
+    Event:
+      type: object
+      required:
+        - type
+        - resourceId
+      properties:
+        type:
+          $ref: "#/components/schemas/EventType"
+        resourceId:
+          type: string
+          format: uuid
+          description: The ID of the resource that changed.
+  parameters:
+    ID:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    Cursor:
+      name: cursor
+      in: query
+      description: The nextCursor of the previous page.
+      schema:
+        type: string
+        maxLength: 200
+  responses:
+    Problem:
+      description: An RFC 9457 problem document.
+      content:
+        application/problem+json:
+          schema:
+            $ref: "#/components/schemas/Problem"

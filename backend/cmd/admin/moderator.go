@@ -1,0 +1,3 @@
+package main
+
+var moderatorCommands = map[string]command{}

@@ -1,0 +1,3 @@
+package main
+
+var venueCommands = map[string]command{}

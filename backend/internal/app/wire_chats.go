@@ -1,0 +1,5 @@
+package app
+
+func (a *App) wireChats() error {
+	return nil
+}

@@ -1,0 +1,84 @@
+package auth
+
+import (
+	"context"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+
+	"isara/backend/internal/apperror"
+	"isara/backend/internal/database"
+)
+
+const (
+	// sessionIdleTimeout counts from the last use, so the token itself carries no expiry.
+	sessionIdleTimeout = 90 * 24 * time.Hour
+	// sessionTouchInterval bounds how often a request writes last_used_at.
+	sessionTouchInterval = time.Hour
+	tokenKeyPurpose      = "session token"
+)
+
+var errUnauthenticated = apperror.New(apperror.Unauthenticated, "unauthenticated", "session token is missing, invalid or revoked")
+
+// CreateSession stores a session and returns the JWT that names it.
+func (s *Service) CreateSession(ctx context.Context, userID uuid.UUID) (string, error) {
+	sessionID := uuid.New()
+	err := s.DB.CreateSession(ctx, database.CreateSessionParams{ID: sessionID, UserID: userID, LastUsedAt: s.Clock.Now()})
+	if err != nil {
+		return "", err
+	}
+	token := jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{ID: sessionID.String()})
+	return token.SignedString(s.Keyring.DeriveKey(tokenKeyPurpose))
+}
+
+// Authenticate resolves a session token to its caller.
+func (s *Service) Authenticate(ctx context.Context, token string) (Caller, error) {
+	var claims jwt.RegisteredClaims
+	getKey := func(*jwt.Token) (any, error) { return s.Keyring.DeriveKey(tokenKeyPurpose), nil }
+	if _, err := jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{"HS256"})); err != nil {
+		return Caller{}, errUnauthenticated
+	}
+	sessionID, err := uuid.Parse(claims.ID)
+	if err != nil {
+		return Caller{}, errUnauthenticated
+	}
+	return s.LoadCaller(ctx, sessionID)
+}
+
+// LoadCaller returns the current state of a session's member, and extends the session.
+func (s *Service) LoadCaller(ctx context.Context, sessionID uuid.UUID) (Caller, error) {
+	now := s.Clock.Now()
+	row, err := s.DB.GetSessionUser(ctx, database.GetSessionUserParams{ID: sessionID, UsedAfter: now.Add(-sessionIdleTimeout)})
+	if database.IsNoRows(err) {
+		return Caller{}, errUnauthenticated
+	}
+	if err != nil {
+		return Caller{}, err
+	}
+	if now.Sub(row.LastUsedAt) >= sessionTouchInterval {
+		if err := s.DB.TouchSession(ctx, database.TouchSessionParams{ID: sessionID, LastUsedAt: now}); err != nil {
+			return Caller{}, err
+		}
+	}
+	return Caller{User: row.User, SessionID: sessionID}, nil
+}
+
+// RevokeSession ends the caller's session and drops its push token.
+func (s *Service) RevokeSession(ctx context.Context, caller Caller) error {
+	return s.DB.DeleteSession(ctx, caller.SessionID)
+}
+
+// RevokeAllSessions ends every session of the caller.
+func (s *Service) RevokeAllSessions(ctx context.Context, caller Caller) error {
+	return s.DB.DeleteUserSessions(ctx, caller.ID)
+}
+
+// DeleteExpired removes expired sessions and sign-in codes.
+func (s *Service) DeleteExpired(ctx context.Context) error {
+	now := s.Clock.Now()
+	if err := s.DB.DeleteExpiredSessions(ctx, now.Add(-sessionIdleTimeout)); err != nil {
+		return err
+	}
+	return s.DB.DeleteExpiredSignInCodes(ctx, now)
+}

@@ -1,0 +1,64 @@
+package auth_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"isara/backend/dev/testserver"
+)
+
+const day = 24 * time.Hour
+
+func TestSignOutRevokesOnlyItsOwnSession(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	phone, tablet := signIn(server, email), signIn(server, email)
+
+	phone.Delete("/auth/session").RequireSuccess()
+
+	phone.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+	tablet.Get("/me").RequireSuccess()
+}
+
+func TestSignOutEverywhereRevokesOtherSessions(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	phone, tablet := signIn(server, email), signIn(server, email)
+
+	phone.Delete("/auth/sessions").RequireSuccess()
+
+	tablet.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestSessionExpiresNinetyDaysAfterLastUse(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	member := signIn(server, email)
+
+	server.FakeClock.Advance(90 * day)
+
+	member.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestUseExtendsSession(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	member := signIn(server, email)
+	server.FakeClock.Advance(89 * day)
+	member.Get("/me").RequireSuccess()
+
+	server.FakeClock.Advance(89 * day)
+
+	member.Get("/me").RequireSuccess()
+}
+
+func TestTokenSignedWithAnotherKeyIsRefused(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	member := signIn(server, email)
+
+	otherServer := server.StartSecondInstance(testserver.WithVariable("SECRET_KEY", "another-secret-key-0123456789-0123456789"))
+
+	otherServer.NewClient(member.User).Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+}

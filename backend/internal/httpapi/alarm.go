@@ -1,0 +1,4 @@
+package httpapi
+
+// AlarmHandlers serves alarms and trusted friends.
+type AlarmHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// CompanionHandlers serves talks with the companion.
+type CompanionHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// DiscoveryHandlers serves Discover, likes and passes.
+type DiscoveryHandlers struct{}

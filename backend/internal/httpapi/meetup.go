@@ -1,0 +1,4 @@
+package httpapi
+
+// MeetupHandlers serves meetups, check-ins and safety timers.
+type MeetupHandlers struct{}

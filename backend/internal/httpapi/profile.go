@@ -1,0 +1,4 @@
+package httpapi
+
+// ProfileHandlers serves profiles and photos.
+type ProfileHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// SafetyHandlers serves helplines, the taxi link and the timeline.
+type SafetyHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// VenueHandlers serves partner venues.
+type VenueHandlers struct{}

@@ -1,0 +1,32 @@
+CREATE TABLE profiles (
+    user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+    -- The last approved text. display_name is NULL until the first approval.
+    display_name text,
+    bio text NOT NULL DEFAULT '',
+    interests text[] NOT NULL DEFAULT '{}',
+    visibility text NOT NULL CHECK (visibility IN ('verified', 'connections', 'hidden')),
+    -- The review status of the latest revision.
+    review_status text NOT NULL CHECK (review_status IN ('pending', 'approved', 'rejected'))
+);
+
+-- The latest submitted text, which only its author and moderators see. Each edit gets a new id.
+CREATE TABLE profile_revisions (
+    user_id uuid PRIMARY KEY REFERENCES profiles ON DELETE CASCADE,
+    id uuid NOT NULL UNIQUE,
+    display_name text NOT NULL,
+    bio text NOT NULL,
+    interests text[] NOT NULL,
+    rejection_reason text,
+    submitted_at timestamptz NOT NULL
+);
+
+CREATE TABLE photos (
+    id uuid PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    storage_key text NOT NULL UNIQUE,
+    sort_order integer NOT NULL,
+    review_status text NOT NULL CHECK (review_status IN ('pending', 'approved', 'rejected')),
+    rejection_reason text,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX photos_user_id_idx ON photos (user_id, sort_order);
