@@ -1,0 +1,61 @@
+import { Icon, type IconName } from "@/components/Icon/Icon";
+import { Text } from "@/components/Text/Text";
+import { Touchable } from "@/components/Touchable/Touchable";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { radii, sizes, spacing, type Tone, tones, useColors } from "@/theme";
+import { StyleSheet, View } from "react-native";
+
+interface BannerProps {
+    message: string;
+    icon?: IconName;
+    /** Screen readers announce a "danger" banner when it appears. */
+    tone?: Tone;
+    action?: { label: string; onPress: () => void };
+}
+
+export function Banner({
+    message,
+    tone = "info",
+    icon = tone === "danger" ? "error-outline" : "info-outline",
+    action,
+}: BannerProps) {
+    const { fill, content } = tones[tone];
+    useAnnouncement(tone === "danger" ? message : undefined);
+    return (
+        <View style={[styles.banner, { backgroundColor: useColors()[fill] }]}>
+            <Icon name={icon} size={20} color={content} />
+            <Text variant="label" color={content} style={styles.message}>
+                {message}
+            </Text>
+            {action && (
+                <Touchable
+                    label={action.label}
+                    onPress={action.onPress}
+                    style={styles.action}
+                >
+                    <Text
+                        variant="labelStrong"
+                        color={content}
+                        style={styles.actionLabel}
+                    >
+                        {action.label}
+                    </Text>
+                </Touchable>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: {
+        minHeight: sizes.touchTarget,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 10,
+        paddingHorizontal: 14,
+        borderRadius: radii.input,
+    },
+    message: { flex: 1, paddingVertical: spacing.md },
+    action: { maxWidth: "40%", justifyContent: "center" },
+    actionLabel: { textAlign: "right", textDecorationLine: "underline" },
+});

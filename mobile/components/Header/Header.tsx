@@ -1,0 +1,90 @@
+import { Button } from "@/components/Button/Button";
+import { IconButton } from "@/components/IconButton/IconButton";
+import { Text } from "@/components/Text/Text";
+import { useTranslation } from "@/localization/useTranslation";
+import { useGoBack } from "@/navigation/useGoBack";
+import { spacing } from "@/theme";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+interface HeaderProps {
+    title?: string;
+    /** Shown between the back button and the title, or instead of a title. */
+    leading?: ReactNode;
+    trailing?: ReactNode;
+    hasBackButton?: boolean;
+    hasEmergencyButton?: boolean;
+}
+
+/** Below this width, in points at the default text size, a large title does not fit beside the Emergency button. */
+const largeTitleMinWidth = 360;
+
+export function Header({
+    title,
+    leading,
+    trailing,
+    hasBackButton = false,
+    hasEmergencyButton = false,
+}: HeaderProps) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const goBack = useGoBack();
+    const { width, fontScale } = useWindowDimensions();
+    const tabTitleVariant =
+        width / fontScale < largeTitleMinWidth ? "heading" : "title";
+    return (
+        <View style={[styles.header, hasBackButton && styles.withBackButton]}>
+            {hasBackButton && (
+                <IconButton
+                    icon="arrow-back"
+                    label={t("common.back")}
+                    onPress={goBack}
+                />
+            )}
+            <View style={styles.titleRow}>
+                {leading}
+                {title !== undefined && (
+                    <Text
+                        variant={hasBackButton ? "section" : tabTitleVariant}
+                        numberOfLines={hasBackButton ? 2 : 1}
+                        adjustsFontSizeToFit
+                        minimumFontScale={0.7}
+                        style={styles.title}
+                    >
+                        {title}
+                    </Text>
+                )}
+            </View>
+            {trailing}
+            {hasEmergencyButton && (
+                <Button
+                    variant="danger"
+                    isCompact
+                    icon="emergency"
+                    label={t("common.emergency")}
+                    onPress={() => navigation.navigate("Emergency")}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: {
+        minHeight: 64,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.xs,
+        paddingHorizontal: spacing.page,
+        paddingVertical: spacing.sm,
+    },
+    withBackButton: { paddingLeft: 6 },
+    titleRow: {
+        flex: 1,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.sm,
+    },
+    title: { flexShrink: 1 },
+});

@@ -1,0 +1,121 @@
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+import {
+    brandGradient,
+    type PaletteName,
+    spacing,
+    ThemeScope,
+    useColors,
+    usePaletteName,
+} from "@/theme";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useContext } from "react";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+interface PageProps {
+    header?: ReactNode;
+    children: ReactNode;
+    /** Stays visible below the content, and above the keyboard. */
+    footer?: ReactNode;
+    /** "brand" draws the gradient; "dark" is for the alarm screens. */
+    palette?: PaletteName;
+    /** Pass false when the content is a list, map or camera that fills the page and sets its own padding. */
+    isScrollable?: boolean;
+    /** Enables pull to refresh. */
+    onRefresh?: () => unknown;
+}
+
+/** The container of every screen: background, safe areas, status bar, scrolling and keyboard avoidance. */
+export function Page({ palette, ...props }: PageProps) {
+    return (
+        <ThemeScope palette={palette}>
+            <PageLayout {...props} />
+        </ThemeScope>
+    );
+}
+
+function PageLayout({
+    header,
+    children,
+    footer,
+    isScrollable = true,
+    onRefresh,
+}: PageProps) {
+    const palette = usePaletteName();
+    const backgroundColor = useColors().background;
+    const isFocused = useIsFocused();
+    const insets = useSafeAreaInsets();
+    const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+    const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+    const refreshControlProps = useRefreshControl(onRefresh);
+    return (
+        <View
+            style={[
+                styles.fill,
+                {
+                    backgroundColor,
+                    paddingTop: insets.top,
+                    paddingBottom: bottomInset,
+                },
+            ]}
+        >
+            {palette === "brand" && (
+                <LinearGradient
+                    colors={brandGradient}
+                    locations={[0, 0.6, 1]}
+                    start={{ x: 0.3, y: 0 }}
+                    end={{ x: 0.7, y: 1 }}
+                    style={StyleSheet.absoluteFill}
+                />
+            )}
+            {isFocused && (
+                <StatusBar style={palette === "light" ? "dark" : "light"} />
+            )}
+            {header}
+            <KeyboardAvoidingView
+                behavior="padding"
+                enabled={isFocused}
+                style={styles.fill}
+            >
+                {isScrollable ? (
+                    <ScrollView
+                        style={styles.fill}
+                        contentContainerStyle={styles.content}
+                        keyboardShouldPersistTaps="handled"
+                        refreshControl={
+                            onRefresh && (
+                                <RefreshControl {...refreshControlProps} />
+                            )
+                        }
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={styles.fill}>{children}</View>
+                )}
+                {footer && <View style={styles.footer}>{footer}</View>}
+            </KeyboardAvoidingView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    content: {
+        flexGrow: 1,
+        gap: spacing.lg,
+        paddingHorizontal: spacing.page,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.xl,
+    },
+    footer: {
+        gap: spacing.md,
+        paddingHorizontal: spacing.page,
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.md,
+    },
+});

@@ -1,0 +1,58 @@
+import type { IconName } from "@/components/Icon/Icon";
+import { IconTile } from "@/components/IconTile/IconTile";
+import { Text } from "@/components/Text/Text";
+import { spacing } from "@/theme";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+interface StateViewProps {
+    title: string;
+    message: string;
+    icon?: IconName;
+    /** Shown instead of `icon`. */
+    illustration?: ReactNode;
+    /** The buttons that say what to do next. */
+    children?: ReactNode;
+}
+
+/** A centred empty, locked, denied or finished state. */
+export function StateView({
+    title,
+    message,
+    icon,
+    illustration,
+    children,
+}: StateViewProps) {
+    return (
+        <View style={styles.container}>
+            <View aria-hidden style={styles.illustration}>
+                {illustration ?? (icon && <IconTile icon={icon} size={88} />)}
+            </View>
+            <Text variant="heading" isCentered>
+                {title}
+            </Text>
+            <Text color="textMuted" isCentered style={styles.message}>
+                {message}
+            </Text>
+            {children && <View style={styles.actions}>{children}</View>}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: {
+        flexGrow: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        gap: spacing.sm,
+        paddingVertical: spacing.xl,
+    },
+    illustration: { marginBottom: spacing.lg },
+    message: { maxWidth: 320 },
+    actions: {
+        width: "100%",
+        maxWidth: 300,
+        gap: spacing.sm,
+        marginTop: spacing.lg,
+    },
+});

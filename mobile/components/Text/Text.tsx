@@ -1,0 +1,47 @@
+import {
+    type ColorName,
+    type TextVariant,
+    textVariants,
+    useColors,
+} from "@/theme";
+import {
+    Text as NativeText,
+    type TextProps as NativeTextProps,
+} from "react-native";
+
+interface TextProps extends NativeTextProps {
+    variant?: TextVariant;
+    color?: ColorName;
+    isCentered?: boolean;
+}
+
+const headingVariants: TextVariant[] = [
+    "display",
+    "title",
+    "heading",
+    "section",
+];
+
+export function Text({
+    variant = "body",
+    color = "text",
+    isCentered = false,
+    style,
+    ...props
+}: TextProps) {
+    const colors = useColors();
+    const isHeading = headingVariants.includes(variant);
+    return (
+        <NativeText
+            role={isHeading ? "heading" : undefined}
+            maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+            style={[
+                textVariants[variant],
+                { color: colors[color] },
+                isCentered && { textAlign: "center" },
+                style,
+            ]}
+            {...props}
+        />
+    );
+}

@@ -1,0 +1,15 @@
+import type { Unsubscribe } from "@/services/types";
+
+/** A subscription that a test or the preview triggers with `emit`. */
+export class FakeSignal<Value> {
+    private readonly listeners = new Set<(value: Value) => void>();
+
+    subscribe(listener: (value: Value) => void): Unsubscribe {
+        this.listeners.add(listener);
+        return () => this.listeners.delete(listener);
+    }
+
+    emit(value: Value): void {
+        this.listeners.forEach((listener) => listener(value));
+    }
+}

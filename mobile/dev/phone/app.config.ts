@@ -1,0 +1,8 @@
+import type { ExpoConfig } from "expo/config";
+
+export default {
+    name: "Isara",
+    slug: "isara",
+    scheme: "isara",
+    platforms: ["ios", "android"],
+} satisfies ExpoConfig;

@@ -1,0 +1,5 @@
+import type * as en from "../en/companion";
+
+export const companion: typeof en.companion = {};
+
+export const companionErrors: typeof en.companionErrors = {};

@@ -1,0 +1,5 @@
+import type * as en from "../en/meetups";
+
+export const meetups: typeof en.meetups = {};
+
+export const meetupsErrors: typeof en.meetupsErrors = {};

@@ -1,0 +1,3 @@
+export const alarm = {};
+
+export const alarmErrors = {};

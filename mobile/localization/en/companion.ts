@@ -1,0 +1,3 @@
+export const companion = {};
+
+export const companionErrors = {};

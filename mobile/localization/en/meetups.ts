@@ -1,0 +1,3 @@
+export const meetups = {};
+
+export const meetupsErrors = {};

@@ -1,0 +1,3 @@
+export const venues = {};
+
+export const venuesErrors = {};

@@ -1,0 +1,3 @@
+import type { ContactService } from "./ContactService";
+
+export const nativeContacts: ContactService = {};

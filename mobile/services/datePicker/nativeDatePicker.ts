@@ -1,0 +1,3 @@
+import type { DatePickerService } from "./DatePickerService";
+
+export const nativeDatePicker: DatePickerService = {};

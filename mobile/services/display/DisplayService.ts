@@ -1,0 +1,5 @@
+export interface DisplayService {
+    /** Keeps the display on until the returned function is called. */
+    keepAwake(): () => void;
+    hideSplashScreen(): void;
+}

@@ -1,0 +1,3 @@
+import type { FileShareService } from "./FileShareService";
+
+export const nativeFileShare: FileShareService = {};

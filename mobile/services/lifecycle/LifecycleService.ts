@@ -1,0 +1,5 @@
+import type { Unsubscribe } from "../types";
+
+export interface LifecycleService {
+    subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}

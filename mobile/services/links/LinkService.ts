@@ -1,0 +1,7 @@
+export interface LinkService {
+    /** Rejects when no app handles the URL. */
+    openUrl(url: string): Promise<void>;
+    openSettings(): Promise<void>;
+    /** Shows `url` in the in-app browser, and resolves when it redirects to `returnUrl` or is closed. */
+    openBrowserSession(url: string, returnUrl: string): Promise<void>;
+}

@@ -1,0 +1,15 @@
+import * as Linking from "expo-linking";
+import { openAuthSessionAsync } from "expo-web-browser";
+import type { LinkService } from "./LinkService";
+
+export const nativeLinks: LinkService = {
+    async openUrl(url) {
+        await Linking.openURL(url);
+    },
+    openSettings: () => Linking.openSettings(),
+    async openBrowserSession(url, returnUrl) {
+        await openAuthSessionAsync(url, returnUrl, {
+            preferEphemeralSession: true,
+        });
+    },
+};

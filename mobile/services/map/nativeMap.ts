@@ -1,0 +1,3 @@
+import type { MapService } from "./MapService";
+
+export const nativeMap: MapService = {};

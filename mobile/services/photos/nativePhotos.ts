@@ -1,0 +1,3 @@
+import type { PhotoService } from "./PhotoService";
+
+export const nativePhotos: PhotoService = {};

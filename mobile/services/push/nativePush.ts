@@ -1,0 +1,3 @@
+import type { PushService } from "./PushService";
+
+export const nativePush: PushService = {};

@@ -1,0 +1,3 @@
+import type { QuickActionService } from "./QuickActionService";
+
+export const nativeQuickActions: QuickActionService = {};

@@ -1,0 +1,3 @@
+import type { ScannerService } from "./ScannerService";
+
+export const nativeScanner: ScannerService = {};

@@ -1,0 +1,3 @@
+import type { SmsComposerService } from "./SmsComposerService";
+
+export const nativeSmsComposer: SmsComposerService = {};

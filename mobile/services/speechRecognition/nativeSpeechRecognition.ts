@@ -1,0 +1,3 @@
+import type { SpeechRecognitionService } from "./SpeechRecognitionService";
+
+export const nativeSpeechRecognition: SpeechRecognitionService = {};

@@ -1,0 +1,3 @@
+import type { SpeechSynthesisService } from "./SpeechSynthesisService";
+
+export const nativeSpeechSynthesis: SpeechSynthesisService = {};

@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const alarmReducer = createSlice({
+    name: "alarm",
+    initialState: {},
+    reducers: {},
+}).reducer;

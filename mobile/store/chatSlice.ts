@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const chatReducer = createSlice({
+    name: "chat",
+    initialState: {},
+    reducers: {},
+}).reducer;

@@ -1,0 +1,65 @@
+import { baseApi } from "@/api/baseApi";
+import type { Services } from "@/services/Services";
+import {
+    combineReducers,
+    configureStore,
+    type ThunkAction,
+    type ThunkDispatch,
+    type UnknownAction,
+} from "@reduxjs/toolkit";
+import { persistStore } from "redux-persist";
+import { accountReducer } from "./accountSlice";
+import { alarmReducer } from "./alarmSlice";
+import { chatReducer } from "./chatSlice";
+import { discoverReducer } from "./discoverSlice";
+import { helplinesReducer } from "./helplinesSlice";
+import { meetupsReducer } from "./meetupsSlice";
+import { onboardingReducer } from "./onboardingSlice";
+import { preferencesReducer } from "./preferencesSlice";
+import { profileReducer } from "./profileSlice";
+import { tokenReducer } from "./tokenSlice";
+import { venuesReducer } from "./venuesSlice";
+
+const rootReducer = combineReducers({
+    [baseApi.reducerPath]: baseApi.reducer,
+    token: tokenReducer,
+    account: accountReducer,
+    preferences: preferencesReducer,
+    onboarding: onboardingReducer,
+    profile: profileReducer,
+    discover: discoverReducer,
+    chat: chatReducer,
+    alarm: alarmReducer,
+    helplines: helplinesReducer,
+    meetups: meetupsReducer,
+    venues: venuesReducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+    Result,
+    RootState,
+    Services,
+    UnknownAction
+>;
+
+/** `rehydration` resolves once the stored state is loaded. Thunks receive `services` as their third argument. */
+export function createStore(services: Services) {
+    const store = configureStore({
+        reducer: rootReducer,
+        middleware: (getDefaultMiddleware) =>
+            getDefaultMiddleware({
+                thunk: { extraArgument: services },
+                // redux-persist actions carry functions, and upload arguments carry blobs.
+                serializableCheck: false,
+                immutableCheck: false,
+            }).concat(baseApi.middleware),
+    });
+    const rehydration = new Promise<void>((resolve) =>
+        persistStore(store, null, resolve),
+    );
+    return { store, rehydration };
+}
+
+export type AppStore = ReturnType<typeof createStore>["store"];

@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const discoverReducer = createSlice({
+    name: "discover",
+    initialState: {},
+    reducers: {},
+}).reducer;

@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const onboardingReducer = createSlice({
+    name: "onboarding",
+    initialState: {},
+    reducers: {},
+}).reducer;

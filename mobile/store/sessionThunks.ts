@@ -1,0 +1,54 @@
+import { baseApi } from "@/api/baseApi";
+import type { Me } from "@/api/generated";
+import { accountLoaded, selectMe } from "./accountSlice";
+import type { AppThunk } from "./createStore";
+import { accountDataCleared } from "./sessionActions";
+import { tokenLoaded } from "./tokenSlice";
+
+const sessionApi = baseApi.injectEndpoints({
+    endpoints: (build) => ({
+        getAccountOfToken: build.mutation<Me, string>({
+            query: (token) => ({
+                url: "/me",
+                headers: { Authorization: `Bearer ${token}` },
+            }),
+        }),
+    }),
+});
+
+/** Loads the token at launch, after the stored state. */
+export const restoreSession =
+    (): AppThunk<Promise<void>> =>
+    async (dispatch, getState, { tokenStore }) => {
+        // The iOS keychain survives a reinstall, so a token without a stored account is ignored.
+        const token = selectMe(getState()) && (await tokenStore.readToken());
+        if (token) {
+            dispatch(tokenLoaded(token));
+        }
+    };
+
+/** Activates a new token only after another member's stored data is gone, so her queues are never sent with it. */
+export const startSession =
+    (token: string): AppThunk<Promise<void>> =>
+    async (dispatch, getState, { tokenStore }) => {
+        const me = await dispatch(
+            sessionApi.endpoints.getAccountOfToken.initiate(token, {
+                track: false,
+            }),
+        ).unwrap();
+        if (selectMe(getState())?.id !== me.id) {
+            await dispatch(clearSession());
+        }
+        await tokenStore.writeToken(token);
+        dispatch(accountLoaded(me));
+        dispatch(tokenLoaded(token));
+    };
+
+/** Removes the token and the member's data from this device. */
+export const clearSession =
+    (): AppThunk<Promise<void>> =>
+    async (dispatch, _getState, { tokenStore }) => {
+        dispatch(accountDataCleared());
+        dispatch(baseApi.util.resetApiState());
+        await tokenStore.deleteToken();
+    };

@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const venuesReducer = createSlice({
+    name: "venues",
+    initialState: {},
+    reducers: {},
+}).reducer;

@@ -1,0 +1,3 @@
+export function ChatTasks() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function DiscoverTasks() {
+    return null;
+}

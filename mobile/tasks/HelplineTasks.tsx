@@ -1,0 +1,3 @@
+export function HelplineTasks() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function MeetupTasks() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function PushTasks() {
+    return null;
+}

@@ -1,0 +1,9 @@
+export { brandGradient, type ColorName, type PaletteName } from "./colors";
+export {
+    ThemeScope,
+    createThemedStyles,
+    useColors,
+    usePaletteName,
+} from "./ThemeScope";
+export * from "./tokens";
+export * from "./tones";
