@@ -1,0 +1,1 @@
+DROP TABLE check_ins, safety_timers, meetup_shares, meetup_participants, meetups;
