@@ -1,3 +1,0 @@
-import type { DatePickerService } from "./DatePickerService";
-
-export const nativeDatePicker: DatePickerService = {};
