@@ -66,6 +66,19 @@ const injectedRtkApi = api
                 query: () => ({ url: `/events` }),
                 providesTags: [],
             }),
+            listHelplines: build.query<
+                ListHelplinesApiResponse,
+                ListHelplinesApiArg
+            >({
+                query: () => ({ url: `/helplines` }),
+                providesTags: [],
+            }),
+            getTaxiLink: build.query<GetTaxiLinkApiResponse, GetTaxiLinkApiArg>(
+                {
+                    query: () => ({ url: `/taxi` }),
+                    providesTags: [],
+                },
+            ),
         }),
         overrideExisting: false,
     });
@@ -101,6 +114,15 @@ export type GetLivenessApiResponse = unknown;
 export type GetLivenessApiArg = void;
 export type OpenEventSocketApiResponse = unknown;
 export type OpenEventSocketApiArg = void;
+export type ListHelplinesApiResponse =
+    /** status 200 The helplines, in display order. */ Helpline[];
+export type ListHelplinesApiArg = void;
+export type GetTaxiLinkApiResponse =
+    /** status 200 The booking link. The app fills in the position, which therefore never reaches this server. */ {
+        /** Holds `{lat}` and `{lng}`. Absent when none is configured. */
+        urlTemplate?: string;
+    };
+export type GetTaxiLinkApiArg = void;
 export type Locale = "de" | "en";
 export type AccountState = "onboarding" | "underage" | "banned" | "active";
 export type IdStatus = "none" | "pending" | "verified" | "failed";
@@ -142,6 +164,24 @@ export type Event = {
     /** The ID of the resource that changed. */
     resourceId: string;
 };
+export type HelplineText = {
+    de: string;
+    en: string;
+};
+export type HelplineDailyHours = {
+    openHour: number;
+    closeHour: number;
+};
+export type Helpline = {
+    id: string;
+    name: string;
+    /** Dialled as written. */
+    phone: string;
+    url?: string;
+    description: HelplineText;
+    hours: HelplineText;
+    dailyHours?: HelplineDailyHours;
+};
 export const {
     useGetMeQuery,
     useRequestSignInCodeMutation,
@@ -151,4 +191,6 @@ export const {
     useGetReadinessQuery,
     useGetLivenessQuery,
     useOpenEventSocketQuery,
+    useListHelplinesQuery,
+    useGetTaxiLinkQuery,
 } = injectedRtkApi;

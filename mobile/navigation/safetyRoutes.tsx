@@ -1,4 +1,7 @@
+import { HelplinesScreen } from "@/screens/safety/HelplinesScreen";
+import { TaxiScreen } from "@/screens/safety/TaxiScreen";
 import type { AccountStage } from "@/store/accountSlice";
+import { Stack } from "./Stack";
 
 export type SafetyRoutes = {
     Helplines: undefined;
@@ -7,5 +10,10 @@ export type SafetyRoutes = {
 };
 
 export function renderSafetyScreens(stage: AccountStage) {
-    return null;
+    return (
+        <>
+            <Stack.Screen name="Helplines" component={HelplinesScreen} />
+            <Stack.Screen name="Taxi" component={TaxiScreen} />
+        </>
+    );
 }

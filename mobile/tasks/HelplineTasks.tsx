@@ -1,3 +1,7 @@
+import { useListHelplinesQuery } from "@/api/generated";
+
+/** Keeps the stored helplines current, signed in or not. */
 export function HelplineTasks() {
+    useListHelplinesQuery();
     return null;
 }

@@ -19,6 +19,7 @@ export const common: typeof en.common = {
     call112: "112 anrufen",
     callFailed:
         "Der Anruf konnte nicht gestartet werden. Bitte wähle selbst %{phone}.",
+    linkFailed: "Keine App auf diesem Handy kann den Link öffnen.",
     errorTitle: "Etwas ist schiefgelaufen",
     offlineTitle: "Keine Verbindung",
     crashMessage:

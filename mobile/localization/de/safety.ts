@@ -1,5 +1,50 @@
 import type * as en from "../en/safety";
 
-export const safety: typeof en.safety = {};
+export const safety: typeof en.safety = {
+    helplines: {
+        title: "Hilfetelefone",
+        intro: "Dein Anliegen muss nicht „schlimm genug“ sein. Tippe auf eine Nummer, um anzurufen.",
+        call: "%{name} anrufen, %{phone}",
+        open: "Jetzt erreichbar",
+        closed: "Gerade geschlossen",
+    },
+    taxi: {
+        title: "Taxi nach Hause",
+        bookTitle: "Hier abholen lassen",
+        bookHint:
+            "Öffnet den Taxidienst mit deinem aktuellen Standort. Die Fahrt bestätigst du dort.",
+        book: "Taxi bestellen",
+        offline:
+            "Online bestellen geht gerade nicht. Du kannst ein Taxi anrufen.",
+        permissionDenied:
+            "Zum Bestellen braucht es deinen Standort. Du kannst auch anrufen.",
+        positionUnavailable:
+            "Dein Standort ist gerade nicht zu finden. Versuche es an einem Fenster oder ruf ein Taxi an.",
+        callTitle: "Taxi anrufen",
+        callHint:
+            "Warte drinnen oder bei anderen Menschen und lass dir die Taxinummer sagen.",
+        walkTitle: "Lieber zu Fuß?",
+    },
+    timeline: {
+        title: "Verlauf",
+        privacy: "Nur du siehst deinen Verlauf.",
+        emptyTitle: "Noch nichts passiert",
+        emptyMessage:
+            "Hier erscheinen deine Treffen, Check-ins, Alarme und Gespräche mit Mona. Nur du siehst sie.",
+        meetup: "Treffen",
+        meetupCancelled: "Treffen abgesagt",
+        checkin: "Gemeinsam eingecheckt",
+        alarm: "Alarm",
+        testAlarm: "Probealarm",
+        timerAlarm: "Sicherheitstimer abgelaufen",
+        alarmOpen: "Noch offen",
+        alarmEnded: "Beendet",
+        companion: "Gespräch mit Mona",
+        duration: { one: "1 Minute", other: "%{count} Minuten" },
+        noTranscript:
+            "Isara speichert nur Zeit und Thema eines Gesprächs, nie den Inhalt.",
+        talkAgain: "Mit Mona sprechen",
+    },
+};
 
 export const safetyErrors: typeof en.safetyErrors = {};

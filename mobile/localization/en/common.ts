@@ -16,6 +16,7 @@ export const common = {
     emergency: "Emergency",
     call112: "Call 112",
     callFailed: "The call couldn't be started. Please dial %{phone} yourself.",
+    linkFailed: "No app on this phone can open that link.",
     errorTitle: "Something went wrong",
     offlineTitle: "No connection",
     crashMessage: "Isara ran into a problem. Your data is still there.",
