@@ -1,5 +1,5 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["Me"] as const;
+export const addTagTypes = ["Me", "Venues"] as const;
 const injectedRtkApi = api
     .enhanceEndpoints({
         addTagTypes,
@@ -79,6 +79,25 @@ const injectedRtkApi = api
                     providesTags: [],
                 },
             ),
+            listVenues: build.query<ListVenuesApiResponse, ListVenuesApiArg>({
+                query: () => ({ url: `/venues` }),
+                providesTags: ["Venues"],
+            }),
+            getVenue: build.query<GetVenueApiResponse, GetVenueApiArg>({
+                query: (queryArg) => ({
+                    url: `/venues/${encodeURIComponent(String(queryArg.id))}`,
+                }),
+                providesTags: ["Venues"],
+            }),
+            getVenueSafeWord: build.query<
+                GetVenueSafeWordApiResponse,
+                GetVenueSafeWordApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/venues/${encodeURIComponent(String(queryArg.id))}/safe-word`,
+                }),
+                providesTags: ["Venues"],
+            }),
         }),
         overrideExisting: false,
     });
@@ -123,6 +142,18 @@ export type GetTaxiLinkApiResponse =
         urlTemplate?: string;
     };
 export type GetTaxiLinkApiArg = void;
+export type ListVenuesApiResponse =
+    /** status 200 The active venues. */ VenueList;
+export type ListVenuesApiArg = void;
+export type GetVenueApiResponse = /** status 200 The venue. */ Venue;
+export type GetVenueApiArg = {
+    id: string;
+};
+export type GetVenueSafeWordApiResponse =
+    /** status 200 The safe word. */ VenueSafeWord;
+export type GetVenueSafeWordApiArg = {
+    id: string;
+};
 export type Locale = "de" | "en";
 export type AccountState = "onboarding" | "underage" | "banned" | "active";
 export type IdStatus = "none" | "pending" | "verified" | "failed";
@@ -182,6 +213,36 @@ export type Helpline = {
     hours: HelplineText;
     dailyHours?: HelplineDailyHours;
 };
+export type VenueCategory = "cafe" | "bar" | "restaurant";
+export type Coordinates = {
+    lat: number;
+    lng: number;
+};
+export type VenueOpeningPeriod = {
+    /** Monday is 1. */
+    weekday: number;
+    opens: string;
+    closes: string;
+};
+export type Venue = {
+    id: string;
+    name: string;
+    category: VenueCategory;
+    address: string;
+    location: Coordinates;
+    openingHours: VenueOpeningPeriod[];
+    isOpen: boolean;
+    /** The next closing or opening. Absent for a venue that never closes. */
+    openStateChangesAt?: string;
+    safeWordSupported: boolean;
+    isActive: boolean;
+};
+export type VenueList = {
+    items: Venue[];
+};
+export type VenueSafeWord = {
+    safeWord: string;
+};
 export const {
     useGetMeQuery,
     useRequestSignInCodeMutation,
@@ -193,4 +254,7 @@ export const {
     useOpenEventSocketQuery,
     useListHelplinesQuery,
     useGetTaxiLinkQuery,
+    useListVenuesQuery,
+    useGetVenueQuery,
+    useGetVenueSafeWordQuery,
 } = injectedRtkApi;
