@@ -1,5 +1,13 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["Me", "Venues"] as const;
+export const addTagTypes = [
+    "Me",
+    "Reports",
+    "Discover",
+    "Chats",
+    "Meetups",
+    "Blocks",
+    "Venues",
+] as const;
 const injectedRtkApi = api
     .enhanceEndpoints({
         addTagTypes,
@@ -65,6 +73,94 @@ const injectedRtkApi = api
             >({
                 query: () => ({ url: `/events` }),
                 providesTags: [],
+            }),
+            createReport: build.mutation<
+                CreateReportApiResponse,
+                CreateReportApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/reports`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Reports", "Discover", "Chats", "Meetups"],
+            }),
+            listOwnReports: build.query<
+                ListOwnReportsApiResponse,
+                ListOwnReportsApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/reports`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["Reports"],
+            }),
+            updateReport: build.mutation<
+                UpdateReportApiResponse,
+                UpdateReportApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/reports/${encodeURIComponent(String(queryArg.id))}`,
+                    method: "PUT",
+                    body: queryArg.reportDetailsInput,
+                }),
+                invalidatesTags: ["Reports"],
+            }),
+            markReportOutcomesRead: build.mutation<
+                MarkReportOutcomesReadApiResponse,
+                MarkReportOutcomesReadApiArg
+            >({
+                query: () => ({
+                    url: `/unread-report-outcomes`,
+                    method: "DELETE",
+                }),
+                invalidatesTags: ["Reports"],
+            }),
+            listBlockedMembers: build.query<
+                ListBlockedMembersApiResponse,
+                ListBlockedMembersApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/blocks`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["Blocks"],
+            }),
+            blockMember: build.mutation<
+                BlockMemberApiResponse,
+                BlockMemberApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/blocks/${encodeURIComponent(String(queryArg.id))}`,
+                    method: "PUT",
+                }),
+                invalidatesTags: ["Blocks", "Discover", "Chats", "Meetups"],
+            }),
+            unblockMember: build.mutation<
+                UnblockMemberApiResponse,
+                UnblockMemberApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/blocks/${encodeURIComponent(String(queryArg.id))}`,
+                    method: "DELETE",
+                }),
+                invalidatesTags: ["Blocks", "Discover"],
+            }),
+            listPastConnections: build.query<
+                ListPastConnectionsApiResponse,
+                ListPastConnectionsApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/past-connections`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["Blocks"],
             }),
             listHelplines: build.query<
                 ListHelplinesApiResponse,
@@ -133,6 +229,46 @@ export type GetLivenessApiResponse = unknown;
 export type GetLivenessApiArg = void;
 export type OpenEventSocketApiResponse = unknown;
 export type OpenEventSocketApiArg = void;
+export type CreateReportApiResponse =
+    /** status 200 The open report. */ OwnReport;
+export type CreateReportApiArg = {
+    body: {
+        memberId: string;
+    };
+};
+export type ListOwnReportsApiResponse =
+    /** status 200 The caller's reports, newest first. */ OwnReportPage;
+export type ListOwnReportsApiArg = {
+    /** The nextCursor of the previous page. */
+    cursor?: string;
+};
+export type UpdateReportApiResponse = unknown;
+export type UpdateReportApiArg = {
+    id: string;
+    reportDetailsInput: ReportDetailsInput;
+};
+export type MarkReportOutcomesReadApiResponse = unknown;
+export type MarkReportOutcomesReadApiArg = void;
+export type ListBlockedMembersApiResponse =
+    /** status 200 The members that the caller blocked, newest first. */ BlockedMemberPage;
+export type ListBlockedMembersApiArg = {
+    /** The nextCursor of the previous page. */
+    cursor?: string;
+};
+export type BlockMemberApiResponse = unknown;
+export type BlockMemberApiArg = {
+    id: string;
+};
+export type UnblockMemberApiResponse = unknown;
+export type UnblockMemberApiArg = {
+    id: string;
+};
+export type ListPastConnectionsApiResponse =
+    /** status 200 The connections that ended in the last 6 months, newest first. */ PastConnectionPage;
+export type ListPastConnectionsApiArg = {
+    /** The nextCursor of the previous page. */
+    cursor?: string;
+};
 export type ListHelplinesApiResponse =
     /** status 200 The helplines, in display order. */ Helpline[];
 export type ListHelplinesApiArg = void;
@@ -195,6 +331,51 @@ export type Event = {
     /** The ID of the resource that changed. */
     resourceId: string;
 };
+export type ReportReason = "harassment" | "fake" | "underage" | "other";
+export type ReportStatus = "open" | "actioned" | "dismissed";
+export type DismissalReason = "noViolation" | "insufficientEvidence";
+export type OwnReport = {
+    id: string;
+    /** Absent if the reporter could not see the name. */
+    memberName?: string;
+    reason: ReportReason;
+    note: string;
+    status: ReportStatus;
+    dismissalReason?: DismissalReason;
+    isOutcomeUnread: boolean;
+    createdAt: string;
+};
+export type OwnReportPage = {
+    items: OwnReport[];
+    /** The number of unread outcomes on all pages. */
+    unreadCount: number;
+    nextCursor?: string;
+};
+export type ReportDetailsInput = {
+    reason: ReportReason;
+    note: string;
+};
+export type BlockedMember = {
+    id: string;
+    /** Absent if the caller could not see the name. */
+    name?: string;
+    blockedAt: string;
+};
+export type BlockedMemberPage = {
+    items: BlockedMember[];
+    nextCursor?: string;
+};
+export type PastConnection = {
+    id: string;
+    memberId: string;
+    firstName?: string;
+    startedAt: string;
+    endedAt: string;
+};
+export type PastConnectionPage = {
+    items: PastConnection[];
+    nextCursor?: string;
+};
 export type HelplineText = {
     de: string;
     en: string;
@@ -252,6 +433,14 @@ export const {
     useGetReadinessQuery,
     useGetLivenessQuery,
     useOpenEventSocketQuery,
+    useCreateReportMutation,
+    useListOwnReportsQuery,
+    useUpdateReportMutation,
+    useMarkReportOutcomesReadMutation,
+    useListBlockedMembersQuery,
+    useBlockMemberMutation,
+    useUnblockMemberMutation,
+    useListPastConnectionsQuery,
     useListHelplinesQuery,
     useGetTaxiLinkQuery,
     useListVenuesQuery,

@@ -1,5 +1,12 @@
 package app
 
+import (
+	"isara/backend/internal/connection"
+	"isara/backend/internal/moderation"
+)
+
 func (a *App) wireModeration() error {
+	a.Services.Connections = connection.NewService(a.Dependencies, a.Services.Meetups)
+	a.Services.Moderation = moderation.NewService(a.Dependencies, a.Services.Connections)
 	return nil
 }

@@ -13,10 +13,9 @@ ORDER BY bans.created_at LIMIT 1;
 -- name: ListLinkedAccountIDs :many
 SELECT linked_id FROM identity_links WHERE user_id = $1 ORDER BY linked_id;
 
--- name: SetUserBan :many
--- A NULL reason lifts the ban. Returns no row for a deleted account.
-UPDATE users SET is_banned = sqlc.narg(reason)::text IS NOT NULL, ban_reason = sqlc.narg(reason) WHERE id = @id
-RETURNING locale;
+-- name: SetUserBan :exec
+-- A NULL reason lifts the ban.
+UPDATE users SET is_banned = sqlc.narg(reason)::text IS NOT NULL, ban_reason = sqlc.narg(reason) WHERE id = @id;
 
 -- name: DeleteBansOfOrigin :many
 DELETE FROM bans WHERE origin_id = (SELECT lifted.origin_id FROM bans lifted WHERE lifted.user_id = $1) RETURNING user_id;

@@ -1,0 +1,68 @@
+package moderation
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"isara/backend/internal/database"
+)
+
+// ApplyIdentityRestrictions carries bans and blocks over from accounts with the same email or person hash.
+// Call it after onboarding and after an ID result is stored.
+func (s *Service) ApplyIdentityRestrictions(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
+	return s.ApplyPersonRestrictions(ctx, tx, userID, nil)
+}
+
+// ApplyPersonRestrictions is ApplyIdentityRestrictions for a personHash that the users row cannot hold,
+// because another account has it. A nil personHash selects the hash in the users row.
+func (s *Service) ApplyPersonRestrictions(ctx context.Context, tx *database.Tx, userID uuid.UUID, personHash []byte) error {
+	user, err := tx.GetUser(ctx, userID)
+	if err != nil {
+		return err
+	}
+	if personHash != nil {
+		user.PersonHash = personHash
+	}
+	if err := s.recorder.RecordIdentity(ctx, tx, user); err != nil {
+		return err
+	}
+	if user.PersonHash != nil {
+		if err := tx.SetIdentityPersonHash(ctx, database.SetIdentityPersonHashParams{UserID: userID, PersonHash: user.PersonHash}); err != nil {
+			return err
+		}
+	}
+	if err := s.applyBlockRecords(ctx, tx, userID); err != nil {
+		return err
+	}
+	return s.carryOverBan(ctx, tx, userID)
+}
+
+func (s *Service) carryOverBan(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
+	ban, err := tx.GetLinkedBan(ctx, userID)
+	if database.IsNoRows(err) {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+	_, err = s.banAccount(ctx, tx, userID, ban.OriginID, ban.Reason)
+	return err
+}
+
+// EndAllConnections ends every connection of a member and keeps the evidence.
+func (s *Service) EndAllConnections(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
+	return s.connections.EndAllConnections(ctx, tx, userID)
+}
+
+// PrepareAccountDeletion runs before the users row is deleted. It keeps the hashes only if a ban,
+// a block or evidence needs them.
+func (s *Service) PrepareAccountDeletion(ctx context.Context, tx *database.Tx, user database.User) error {
+	if err := s.connections.EndAllConnections(ctx, tx, user.ID); err != nil {
+		return err
+	}
+	if err := tx.ClearBlockRecordNames(ctx, user.ID); err != nil {
+		return err
+	}
+	return tx.DeleteUnreferencedIdentities(ctx, &user.ID)
+}
