@@ -123,6 +123,186 @@ paths:
           description: Alive.
         default:
           $ref: "#/components/responses/Problem"
+  /photos:
+    post:
+      operationId: uploadPhoto
+      tags:
+        - Profile
+      x-access: member
+      x-max-body-bytes: 10551296
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - photo
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  description: A retry with the same ID returns the stored photo.
+                photo:
+                  type: string
+                  format: binary
+                  description: JPEG or PNG.
+      responses:
+        "201":
+          description: The photo, last in the caller's order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnPhoto"
+        default:
+          $ref: "#/components/responses/Problem"
+  /photos/{id}:
+    delete:
+      operationId: deletePhoto
+      tags:
+        - Profile
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/profile/photo-order:
+    put:
+      operationId: reorderPhotos
+      summary: Photos that are not listed follow in their previous order. Unknown IDs are ignored.
+      tags:
+        - Profile
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - photoIds
+              properties:
+                photoIds:
+                  type: array
+                  maxItems: 6
+                  items:
+                    type: string
+                    format: uuid
+      responses:
+        "204":
+          description: Reordered.
+        default:
+          $ref: "#/components/responses/Problem"
+  /photo-files/{token}:
+    get:
+      operationId: getPhotoFile
+      summary: Serves a signed photo URL.
+      x-access: public
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          description: The image.
+          headers:
+            Cache-Control:
+              required: true
+              schema:
+                type: string
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/profile:
+    get:
+      operationId: getOwnProfile
+      tags:
+        - Profile
+      x-access: member
+      responses:
+        "200":
+          description: The caller's profile. reviewStatus is absent until it is first saved.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnProfile"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: saveOwnProfile
+      summary: Changed text becomes a new revision in review. The visibility applies at once.
+      tags:
+        - Profile
+        - Me
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProfileInput"
+      responses:
+        "200":
+          description: The caller's profile. reviewStatus is absent until it is first saved.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnProfile"
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/profile/visibility:
+    put:
+      operationId: saveProfileVisibility
+      tags:
+        - Profile
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - visibility
+              properties:
+                visibility:
+                  $ref: "#/components/schemas/ProfileVisibility"
+      responses:
+        "200":
+          description: The caller's profile. reviewStatus is absent until it is first saved.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnProfile"
+        default:
+          $ref: "#/components/responses/Problem"
+  /members/{id}:
+    get:
+      operationId: getMember
+      summary: Answers 404 alike for a member who does not exist and one whom the caller may not see.
+      tags:
+        - Member
+      x-access: verified
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The member's approved profile.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberProfile"
+        default:
+          $ref: "#/components/responses/Problem"
   /events:
     get:
       operationId: openEventSocket
@@ -468,6 +648,143 @@ components:
           format: double
           minimum: -180
           maximum: 180
+    OwnPhoto:
+      type: object
+      required:
+        - id
+        - url
+        - reviewStatus
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          description: A signed path that expires.
+        reviewStatus:
+          $ref: "#/components/schemas/ReviewStatus"
+        rejectionReason:
+          type: string
+    ProfileVisibility:
+      type: string
+      enum:
+        - verified
+        - connections
+        - hidden
+    ProfileInput:
+      type: object
+      required:
+        - displayName
+        - bio
+        - interests
+        - visibility
+      properties:
+        displayName:
+          type: string
+          maxLength: 40
+        bio:
+          type: string
+          maxLength: 300
+        interests:
+          type: array
+          maxItems: 10
+          description: The app translates the keys that it knows and shows any other value as written.
+          items:
+            type: string
+            maxLength: 30
+        visibility:
+          $ref: "#/components/schemas/ProfileVisibility"
+    OwnProfile:
+      type: object
+      description: The latest revision, which only its author and moderators see.
+      required:
+        - displayName
+        - bio
+        - interests
+        - visibility
+        - photos
+      properties:
+        displayName:
+          type: string
+        bio:
+          type: string
+        interests:
+          type: array
+          items:
+            type: string
+        visibility:
+          $ref: "#/components/schemas/ProfileVisibility"
+        reviewStatus:
+          $ref: "#/components/schemas/ReviewStatus"
+        rejectionReason:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: "#/components/schemas/OwnPhoto"
+    MemberProfile:
+      type: object
+      required:
+        - id
+        - displayName
+        - age
+        - bio
+        - interests
+        - photoUrls
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        age:
+          type: integer
+        bio:
+          type: string
+        interests:
+          type: array
+          items:
+            type: string
+        photoUrls:
+          type: array
+          minItems: 1
+          items:
+            type: string
+    MemberPreview:
+      type: object
+      description: What a trial member sees of a profile.
+      required:
+        - id
+        - age
+        - interests
+        - blurredPhotoUrl
+      properties:
+        id:
+          type: string
+          format: uuid
+        age:
+          type: integer
+        interests:
+          type: array
+          items:
+            type: string
+        blurredPhotoUrl:
+          type: string
+    MemberSummary:
+      type: object
+      required:
+        - id
+        - displayName
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+          description: The last approved name.
+        photoUrl:
+          type: string
+          description: A thumbnail. Present exactly when the caller may open the profile.
     EventType:
       type: string
       enum:

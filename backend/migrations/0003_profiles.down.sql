@@ -1,1 +1,2 @@
+DROP VIEW profile_audiences;
 DROP TABLE photos, profile_revisions, profiles;

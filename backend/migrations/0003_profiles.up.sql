@@ -30,3 +30,20 @@ CREATE TABLE photos (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX photos_user_id_idx ON photos (user_id, sort_order);
+CREATE INDEX photos_pending_idx ON photos (created_at, id) WHERE review_status = 'pending';
+CREATE INDEX profiles_pending_idx ON profiles (user_id) WHERE review_status = 'pending';
+
+-- The rows of the visibility table in docs/profiles.md: the widest audience of each profile.
+CREATE VIEW profile_audiences AS
+SELECT
+    profiles.user_id,
+    (CASE
+        WHEN users.id_status <> 'verified' OR users.is_banned OR users.is_underage THEN 'nobody'
+        WHEN profiles.visibility = 'hidden' OR profiles.review_status <> 'approved' OR NOT EXISTS (
+            SELECT FROM photos WHERE photos.user_id = profiles.user_id AND photos.review_status = 'approved'
+        ) THEN 'chat_only'
+        WHEN profiles.visibility = 'connections' THEN 'connections'
+        ELSE 'everyone'
+    END)::text AS audience
+FROM profiles
+JOIN users ON users.id = profiles.user_id;

@@ -1,6 +1,8 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
     "Me",
+    "Profile",
+    "Member",
     "Reports",
     "Discover",
     "Chats",
@@ -67,6 +69,82 @@ const injectedRtkApi = api
                     providesTags: [],
                 },
             ),
+            uploadPhoto: build.mutation<
+                UploadPhotoApiResponse,
+                UploadPhotoApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/photos`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Profile"],
+            }),
+            deletePhoto: build.mutation<
+                DeletePhotoApiResponse,
+                DeletePhotoApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
+                    method: "DELETE",
+                }),
+                invalidatesTags: ["Profile"],
+            }),
+            reorderPhotos: build.mutation<
+                ReorderPhotosApiResponse,
+                ReorderPhotosApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/me/profile/photo-order`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Profile"],
+            }),
+            getPhotoFile: build.query<
+                GetPhotoFileApiResponse,
+                GetPhotoFileApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/photo-files/${encodeURIComponent(String(queryArg.token))}`,
+                }),
+                providesTags: [],
+            }),
+            getOwnProfile: build.query<
+                GetOwnProfileApiResponse,
+                GetOwnProfileApiArg
+            >({
+                query: () => ({ url: `/me/profile` }),
+                providesTags: ["Profile"],
+            }),
+            saveOwnProfile: build.mutation<
+                SaveOwnProfileApiResponse,
+                SaveOwnProfileApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/me/profile`,
+                    method: "PUT",
+                    body: queryArg.profileInput,
+                }),
+                invalidatesTags: ["Profile", "Me"],
+            }),
+            saveProfileVisibility: build.mutation<
+                SaveProfileVisibilityApiResponse,
+                SaveProfileVisibilityApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/me/profile/visibility`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Profile"],
+            }),
+            getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
+                query: (queryArg) => ({
+                    url: `/members/${encodeURIComponent(String(queryArg.id))}`,
+                }),
+                providesTags: ["Member"],
+            }),
             openEventSocket: build.query<
                 OpenEventSocketApiResponse,
                 OpenEventSocketApiArg
@@ -227,6 +305,50 @@ export type GetReadinessApiResponse = unknown;
 export type GetReadinessApiArg = void;
 export type GetLivenessApiResponse = unknown;
 export type GetLivenessApiArg = void;
+export type UploadPhotoApiResponse =
+    /** status 201 The photo, last in the caller's order. */ OwnPhoto;
+export type UploadPhotoApiArg = {
+    body: {
+        /** A retry with the same ID returns the stored photo. */
+        id?: string;
+        /** JPEG or PNG. */
+        photo: Blob;
+    };
+};
+export type DeletePhotoApiResponse = unknown;
+export type DeletePhotoApiArg = {
+    id: string;
+};
+export type ReorderPhotosApiResponse = unknown;
+export type ReorderPhotosApiArg = {
+    body: {
+        photoIds: string[];
+    };
+};
+export type GetPhotoFileApiResponse = /** status 200 The image. */ Blob;
+export type GetPhotoFileApiArg = {
+    token: string;
+};
+export type GetOwnProfileApiResponse =
+    /** status 200 The caller's profile. reviewStatus is absent until it is first saved. */ OwnProfile;
+export type GetOwnProfileApiArg = void;
+export type SaveOwnProfileApiResponse =
+    /** status 200 The caller's profile. reviewStatus is absent until it is first saved. */ OwnProfile;
+export type SaveOwnProfileApiArg = {
+    profileInput: ProfileInput;
+};
+export type SaveProfileVisibilityApiResponse =
+    /** status 200 The caller's profile. reviewStatus is absent until it is first saved. */ OwnProfile;
+export type SaveProfileVisibilityApiArg = {
+    body: {
+        visibility: ProfileVisibility;
+    };
+};
+export type GetMemberApiResponse =
+    /** status 200 The member's approved profile. */ MemberProfile;
+export type GetMemberApiArg = {
+    id: string;
+};
 export type OpenEventSocketApiResponse = unknown;
 export type OpenEventSocketApiArg = void;
 export type CreateReportApiResponse =
@@ -316,6 +438,39 @@ export type Problem = {
     code: string;
     /** Technical description for developers. */
     detail: string;
+};
+export type ReviewStatus = "pending" | "approved" | "rejected";
+export type OwnPhoto = {
+    id: string;
+    /** A signed path that expires. */
+    url: string;
+    reviewStatus: ReviewStatus;
+    rejectionReason?: string;
+};
+export type ProfileVisibility = "verified" | "connections" | "hidden";
+export type OwnProfile = {
+    displayName: string;
+    bio: string;
+    interests: string[];
+    visibility: ProfileVisibility;
+    reviewStatus?: ReviewStatus;
+    rejectionReason?: string;
+    photos: OwnPhoto[];
+};
+export type ProfileInput = {
+    displayName: string;
+    bio: string;
+    /** The app translates the keys that it knows and shows any other value as written. */
+    interests: string[];
+    visibility: ProfileVisibility;
+};
+export type MemberProfile = {
+    id: string;
+    displayName: string;
+    age: number;
+    bio: string;
+    interests: string[];
+    photoUrls: string[];
 };
 export type EventType =
     | "message"
@@ -432,6 +587,14 @@ export const {
     useRevokeAllSessionsMutation,
     useGetReadinessQuery,
     useGetLivenessQuery,
+    useUploadPhotoMutation,
+    useDeletePhotoMutation,
+    useReorderPhotosMutation,
+    useGetPhotoFileQuery,
+    useGetOwnProfileQuery,
+    useSaveOwnProfileMutation,
+    useSaveProfileVisibilityMutation,
+    useGetMemberQuery,
     useOpenEventSocketQuery,
     useCreateReportMutation,
     useListOwnReportsQuery,
