@@ -3,6 +3,7 @@ import type { Services } from "@/services/Services";
 import {
     combineReducers,
     configureStore,
+    createListenerMiddleware,
     type ThunkAction,
     type ThunkDispatch,
     type UnknownAction,
@@ -14,6 +15,7 @@ import { chatReducer } from "./chatSlice";
 import { discoverReducer } from "./discoverSlice";
 import { helplinesReducer } from "./helplinesSlice";
 import { meetupsReducer } from "./meetupsSlice";
+import { moderationReducer } from "./moderationSlice";
 import { onboardingReducer } from "./onboardingSlice";
 import { preferencesReducer } from "./preferencesSlice";
 import { profileReducer } from "./profileSlice";
@@ -29,6 +31,7 @@ const rootReducer = combineReducers({
     profile: profileReducer,
     discover: discoverReducer,
     chat: chatReducer,
+    moderation: moderationReducer,
     alarm: alarmReducer,
     helplines: helplinesReducer,
     meetups: meetupsReducer,
@@ -54,7 +57,9 @@ export function createStore(services: Services) {
                 // redux-persist actions carry functions, and upload arguments carry blobs.
                 serializableCheck: false,
                 immutableCheck: false,
-            }).concat(baseApi.middleware),
+            })
+                .prepend(createListenerMiddleware().middleware)
+                .concat(baseApi.middleware),
     });
     const rehydration = new Promise<void>((resolve) =>
         persistStore(store, null, resolve),

@@ -80,7 +80,7 @@ func insertUserRow(ctx context.Context, server *app.App, user User, options User
 			id_status = CASE WHEN $3 THEN 'verified' ELSE 'none' END,
 			person_hash = CASE WHEN $3 THEN sha256(id::text::bytea) END,
 			role = CASE WHEN $4 THEN 'moderator' ELSE 'member' END,
-			is_banned = $5, ban_reason = CASE WHEN $5 THEN 'Harassment of another member' END
+			is_banned = $5, ban_reason = CASE WHEN $5 THEN 'harassment' END
 		WHERE id = $1`,
 		user.ID, now.AddDate(-cmp.Or(options.Age, 30), -2, 0), isVerified, options.State == StateModerator, options.State == StateBanned)
 	return err

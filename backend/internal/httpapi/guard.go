@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"github.com/gorilla/websocket"
 
 	"isara/backend/internal/apperror"
 	"isara/backend/internal/auth"
@@ -52,7 +53,7 @@ func (g requestGuard) checkRequest(c *gin.Context) error {
 
 func (g requestGuard) authorizeRequest(request *http.Request, operation operation) (auth.Caller, error) {
 	ctx := request.Context()
-	caller, err := g.auth.Authenticate(ctx, strings.TrimPrefix(request.Header.Get("Authorization"), "Bearer "))
+	caller, err := g.auth.Authenticate(ctx, getSessionToken(request))
 	if err != nil {
 		return auth.Caller{}, err
 	}
@@ -63,6 +64,16 @@ func (g requestGuard) authorizeRequest(request *http.Request, operation operatio
 		return caller, nil
 	}
 	return caller, g.auth.Limiter.Consume(ctx, writeLimit, caller.ID.String())
+}
+
+// getSessionToken also reads the subprotocol "bearer.<token>", the only header that every WebSocket client can set.
+func getSessionToken(request *http.Request) string {
+	for _, protocol := range websocket.Subprotocols(request) {
+		if token, ok := strings.CutPrefix(protocol, "bearer."); ok {
+			return token
+		}
+	}
+	return strings.TrimPrefix(request.Header.Get("Authorization"), "Bearer ")
 }
 
 // getCaller panics in the handler of a public operation.

@@ -19,17 +19,17 @@ var (
 	alarmDestinationQuota = ratelimit.Limit{Name: "alarmSMSPerDestination", MaxCount: 30, Window: quotaWindow}
 )
 
-// consumeSMSQuota counts a destination per sender. A shared counter would let one member
-// silence another's messages by exhausting the quota of her friend's number.
+// consumeSMSQuota counts an alarm's destination per sender. A shared counter would let one
+// member silence another's alarm by exhausting the quota of her friend's number.
 func (o *Outbox) consumeSMSQuota(ctx context.Context, tx *database.Tx, sms SMS) (isWithinQuota bool, err error) {
-	senderLimit, destinationLimit := senderQuota, destinationQuota
-	if sms.IsRealAlarm {
-		senderLimit, destinationLimit = alarmSenderQuota, alarmDestinationQuota
-	}
 	sender := sms.SenderID.String()
+	senderLimit, destinationLimit, destination := senderQuota, destinationQuota, sms.Phone
+	if sms.IsRealAlarm {
+		senderLimit, destinationLimit, destination = alarmSenderQuota, alarmDestinationQuota, sender+sms.Phone
+	}
 	err = o.options.Limiter.ConsumeInTransaction(ctx, tx, senderLimit, sender)
 	if err == nil {
-		err = o.options.Limiter.ConsumeInTransaction(ctx, tx, destinationLimit, sender+sms.Phone)
+		err = o.options.Limiter.ConsumeInTransaction(ctx, tx, destinationLimit, destination)
 	}
 	if apperror.HasKind(err, apperror.RateLimited) {
 		return false, nil

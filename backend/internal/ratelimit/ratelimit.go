@@ -44,7 +44,7 @@ func (l *Limiter) ConsumeInTransaction(ctx context.Context, tx *database.Tx, lim
 func (l *Limiter) consume(ctx context.Context, queries *database.Queries, limit Limit, subject string) error {
 	now := l.clock.Now()
 	requestCount, err := queries.IncrementRateLimit(ctx, database.IncrementRateLimitParams{
-		KeyHash:  l.keyring.Hash("rate limit "+limit.Name, subject),
+		KeyHash:  l.hashKey(limit, subject),
 		Now:      now,
 		ResetsAt: now.Add(limit.Window),
 	})
@@ -56,6 +56,15 @@ func (l *Limiter) consume(ctx context.Context, queries *database.Queries, limit 
 			"limit %s of %d per %s exceeded", limit.Name, limit.MaxCount, limit.Window)
 	}
 	return nil
+}
+
+// Refund takes back one consumed request, for a limit that counts only failed attempts.
+func (l *Limiter) Refund(ctx context.Context, limit Limit, subject string) error {
+	return l.db.DecrementRateLimit(ctx, l.hashKey(limit, subject))
+}
+
+func (l *Limiter) hashKey(limit Limit, subject string) []byte {
+	return l.keyring.Hash("rate limit "+limit.Name, subject)
 }
 
 // DeleteExpired removes the counters of elapsed windows.

@@ -33,6 +33,8 @@ interface SheetProps {
     title?: string;
     /** Must unmount the sheet. */
     onClose: () => void;
+    /** Pass false when the content handles drags itself, as a date wheel or slider does. */
+    isContentDraggable?: boolean;
     children: ReactNode;
 }
 
@@ -40,7 +42,12 @@ interface SheetProps {
  * A modal bottom sheet that is open while it is mounted. Its children render in a portal
  * outside the screen, so they cannot use `useRoute` or a context of the screen.
  */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({
+    title,
+    onClose,
+    isContentDraggable = true,
+    children,
+}: SheetProps) {
     const { t } = useTranslation();
     const styles = useStyles();
     const palette = usePaletteName();
@@ -70,6 +77,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
                 <BottomSheet
                     onClose={onClose}
                     enablePanDownToClose
+                    enableContentPanningGesture={isContentDraggable}
                     accessible={false}
                     topInset={insets.top + spacing.lg}
                     keyboardBlurBehavior="restore"

@@ -1,4 +1,8 @@
+import type { Unsubscribe } from "../types";
+
 export interface LinkService {
+    /** Reports each deep link that opens the app, starting with the one that launched it. */
+    subscribe(listener: (url: string) => void): Unsubscribe;
     /** Rejects when no app handles the URL. */
     openUrl(url: string): Promise<void>;
     openSettings(): Promise<void>;

@@ -8,3 +8,6 @@ RETURNING request_count;
 
 -- name: DeleteExpiredRateLimits :exec
 DELETE FROM rate_limits WHERE resets_at <= @now;
+
+-- name: DecrementRateLimit :exec
+UPDATE rate_limits SET request_count = request_count - 1 WHERE key_hash = $1 AND request_count > 0;
