@@ -19,6 +19,134 @@ paths:
                 $ref: "#/components/schemas/Me"
         default:
           $ref: "#/components/responses/Problem"
+  /alarms:
+    get:
+      operationId: listOpenAlarms
+      summary: Lists the open alarms that the caller has sent or received. Tests come last, otherwise the newest first.
+      tags:
+        - Alarms
+        - Alerts
+      x-access: session
+      responses:
+        "200":
+          description: Alarms whose links have not expired.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OpenAlarms"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createAlarm
+      summary: Records an alarm and alerts every trusted friend. It is never refused for its rate, times or location.
+      tags:
+        - Alarms
+        - Timeline
+      x-access: session
+      x-alarm-path: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AlarmInput"
+      responses:
+        "201":
+          description: The alarm. After a merge, its ID differs from the request's.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Alarm"
+        default:
+          $ref: "#/components/responses/Problem"
+  /alarms/{id}:
+    get:
+      operationId: getAlarm
+      tags:
+        - Alarms
+      x-access: session
+      x-alarm-path: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: One of the caller's alarms.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Alarm"
+        default:
+          $ref: "#/components/responses/Problem"
+  /alarms/{id}/location:
+    put:
+      operationId: updateAlarmLocation
+      summary: Replaces the position of an open alarm, unless the stored one is newer.
+      tags:
+        - Alarms
+      x-access: session
+      x-alarm-path: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AlarmLocationUpdate"
+      responses:
+        "204":
+          description: Stored or ignored.
+        default:
+          $ref: "#/components/responses/Problem"
+  /alarms/{id}/end:
+    post:
+      operationId: endAlarm
+      summary: Cancels the unsent alerts, and tells the friends who were alerted. id may be the ID of a merged request.
+      tags:
+        - Alarms
+        - Timeline
+      x-access: session
+      x-alarm-path: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The alarm has ended.
+        default:
+          $ref: "#/components/responses/Problem"
+  /alerts/{id}:
+    get:
+      operationId: getAlert
+      summary: Returns an alarm as one of its member friends sees it. An expired alert gives 410.
+      tags:
+        - Alerts
+      x-access: session
+      x-alarm-path: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The alert.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Alert"
+        default:
+          $ref: "#/components/responses/Problem"
+  /alerts/{id}/acknowledgement:
+    post:
+      operationId: acknowledgeAlert
+      tags:
+        - Alerts
+      x-access: session
+      x-alarm-path: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: Acknowledged.
+        default:
+          $ref: "#/components/responses/Problem"
   /auth/request:
     post:
       operationId: requestSignInCode
@@ -121,6 +249,125 @@ paths:
       responses:
         "200":
           description: Alive.
+        default:
+          $ref: "#/components/responses/Problem"
+  /trusted-friends:
+    get:
+      operationId: listTrustedFriends
+      tags:
+        - Friends
+      x-access: session
+      responses:
+        "200":
+          description: The caller's friends, oldest first.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/TrustedFriend"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createTrustedFriend
+      summary: Adds a friend and sends her the introduction SMS.
+      tags:
+        - Friends
+      x-access: session
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TrustedFriendInput"
+      responses:
+        "201":
+          description: The friend, with her number in E.164 format.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TrustedFriend"
+        default:
+          $ref: "#/components/responses/Problem"
+  /trusted-friends/{id}:
+    delete:
+      operationId: deleteTrustedFriend
+      summary: Removes a friend and revokes her alert links.
+      tags:
+        - Friends
+      x-access: session
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The friend does not exist any more.
+        default:
+          $ref: "#/components/responses/Problem"
+  /trusted-friends/{id}/introduction:
+    post:
+      operationId: resendFriendIntroduction
+      summary: Sends a new link, which replaces the previous one.
+      tags:
+        - Friends
+      x-access: session
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The SMS is queued.
+        default:
+          $ref: "#/components/responses/Problem"
+  /trusted-friends/{id}/connection:
+    put:
+      operationId: decideFriendConnection
+      summary: Confirms or declines the account that used the friend's link.
+      tags:
+        - Friends
+      x-access: session
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - isConfirmed
+              properties:
+                isConfirmed:
+                  type: boolean
+      responses:
+        "204":
+          description: Decided.
+        default:
+          $ref: "#/components/responses/Problem"
+  /friend-connections:
+    post:
+      operationId: requestFriendConnection
+      summary: Uses the token of an introduction SMS to offer the caller's account to its sender.
+      tags:
+        - Friends
+      x-access: session
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - token
+              properties:
+                token:
+                  type: string
+                  maxLength: 100
+      responses:
+        "200":
+          description: The request awaits the owner's confirmation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FriendConnectionRequest"
         default:
           $ref: "#/components/responses/Problem"
   /photos:
@@ -603,6 +850,248 @@ components:
         operatorEmail:
           type: string
           description: The address for appeals and questions.
+    AlarmKind:
+      type: string
+      enum:
+        - manual
+        - test
+        - timer
+    AlarmState:
+      type: string
+      enum:
+        - sent
+        - resolved
+    AlarmDeviceTime:
+      type: string
+      nullable: true
+      description: RFC 3339, by the device's clock. Any other value is ignored, so it declares no format.
+    AlarmLocationInput:
+      type: object
+      nullable: true
+      description: Missing or out-of-range coordinates count as "location unavailable".
+      properties:
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracyMeters:
+          type: number
+          format: double
+          nullable: true
+        measuredAt:
+          $ref: "#/components/schemas/AlarmDeviceTime"
+    AlarmInput:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+        isTest:
+          type: boolean
+        triggeredAt:
+          $ref: "#/components/schemas/AlarmDeviceTime"
+        sentAt:
+          $ref: "#/components/schemas/AlarmDeviceTime"
+        location:
+          $ref: "#/components/schemas/AlarmLocationInput"
+    AlarmLocationUpdate:
+      type: object
+      required:
+        - location
+      properties:
+        sentAt:
+          $ref: "#/components/schemas/AlarmDeviceTime"
+        location:
+          $ref: "#/components/schemas/AlarmLocationInput"
+    AlarmLocation:
+      type: object
+      required:
+        - lat
+        - lng
+        - measuredAt
+        - ageSeconds
+      properties:
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        accuracyMeters:
+          type: integer
+        measuredAt:
+          type: string
+          format: date-time
+        ageSeconds:
+          type: integer
+    AlarmDeliveryStatus:
+      type: string
+      enum:
+        - pending
+        - accepted
+        - failed
+        - acknowledged
+    AlarmRecipient:
+      type: object
+      required:
+        - id
+        - name
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        status:
+          $ref: "#/components/schemas/AlarmDeliveryStatus"
+        acceptedChannel:
+          type: string
+          enum:
+            - sms
+            - push
+          description: The gateway that accepted the alert.
+        acknowledgedAt:
+          type: string
+          format: date-time
+    Alarm:
+      type: object
+      required:
+        - id
+        - kind
+        - state
+        - triggeredAt
+        - receivedAt
+        - recipients
+        - isUnanswered
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/AlarmKind"
+        state:
+          $ref: "#/components/schemas/AlarmState"
+        triggeredAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+        location:
+          $ref: "#/components/schemas/AlarmLocation"
+        recipients:
+          type: array
+          items:
+            $ref: "#/components/schemas/AlarmRecipient"
+        isUnanswered:
+          type: boolean
+          description: Nobody has acknowledged after 60 seconds.
+    OpenAlarm:
+      type: object
+      required:
+        - id
+        - kind
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/AlarmKind"
+    OpenAlert:
+      type: object
+      required:
+        - id
+        - kind
+        - isAcknowledged
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/AlarmKind"
+        isAcknowledged:
+          type: boolean
+    OpenAlarms:
+      type: object
+      required:
+        - sent
+        - received
+      properties:
+        sent:
+          type: array
+          items:
+            $ref: "#/components/schemas/OpenAlarm"
+        received:
+          type: array
+          items:
+            $ref: "#/components/schemas/OpenAlert"
+    AlertMeetup:
+      type: object
+      description: A string is empty when the meetup has no such value.
+      required:
+        - startsAt
+        - place
+        - address
+        - partnerName
+        - safeWord
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        place:
+          type: string
+        address:
+          type: string
+        partnerName:
+          type: string
+        safeWord:
+          type: string
+    Alert:
+      type: object
+      description: An ended alert has no location and no meetup.
+      required:
+        - id
+        - senderName
+        - kind
+        - state
+        - triggeredAt
+        - isDelayed
+      properties:
+        id:
+          type: string
+          format: uuid
+        senderName:
+          type: string
+        kind:
+          $ref: "#/components/schemas/AlarmKind"
+        state:
+          $ref: "#/components/schemas/AlarmState"
+        triggeredAt:
+          type: string
+          format: date-time
+        isDelayed:
+          type: boolean
+          description: The alarm reached the server well after it was triggered.
+        resolvedAt:
+          type: string
+          format: date-time
+        acknowledgedAt:
+          type: string
+          format: date-time
+        location:
+          $ref: "#/components/schemas/AlarmLocation"
+        meetup:
+          $ref: "#/components/schemas/AlertMeetup"
     Problem:
       type: object
       required:
@@ -648,6 +1137,57 @@ components:
           format: double
           minimum: -180
           maximum: 180
+    TrustedFriendInput:
+      type: object
+      required:
+        - name
+        - phone
+      properties:
+        name:
+          type: string
+          maxLength: 40
+        phone:
+          type: string
+          maxLength: 60
+          description: Any common spelling. A national number is read as German.
+    TrustedFriendStatus:
+      type: string
+      description: How alerts reach the friend. While a connection is pending, they go by SMS.
+      enum:
+        - sms
+        - connectionPending
+        - connected
+        - optedOut
+    TrustedFriend:
+      type: object
+      required:
+        - id
+        - name
+        - phone
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+        status:
+          $ref: "#/components/schemas/TrustedFriendStatus"
+        memberId:
+          type: string
+          format: uuid
+        pendingMemberName:
+          type: string
+          description: The approved name of the account that awaits confirmation.
+    FriendConnectionRequest:
+      type: object
+      required:
+        - ownerName
+      properties:
+        ownerName:
+          type: string
     OwnPhoto:
       type: object
       required:

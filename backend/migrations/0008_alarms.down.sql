@@ -1,1 +1,1 @@
-DROP TABLE trusted_friends;
+DROP TABLE alarm_recipients, alarm_requests, alarms, friend_opt_outs, trusted_friends;

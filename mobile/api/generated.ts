@@ -1,6 +1,10 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
     "Me",
+    "Alarms",
+    "Alerts",
+    "Timeline",
+    "Friends",
     "Profile",
     "Member",
     "Reports",
@@ -19,6 +23,64 @@ const injectedRtkApi = api
             getMe: build.query<GetMeApiResponse, GetMeApiArg>({
                 query: () => ({ url: `/me` }),
                 providesTags: ["Me"],
+            }),
+            listOpenAlarms: build.query<
+                ListOpenAlarmsApiResponse,
+                ListOpenAlarmsApiArg
+            >({
+                query: () => ({ url: `/alarms` }),
+                providesTags: ["Alarms", "Alerts"],
+            }),
+            createAlarm: build.mutation<
+                CreateAlarmApiResponse,
+                CreateAlarmApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/alarms`,
+                    method: "POST",
+                    body: queryArg.alarmInput,
+                }),
+                invalidatesTags: ["Alarms", "Timeline"],
+            }),
+            getAlarm: build.query<GetAlarmApiResponse, GetAlarmApiArg>({
+                query: (queryArg) => ({
+                    url: `/alarms/${encodeURIComponent(String(queryArg.id))}`,
+                }),
+                providesTags: ["Alarms"],
+            }),
+            updateAlarmLocation: build.mutation<
+                UpdateAlarmLocationApiResponse,
+                UpdateAlarmLocationApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/alarms/${encodeURIComponent(String(queryArg.id))}/location`,
+                    method: "PUT",
+                    body: queryArg.alarmLocationUpdate,
+                }),
+                invalidatesTags: ["Alarms"],
+            }),
+            endAlarm: build.mutation<EndAlarmApiResponse, EndAlarmApiArg>({
+                query: (queryArg) => ({
+                    url: `/alarms/${encodeURIComponent(String(queryArg.id))}/end`,
+                    method: "POST",
+                }),
+                invalidatesTags: ["Alarms", "Timeline"],
+            }),
+            getAlert: build.query<GetAlertApiResponse, GetAlertApiArg>({
+                query: (queryArg) => ({
+                    url: `/alerts/${encodeURIComponent(String(queryArg.id))}`,
+                }),
+                providesTags: ["Alerts"],
+            }),
+            acknowledgeAlert: build.mutation<
+                AcknowledgeAlertApiResponse,
+                AcknowledgeAlertApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/alerts/${encodeURIComponent(String(queryArg.id))}/acknowledgement`,
+                    method: "POST",
+                }),
+                invalidatesTags: ["Alerts"],
             }),
             requestSignInCode: build.mutation<
                 RequestSignInCodeApiResponse,
@@ -69,6 +131,66 @@ const injectedRtkApi = api
                     providesTags: [],
                 },
             ),
+            listTrustedFriends: build.query<
+                ListTrustedFriendsApiResponse,
+                ListTrustedFriendsApiArg
+            >({
+                query: () => ({ url: `/trusted-friends` }),
+                providesTags: ["Friends"],
+            }),
+            createTrustedFriend: build.mutation<
+                CreateTrustedFriendApiResponse,
+                CreateTrustedFriendApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/trusted-friends`,
+                    method: "POST",
+                    body: queryArg.trustedFriendInput,
+                }),
+                invalidatesTags: ["Friends"],
+            }),
+            deleteTrustedFriend: build.mutation<
+                DeleteTrustedFriendApiResponse,
+                DeleteTrustedFriendApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/trusted-friends/${encodeURIComponent(String(queryArg.id))}`,
+                    method: "DELETE",
+                }),
+                invalidatesTags: ["Friends"],
+            }),
+            resendFriendIntroduction: build.mutation<
+                ResendFriendIntroductionApiResponse,
+                ResendFriendIntroductionApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/trusted-friends/${encodeURIComponent(String(queryArg.id))}/introduction`,
+                    method: "POST",
+                }),
+                invalidatesTags: ["Friends"],
+            }),
+            decideFriendConnection: build.mutation<
+                DecideFriendConnectionApiResponse,
+                DecideFriendConnectionApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/trusted-friends/${encodeURIComponent(String(queryArg.id))}/connection`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Friends"],
+            }),
+            requestFriendConnection: build.mutation<
+                RequestFriendConnectionApiResponse,
+                RequestFriendConnectionApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/friend-connections`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Friends"],
+            }),
             uploadPhoto: build.mutation<
                 UploadPhotoApiResponse,
                 UploadPhotoApiArg
@@ -278,6 +400,36 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetMeApiResponse = /** status 200 The caller's account. */ Me;
 export type GetMeApiArg = void;
+export type ListOpenAlarmsApiResponse =
+    /** status 200 Alarms whose links have not expired. */ OpenAlarms;
+export type ListOpenAlarmsApiArg = void;
+export type CreateAlarmApiResponse =
+    /** status 201 The alarm. After a merge, its ID differs from the request's. */ Alarm;
+export type CreateAlarmApiArg = {
+    alarmInput: AlarmInput;
+};
+export type GetAlarmApiResponse =
+    /** status 200 One of the caller's alarms. */ Alarm;
+export type GetAlarmApiArg = {
+    id: string;
+};
+export type UpdateAlarmLocationApiResponse = unknown;
+export type UpdateAlarmLocationApiArg = {
+    id: string;
+    alarmLocationUpdate: AlarmLocationUpdate;
+};
+export type EndAlarmApiResponse = unknown;
+export type EndAlarmApiArg = {
+    id: string;
+};
+export type GetAlertApiResponse = /** status 200 The alert. */ Alert;
+export type GetAlertApiArg = {
+    id: string;
+};
+export type AcknowledgeAlertApiResponse = unknown;
+export type AcknowledgeAlertApiArg = {
+    id: string;
+};
 export type RequestSignInCodeApiResponse = unknown;
 export type RequestSignInCodeApiArg = {
     body: {
@@ -305,6 +457,36 @@ export type GetReadinessApiResponse = unknown;
 export type GetReadinessApiArg = void;
 export type GetLivenessApiResponse = unknown;
 export type GetLivenessApiArg = void;
+export type ListTrustedFriendsApiResponse =
+    /** status 200 The caller's friends, oldest first. */ TrustedFriend[];
+export type ListTrustedFriendsApiArg = void;
+export type CreateTrustedFriendApiResponse =
+    /** status 201 The friend, with her number in E.164 format. */ TrustedFriend;
+export type CreateTrustedFriendApiArg = {
+    trustedFriendInput: TrustedFriendInput;
+};
+export type DeleteTrustedFriendApiResponse = unknown;
+export type DeleteTrustedFriendApiArg = {
+    id: string;
+};
+export type ResendFriendIntroductionApiResponse = unknown;
+export type ResendFriendIntroductionApiArg = {
+    id: string;
+};
+export type DecideFriendConnectionApiResponse = unknown;
+export type DecideFriendConnectionApiArg = {
+    id: string;
+    body: {
+        isConfirmed: boolean;
+    };
+};
+export type RequestFriendConnectionApiResponse =
+    /** status 200 The request awaits the owner's confirmation. */ FriendConnectionRequest;
+export type RequestFriendConnectionApiArg = {
+    body: {
+        token: string;
+    };
+};
 export type UploadPhotoApiResponse =
     /** status 201 The photo, last in the caller's order. */ OwnPhoto;
 export type UploadPhotoApiArg = {
@@ -438,6 +620,107 @@ export type Problem = {
     code: string;
     /** Technical description for developers. */
     detail: string;
+};
+export type AlarmKind = "manual" | "test" | "timer";
+export type OpenAlarm = {
+    id: string;
+    kind: AlarmKind;
+};
+export type OpenAlert = {
+    id: string;
+    kind: AlarmKind;
+    isAcknowledged: boolean;
+};
+export type OpenAlarms = {
+    sent: OpenAlarm[];
+    received: OpenAlert[];
+};
+export type AlarmState = "sent" | "resolved";
+export type AlarmLocation = {
+    lat: number;
+    lng: number;
+    accuracyMeters?: number;
+    measuredAt: string;
+    ageSeconds: number;
+};
+export type AlarmDeliveryStatus =
+    "pending" | "accepted" | "failed" | "acknowledged";
+export type AlarmRecipient = {
+    id: string;
+    name: string;
+    status: AlarmDeliveryStatus;
+    /** The gateway that accepted the alert. */
+    acceptedChannel?: "sms" | "push";
+    acknowledgedAt?: string;
+};
+export type Alarm = {
+    id: string;
+    kind: AlarmKind;
+    state: AlarmState;
+    triggeredAt: string;
+    receivedAt: string;
+    resolvedAt?: string;
+    location?: AlarmLocation;
+    recipients: AlarmRecipient[];
+    /** Nobody has acknowledged after 60 seconds. */
+    isUnanswered: boolean;
+};
+export type AlarmDeviceTime = string | null;
+export type AlarmLocationInput = {
+    lat?: number | null;
+    lng?: number | null;
+    accuracyMeters?: number | null;
+    measuredAt?: AlarmDeviceTime;
+} | null;
+export type AlarmInput = {
+    id: string;
+    isTest?: boolean;
+    triggeredAt?: AlarmDeviceTime;
+    sentAt?: AlarmDeviceTime;
+    location?: AlarmLocationInput;
+};
+export type AlarmLocationUpdate = {
+    sentAt?: AlarmDeviceTime;
+    location: AlarmLocationInput;
+};
+export type AlertMeetup = {
+    startsAt: string;
+    place: string;
+    address: string;
+    partnerName: string;
+    safeWord: string;
+};
+export type Alert = {
+    id: string;
+    senderName: string;
+    kind: AlarmKind;
+    state: AlarmState;
+    triggeredAt: string;
+    /** The alarm reached the server well after it was triggered. */
+    isDelayed: boolean;
+    resolvedAt?: string;
+    acknowledgedAt?: string;
+    location?: AlarmLocation;
+    meetup?: AlertMeetup;
+};
+export type TrustedFriendStatus =
+    "sms" | "connectionPending" | "connected" | "optedOut";
+export type TrustedFriend = {
+    id: string;
+    name: string;
+    phone: string;
+    status: TrustedFriendStatus;
+    memberId?: string;
+    /** The approved name of the account that awaits confirmation. */
+    pendingMemberName?: string;
+};
+export type TrustedFriendInput = {
+    name: string;
+    /** Any common spelling. A national number is read as German. */
+    phone: string;
+};
+export type FriendConnectionRequest = {
+    ownerName: string;
 };
 export type ReviewStatus = "pending" | "approved" | "rejected";
 export type OwnPhoto = {
@@ -581,12 +864,25 @@ export type VenueSafeWord = {
 };
 export const {
     useGetMeQuery,
+    useListOpenAlarmsQuery,
+    useCreateAlarmMutation,
+    useGetAlarmQuery,
+    useUpdateAlarmLocationMutation,
+    useEndAlarmMutation,
+    useGetAlertQuery,
+    useAcknowledgeAlertMutation,
     useRequestSignInCodeMutation,
     useVerifySignInCodeMutation,
     useRevokeSessionMutation,
     useRevokeAllSessionsMutation,
     useGetReadinessQuery,
     useGetLivenessQuery,
+    useListTrustedFriendsQuery,
+    useCreateTrustedFriendMutation,
+    useDeleteTrustedFriendMutation,
+    useResendFriendIntroductionMutation,
+    useDecideFriendConnectionMutation,
+    useRequestFriendConnectionMutation,
     useUploadPhotoMutation,
     useDeletePhotoMutation,
     useReorderPhotosMutation,

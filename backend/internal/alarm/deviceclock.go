@@ -1,0 +1,48 @@
+package alarm
+
+import (
+	"math"
+	"time"
+
+	"isara/backend/internal/api"
+)
+
+// maxDeviceTimeAge is the age beyond which a device time is taken for a wrong clock.
+const maxDeviceTimeAge = 30 * 24 * time.Hour
+
+// deviceClock converts the times of one request to the server's clock. It never fails.
+type deviceClock struct {
+	now time.Time
+	// sentAt is the device's reading at now.
+	sentAt time.Time
+}
+
+func newDeviceClock(now time.Time, sentAt *string) deviceClock {
+	if parsed, ok := parseTime(sentAt); ok {
+		return deviceClock{now: now, sentAt: parsed}
+	}
+	return deviceClock{now: now, sentAt: now}
+}
+
+// correctTime never returns a future time, and returns fallback for a missing or implausible one.
+func (c deviceClock) correctTime(deviceTime *string, fallback time.Time) time.Time {
+	parsed, ok := parseTime(deviceTime)
+	age := c.sentAt.Sub(parsed)
+	if !ok || age > maxDeviceTimeAge {
+		return fallback
+	}
+	return c.now.Add(-max(age, 0))
+}
+
+func parseTime(value *string) (time.Time, bool) {
+	if value == nil {
+		return time.Time{}, false
+	}
+	parsed, err := time.Parse(time.RFC3339, *value)
+	return parsed, err == nil
+}
+
+func hasValidCoordinates(location *api.AlarmLocationInput) bool {
+	return location != nil && location.Lat != nil && location.Lng != nil &&
+		math.Abs(*location.Lat) <= 90 && math.Abs(*location.Lng) <= 180
+}
