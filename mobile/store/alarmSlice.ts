@@ -1,4 +1,4 @@
-import { api, type OpenAlarms, type TrustedFriend } from "@/api/generated";
+import { api, type TrustedFriend } from "@/api/generated";
 import {
     combineReducers,
     createSlice,
@@ -173,9 +173,3 @@ export function selectHasUnsentAlarm(state: RootState): boolean {
 
 export const selectStoredFriends = (state: RootState) =>
     state.alarm.friends.items;
-
-const selectOpenAlarmsQuery = api.endpoints.listOpenAlarms.select();
-
-/** The server's list, which AlarmTasks keeps current. */
-export const selectOpenAlarms = (state: RootState): OpenAlarms | undefined =>
-    selectOpenAlarmsQuery(state).data;
