@@ -1,5 +1,84 @@
 import type * as en from "../en/venues";
 
-export const venues: typeof en.venues = {};
+export const venues: typeof en.venues = {
+    search: "Lokale suchen",
+    clearSearch: "Suche löschen",
+    openNow: "Jetzt offen",
+    showMap: "Karte zeigen",
+    showList: "Liste zeigen",
+    showAll: "Alle Lokale zeigen",
+    locationOff: "Mit Standort siehst du, was nah ist.",
+    allowLocation: "Erlauben",
+    noMatchTitle: "Kein Lokal passt",
+    noMatchMessage:
+        "Versuch einen anderen Namen oder schalte einen Filter aus.",
+    emptyTitle: "Noch keine sicheren Lokale",
+    emptyMessage:
+        "Hier erscheinen unsere Partner-Cafés, -Bars und -Restaurants. Triff dich bis dahin an einem belebten Ort, den du kennst.",
+    categories: {
+        cafe: "Café",
+        bar: "Bar",
+        restaurant: "Restaurant",
+    },
+    certified: "Zertifiziertes sicheres Lokal",
+    openUntil: "Geöffnet bis %{time}",
+    closedUntil: "Geschlossen bis %{time}",
+    alwaysOpen: "Durchgehend geöffnet",
+    closed: "Geschlossen",
+    openingHours: "Öffnungszeiten",
+    weekdays: {
+        monday: "Montag",
+        tuesday: "Dienstag",
+        wednesday: "Mittwoch",
+        thursday: "Donnerstag",
+        friday: "Freitag",
+        saturday: "Samstag",
+        sunday: "Sonntag",
+    },
+    planMeetup: "Treffen hier planen",
+    checkIn: "Einchecken",
+    verifyToPlan: "Ausweis bestätigen und treffen",
+    safeWord: {
+        title: "Codewort",
+        badge: "Codewort möglich",
+        explainBadge: "Codewort möglich. Was heißt das?",
+        explanation:
+            "Hier kannst du um Hilfe bitten, ohne dass es auffällt. Verifizierte Mitglieder finden das Wort auf der Seite des Lokals.",
+        gotIt: "Verstanden",
+        rowTitle: "Codewort in diesem Lokal",
+        show: "Zum Anzeigen tippen",
+        hide: "Zum Verbergen tippen",
+        verifyToShow: "Bestätige deinen Ausweis, um es zu sehen",
+        usage: "Sag es jemandem vom Personal. Bei Gefahr ruf die 112.",
+        unsupported:
+            "Dieses Lokal hat kein Codewort. Du kannst das Personal trotzdem jederzeit um Hilfe bitten.",
+        steps: {
+            ask: {
+                title: "Sag es dem Personal",
+                body: "An der Theke, abseits von deinem Date. Du musst nichts erklären.",
+            },
+            help: {
+                title: "Man nimmt dich beiseite",
+                body: "Das Team kann ein Taxi, eine Vertrauensperson oder die 112 rufen und hilft dir hinaus.",
+            },
+            privacy: {
+                title: "Isara sagt es niemandem",
+                body: "Dein Date sieht nicht, ob du es angesehen oder benutzt hast.",
+            },
+        },
+    },
+};
 
-export const venuesErrors: typeof en.venuesErrors = {};
+export const venuesErrors: typeof en.venuesErrors = {
+    venue_inactive: "Dieses Lokal ist kein Partner mehr.",
+    venue_code_unreadable:
+        "Das ist kein Check-in-Code von Isara. Scanne den Code an der Theke oder tippe seine sechs Ziffern ein.",
+    venue_code_other_venue:
+        "Dieser Code gehört zu einem anderen Lokal als dein Treffen.",
+    venue_code_stale:
+        "Dieser Code ist abgelaufen. Er wechselt jede Minute, nimm also den, der jetzt angezeigt wird.",
+    venue_code_wrong:
+        "Die Ziffern stimmen nicht. Schau auf die Anzeige im Lokal und versuch es noch einmal.",
+    safe_word_unsupported:
+        "Dieses Lokal hat kein Codewort. Bitte das Personal direkt um Hilfe.",
+};

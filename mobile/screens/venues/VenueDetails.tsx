@@ -1,0 +1,98 @@
+import type { Venue } from "@/api/generated";
+import { Badge } from "@/components/Badge/Badge";
+import { Banner } from "@/components/Banner/Banner";
+import { ListCard } from "@/components/Card/Card";
+import { ChipGroup } from "@/components/Chip/Chip";
+import { ListRow } from "@/components/ListRow/ListRow";
+import { Section } from "@/components/Section/Section";
+import { Text } from "@/components/Text/Text";
+import { useDevicePosition } from "@/hooks/useDevicePosition";
+import { useIsVerified } from "@/hooks/useIsVerified";
+import { useTranslation } from "@/localization/useTranslation";
+import { spacing } from "@/theme";
+import { computeDistanceKm } from "@/utils/geo";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { MapPreview } from "./MapPreview";
+import { OpeningHoursCard } from "./OpeningHoursCard";
+import { SafeWordReveal } from "./SafeWordReveal";
+import { SafeWordSteps } from "./SafeWordSteps";
+import { formatOpenState, formatVenueSummary } from "./venueFormat";
+
+export function VenueDetails({ venue }: { venue: Venue }) {
+    const { t, locale } = useTranslation();
+    const { position } = useDevicePosition();
+    const distanceKm = position && computeDistanceKm(position, venue.location);
+    return (
+        <>
+            <MapPreview
+                center={venue.location}
+                spanKm={1}
+                markers={[venue]}
+                selectedMarkerId={venue.id}
+                userPosition={position}
+            />
+            <View style={styles.heading}>
+                <Text variant="title">{venue.name}</Text>
+                <Text color="textMuted">
+                    {formatVenueSummary({ ...venue, distanceKm }, t, locale)}
+                </Text>
+                <Text selectable>{venue.address}</Text>
+            </View>
+            {venue.isActive ? (
+                <PartnerDetails venue={venue} />
+            ) : (
+                <Banner tone="warning" message={t("errors.venue_inactive")} />
+            )}
+        </>
+    );
+}
+
+function PartnerDetails({ venue }: { venue: Venue }) {
+    const { t } = useTranslation();
+    return (
+        <>
+            <ChipGroup>
+                <Badge icon="verified" label={t("venues.certified")} />
+                <Badge
+                    icon="schedule"
+                    tone={venue.isOpen ? "info" : "warning"}
+                    label={formatOpenState(venue, t)}
+                />
+            </ChipGroup>
+            {venue.safeWordSupported ? (
+                <SafeWordSection venueId={venue.id} />
+            ) : (
+                <Banner message={t("venues.safeWord.unsupported")} />
+            )}
+            <Section title={t("venues.openingHours")}>
+                <OpeningHoursCard periods={venue.openingHours} />
+            </Section>
+        </>
+    );
+}
+
+function SafeWordSection({ venueId }: { venueId: string }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const isVerified = useIsVerified();
+    return (
+        <Section title={t("venues.safeWord.badge")}>
+            <ListCard>
+                {isVerified ? (
+                    <SafeWordReveal venueId={venueId} />
+                ) : (
+                    <ListRow
+                        icon="storefront"
+                        title={t("venues.safeWord.rowTitle")}
+                        subtitle={t("venues.safeWord.verifyToShow")}
+                        onPress={() => navigation.navigate("Verification")}
+                    />
+                )}
+                <SafeWordSteps />
+            </ListCard>
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({ heading: { gap: spacing.xs } });

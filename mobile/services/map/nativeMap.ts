@@ -1,3 +1,0 @@
-import type { MapService } from "./MapService";
-
-export const nativeMap: MapService = {};
