@@ -4,6 +4,7 @@ import {
     createSlice,
     type PayloadAction,
 } from "@reduxjs/toolkit";
+import type { RootState } from "./createStore";
 import { accountDataCleared, sessionExpired } from "./sessionActions";
 
 export interface TargetMember {
@@ -21,7 +22,11 @@ export type MemberActionSheet =
           error: unknown;
       };
 
-const initialState: { sheet: MemberActionSheet | null } = { sheet: null };
+/** A queue, so that a failed block cannot replace a report sheet with unsent text. */
+const initialState: { sheets: MemberActionSheet[] } = { sheets: [] };
+
+const isSameSheet = (first: MemberActionSheet, second: MemberActionSheet) =>
+    first.kind === second.kind && first.member.id === second.member.id;
 
 /** Dispatched when the server has stored a block, so that other slices drop what they hold about the member. */
 export const memberBlocked = createAction<{ userId: string }>(
@@ -32,11 +37,14 @@ const moderationSlice = createSlice({
     name: "moderation",
     initialState,
     reducers: {
-        memberSheetOpened: (
-            _state,
-            action: PayloadAction<MemberActionSheet>,
-        ) => ({ sheet: action.payload }),
-        memberSheetClosed: () => initialState,
+        memberSheetOpened(state, action: PayloadAction<MemberActionSheet>) {
+            if (!state.sheets.some((sheet) => isSameSheet(sheet, action.payload))) {
+                state.sheets.push(action.payload);
+            }
+        },
+        memberSheetClosed(state, action: PayloadAction<MemberActionSheet>) {
+            state.sheets = state.sheets.filter((sheet) => !isSameSheet(sheet, action.payload));
+        },
     },
     extraReducers: (builder) =>
         builder
@@ -47,3 +55,5 @@ const moderationSlice = createSlice({
 export const { memberSheetOpened, memberSheetClosed } = moderationSlice.actions;
 
 export const moderationReducer = moderationSlice.reducer;
+
+export const selectMemberSheets = (state: RootState) => state.moderation.sheets;

@@ -1,3 +1,5 @@
+import { MemberActionSheets } from "@/screens/moderation/MemberActionSheets";
+
 export function ModerationTasks() {
-    return null;
+    return <MemberActionSheets />;
 }

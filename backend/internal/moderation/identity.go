@@ -11,18 +11,9 @@ import (
 // ApplyIdentityRestrictions carries bans and blocks over from accounts with the same email or person hash.
 // Call it after onboarding and after an ID result is stored.
 func (s *Service) ApplyIdentityRestrictions(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
-	return s.ApplyPersonRestrictions(ctx, tx, userID, nil)
-}
-
-// ApplyPersonRestrictions is ApplyIdentityRestrictions for a personHash that the users row cannot hold,
-// because another account has it. A nil personHash selects the hash in the users row.
-func (s *Service) ApplyPersonRestrictions(ctx context.Context, tx *database.Tx, userID uuid.UUID, personHash []byte) error {
 	user, err := tx.GetUser(ctx, userID)
 	if err != nil {
 		return err
-	}
-	if personHash != nil {
-		user.PersonHash = personHash
 	}
 	if err := s.recorder.RecordIdentity(ctx, tx, user); err != nil {
 		return err
