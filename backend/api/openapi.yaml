@@ -19,6 +19,93 @@ paths:
                 $ref: "#/components/schemas/Me"
         default:
           $ref: "#/components/responses/Problem"
+  /me/onboarding:
+    post:
+      operationId: completeOnboarding
+      summary: Stores the date of birth. An age under 18 gets 403 `underage`, which is final for the email address.
+      tags:
+        - Me
+      x-access: session
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - dateOfBirth
+                - disclaimerAccepted
+              properties:
+                dateOfBirth:
+                  type: string
+                  format: date
+                disclaimerAccepted:
+                  type: boolean
+      responses:
+        "200":
+          description: The caller's account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/locale:
+    put:
+      operationId: setLocale
+      summary: Sets the language of pushes, and of SMS sent on the caller's behalf.
+      tags:
+        - Me
+      x-access: session
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - locale
+              properties:
+                locale:
+                  $ref: "#/components/schemas/Locale"
+      responses:
+        "204":
+          description: Stored.
+        default:
+          $ref: "#/components/responses/Problem"
+  /verify/start:
+    post:
+      operationId: startVerification
+      summary: Records the caller's consent, starts an ID check and sets idStatus to pending.
+      tags:
+        - Me
+      x-access: member
+      responses:
+        "200":
+          description: The provider's session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IDCheckSession"
+        default:
+          $ref: "#/components/responses/Problem"
+  /verify/callback:
+    post:
+      operationId: receiveVerificationCallback
+      summary: Takes the ID provider's result, signed according to Standard Webhooks. See docs/accounts.md.
+      x-access: public
+      requestBody:
+        required: true
+        content:
+          "*/*":
+            schema:
+              type: string
+              format: binary
+      responses:
+        "204":
+          description: Applied, or ignored as a duplicate, as outdated or as the check of a deleted account.
+        default:
+          $ref: "#/components/responses/Problem"
   /alarms:
     get:
       operationId: listOpenAlarms
@@ -798,6 +885,26 @@ components:
         - pending
         - verified
         - failed
+    IDFailureReason:
+      type: string
+      enum:
+        - rejected
+        - expired
+        - duplicate
+        - mismatch
+        - reversed
+    IDCheckSession:
+      type: object
+      required:
+        - url
+        - returnUrl
+      properties:
+        url:
+          type: string
+          description: Opens in the in-app browser.
+        returnUrl:
+          type: string
+          description: The deep link to which the provider redirects.
     AccountState:
       type: string
       enum:
@@ -830,6 +937,8 @@ components:
           $ref: "#/components/schemas/AccountState"
         idStatus:
           $ref: "#/components/schemas/IDStatus"
+        idFailureReason:
+          $ref: "#/components/schemas/IDFailureReason"
         trialEndsAt:
           type: string
           format: date-time

@@ -7,14 +7,19 @@ CREATE TABLE users (
     disclaimer_accepted_at timestamptz,
     is_underage boolean NOT NULL DEFAULT false,
     id_status text NOT NULL DEFAULT 'none' CHECK (id_status IN ('none', 'pending', 'verified', 'failed')),
-    -- Keyed hash of the ID provider's person identifier.
-    person_hash bytea UNIQUE,
+    -- Set while id_status is 'failed'.
+    id_failure_reason text CHECK (id_failure_reason IN ('rejected', 'expired', 'duplicate', 'mismatch', 'reversed')),
+    -- Keyed hash of the ID provider's person identifier. A refused duplicate account has it too, so bans reach it.
+    person_hash bytea,
     role text NOT NULL DEFAULT 'member' CHECK (role IN ('member', 'moderator')),
     is_banned boolean NOT NULL DEFAULT false,
     ban_reason text,
     created_at timestamptz NOT NULL,
     trial_ends_at timestamptz NOT NULL
 );
+CREATE INDEX users_person_hash_idx ON users (person_hash);
+CREATE UNIQUE INDEX users_verified_person_idx ON users (person_hash) WHERE id_status = 'verified';
+CREATE INDEX users_pending_id_check_idx ON users (id) WHERE id_status = 'pending';
 
 CREATE TABLE sessions (
     id uuid PRIMARY KEY,

@@ -24,6 +24,43 @@ const injectedRtkApi = api
                 query: () => ({ url: `/me` }),
                 providesTags: ["Me"],
             }),
+            completeOnboarding: build.mutation<
+                CompleteOnboardingApiResponse,
+                CompleteOnboardingApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/me/onboarding`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Me"],
+            }),
+            setLocale: build.mutation<SetLocaleApiResponse, SetLocaleApiArg>({
+                query: (queryArg) => ({
+                    url: `/me/locale`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Me"],
+            }),
+            startVerification: build.mutation<
+                StartVerificationApiResponse,
+                StartVerificationApiArg
+            >({
+                query: () => ({ url: `/verify/start`, method: "POST" }),
+                invalidatesTags: ["Me"],
+            }),
+            receiveVerificationCallback: build.mutation<
+                ReceiveVerificationCallbackApiResponse,
+                ReceiveVerificationCallbackApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/verify/callback`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [],
+            }),
             listOpenAlarms: build.query<
                 ListOpenAlarmsApiResponse,
                 ListOpenAlarmsApiArg
@@ -400,6 +437,27 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetMeApiResponse = /** status 200 The caller's account. */ Me;
 export type GetMeApiArg = void;
+export type CompleteOnboardingApiResponse =
+    /** status 200 The caller's account. */ Me;
+export type CompleteOnboardingApiArg = {
+    body: {
+        dateOfBirth: string;
+        disclaimerAccepted: boolean;
+    };
+};
+export type SetLocaleApiResponse = unknown;
+export type SetLocaleApiArg = {
+    body: {
+        locale: Locale;
+    };
+};
+export type StartVerificationApiResponse =
+    /** status 200 The provider's session. */ IdCheckSession;
+export type StartVerificationApiArg = void;
+export type ReceiveVerificationCallbackApiResponse = unknown;
+export type ReceiveVerificationCallbackApiArg = {
+    body: Blob;
+};
 export type ListOpenAlarmsApiResponse =
     /** status 200 Alarms whose links have not expired. */ OpenAlarms;
 export type ListOpenAlarmsApiArg = void;
@@ -597,12 +655,15 @@ export type GetVenueSafeWordApiArg = {
 export type Locale = "de" | "en";
 export type AccountState = "onboarding" | "underage" | "banned" | "active";
 export type IdStatus = "none" | "pending" | "verified" | "failed";
+export type IdFailureReason =
+    "rejected" | "expired" | "duplicate" | "mismatch" | "reversed";
 export type Me = {
     id: string;
     email: string;
     locale: Locale;
     accountState: AccountState;
     idStatus: IdStatus;
+    idFailureReason?: IdFailureReason;
     trialEndsAt: string;
     /** The trial has ended without verification. */
     isLocked: boolean;
@@ -620,6 +681,12 @@ export type Problem = {
     code: string;
     /** Technical description for developers. */
     detail: string;
+};
+export type IdCheckSession = {
+    /** Opens in the in-app browser. */
+    url: string;
+    /** The deep link to which the provider redirects. */
+    returnUrl: string;
 };
 export type AlarmKind = "manual" | "test" | "timer";
 export type OpenAlarm = {
@@ -864,6 +931,10 @@ export type VenueSafeWord = {
 };
 export const {
     useGetMeQuery,
+    useCompleteOnboardingMutation,
+    useSetLocaleMutation,
+    useStartVerificationMutation,
+    useReceiveVerificationCallbackMutation,
     useListOpenAlarmsQuery,
     useCreateAlarmMutation,
     useGetAlarmQuery,

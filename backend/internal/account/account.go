@@ -8,16 +8,19 @@ import (
 	"isara/backend/internal/auth"
 	"isara/backend/internal/calendar"
 	"isara/backend/internal/core"
+	"isara/backend/internal/database"
+	"isara/backend/internal/moderation"
 )
 
 // Service manages the caller's own account.
 type Service struct {
 	core.Dependencies
+	moderation *moderation.Service
 }
 
 // NewService returns a Service.
-func NewService(dependencies core.Dependencies) *Service {
-	return &Service{Dependencies: dependencies}
+func NewService(dependencies core.Dependencies, moderationService *moderation.Service) *Service {
+	return &Service{Dependencies: dependencies, moderation: moderationService}
 }
 
 // GetMe returns the caller's account.
@@ -28,20 +31,26 @@ func (s *Service) GetMe(ctx context.Context, caller auth.Caller) (api.Me, error)
 	}
 	now := s.Clock.Now()
 	me := api.Me{
-		ID:            caller.ID,
-		Email:         caller.Email,
-		Locale:        api.Locale(caller.Locale),
-		AccountState:  caller.GetAccountState(),
-		IDStatus:      api.IDStatus(caller.IDStatus),
-		TrialEndsAt:   caller.TrialEndsAt,
-		IsLocked:      caller.IsLocked(now),
-		Role:          api.MeRole(caller.Role),
-		HasProfile:    hasProfile,
-		BanReason:     caller.BanReason,
-		OperatorEmail: s.Config.OperatorEmail,
+		ID:              caller.ID,
+		Email:           caller.Email,
+		Locale:          api.Locale(caller.Locale),
+		AccountState:    caller.GetAccountState(),
+		IDStatus:        api.IDStatus(caller.IDStatus),
+		IDFailureReason: (*api.IDFailureReason)(caller.IDFailureReason),
+		TrialEndsAt:     caller.TrialEndsAt,
+		IsLocked:        caller.IsLocked(now),
+		Role:            api.MeRole(caller.Role),
+		HasProfile:      hasProfile,
+		BanReason:       caller.BanReason,
+		OperatorEmail:   s.Config.OperatorEmail,
 	}
 	if caller.DateOfBirth != nil {
 		me.Age = new(calendar.ComputeAge(*caller.DateOfBirth, now))
 	}
 	return me, nil
+}
+
+// SetLocale sets the language of the caller's notifications.
+func (s *Service) SetLocale(ctx context.Context, caller auth.Caller, locale api.Locale) error {
+	return s.DB.SetUserLocale(ctx, database.SetUserLocaleParams{ID: caller.ID, Locale: string(locale)})
 }

@@ -60,8 +60,11 @@ func (c Caller) GetAccountState() api.AccountState {
 	}
 }
 
+// ErrUnderage is the final refusal of an account.
+var ErrUnderage = apperror.New(apperror.Forbidden, "underage", "account was refused as under 18")
+
 var accountStateErrors = map[api.AccountState]error{
-	api.AccountStateUnderage:   apperror.New(apperror.Forbidden, "underage", "account was refused as under 18"),
+	api.AccountStateUnderage:   ErrUnderage,
 	api.AccountStateBanned:     apperror.New(apperror.Forbidden, "banned", "account is banned"),
 	api.AccountStateOnboarding: apperror.New(apperror.Forbidden, "onboarding_required", "onboarding is incomplete"),
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 
+	"isara/backend/internal/api"
 	"isara/backend/internal/apperror"
 	"isara/backend/internal/database"
 )
@@ -66,12 +67,19 @@ func (s *Service) LoadCaller(ctx context.Context, sessionID uuid.UUID) (Caller, 
 
 // RevokeSession ends the caller's session and drops its push token.
 func (s *Service) RevokeSession(ctx context.Context, caller Caller) error {
+	defer s.revalidateSockets(caller.ID)
 	return s.DB.DeleteSession(ctx, caller.SessionID)
 }
 
 // RevokeAllSessions ends every session of the caller.
 func (s *Service) RevokeAllSessions(ctx context.Context, caller Caller) error {
+	defer s.revalidateSockets(caller.ID)
 	return s.DB.DeleteUserSessions(ctx, caller.ID)
+}
+
+// revalidateSockets closes the sockets of a revoked session without waiting for their heartbeat.
+func (s *Service) revalidateSockets(userID uuid.UUID) {
+	s.Hub.Publish(userID, api.Event{Type: api.EventTypeAccount, ResourceID: userID})
 }
 
 // DeleteExpired removes expired sessions and sign-in codes.

@@ -107,6 +107,7 @@ func (s *Service) VerifyCode(ctx context.Context, request SignInRequest, code st
 	now := s.Clock.Now()
 	user, err := s.DB.UpsertUser(ctx, database.UpsertUserParams{
 		ID: uuid.New(), Email: email, Locale: request.Locale, CreatedAt: now, TrialEndsAt: now.Add(TrialDuration),
+		EmailHash: s.Keyring.HashEmail(email),
 	})
 	if err != nil {
 		return "", err

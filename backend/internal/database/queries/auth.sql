@@ -13,8 +13,8 @@ RETURNING code_hash, attempt_count;
 DELETE FROM sign_in_codes WHERE email_hash = $1 AND code_hash = $2;
 
 -- name: UpsertUser :one
-INSERT INTO users (id, email, locale, created_at, trial_ends_at)
-VALUES ($1, $2, $3, $4, $5)
+INSERT INTO users (id, email, locale, created_at, trial_ends_at, is_underage)
+VALUES ($1, $2, $3, $4, $5, EXISTS (SELECT FROM underage_refusals WHERE email_hash = $6))
 ON CONFLICT (email) DO UPDATE SET locale = excluded.locale
 RETURNING *;
 

@@ -1,0 +1,1 @@
+DROP TABLE id_checks, underage_refusals;
