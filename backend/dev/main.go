@@ -14,6 +14,8 @@ import (
 	"os/signal"
 	"syscall"
 
+	"github.com/caarlos0/env/v11"
+	"github.com/jonboulle/clockwork"
 	"github.com/redis/go-redis/v9"
 	"github.com/redis/go-redis/v9/logging"
 
@@ -21,12 +23,13 @@ import (
 	"isara/backend/dev/devserver"
 	"isara/backend/dev/fake"
 	"isara/backend/dev/seed"
+	"isara/backend/internal/companion"
+	"isara/backend/internal/gateway/chatcompletion"
 )
 
 var (
 	isTemporary = flag.Bool("temporary", false, "use a new database and photo directory, and remove both when standard input closes")
 	shouldSeed  = flag.Bool("seed", true, "fill an empty database with fictional members and venues")
-	listenHost  = flag.String("host", "", "interface to listen on; the default, all, lets a phone on the same network connect")
 )
 
 func main() {
@@ -61,17 +64,22 @@ func runServer() error {
 }
 
 func serveRequests(ctx context.Context, environment map[string]string) error {
-	listener, err := net.Listen("tcp", net.JoinHostPort(*listenHost, environment["PORT"]))
+	listener, err := net.Listen("tcp", net.JoinHostPort(environment["LISTEN_HOST"], environment["PORT"]))
 	if err != nil {
 		return fmt.Errorf("listen on PORT: %w", err)
 	}
 	if environment["PUBLIC_URL"] == "" {
 		environment["PUBLIC_URL"] = devserver.FormatLocalURL(listener)
 	}
+	companionModel, err := connectCompanionModel(environment)
+	if err != nil {
+		return err
+	}
 	server, err := devserver.New(ctx, devserver.Options{
-		Environment: environment,
-		Clock:       fake.NewOffsetClock(),
-		Logger:      slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		CompanionModel: companionModel,
+		Environment:    environment,
+		Clock:          fake.NewOffsetClock(),
+		Logger:         slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 	})
 	if err != nil {
 		return err
@@ -87,6 +95,15 @@ func serveRequests(ctx context.Context, environment map[string]string) error {
 		fmt.Printf("Test login: %s (%s)\n", login.Email, login.Description)
 	}
 	return server.Serve(ctx, listener)
+}
+
+// connectCompanionModel returns nil, which selects the scripted model, unless COMPANION_API_URL is set.
+func connectCompanionModel(environment map[string]string) (companion.Model, error) {
+	settings, err := env.ParseAsWithOptions[chatcompletion.Config](env.Options{Environment: environment})
+	if err != nil || settings.URL == "" {
+		return nil, err
+	}
+	return chatcompletion.New(settings, clockwork.NewRealClock())
 }
 
 func pingRedis(ctx context.Context, redisURL string) error {

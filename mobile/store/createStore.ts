@@ -12,7 +12,6 @@ import { persistStore } from "redux-persist";
 import { accountReducer } from "./accountSlice";
 import { alarmReducer } from "./alarmSlice";
 import { chatReducer } from "./chatSlice";
-import { discoverReducer } from "./discoverSlice";
 import { helplinesReducer } from "./helplinesSlice";
 import { meetupsReducer } from "./meetupsSlice";
 import { moderationReducer } from "./moderationSlice";
@@ -20,7 +19,6 @@ import { onboardingReducer } from "./onboardingSlice";
 import { preferencesReducer } from "./preferencesSlice";
 import { profileReducer } from "./profileSlice";
 import { tokenReducer } from "./tokenSlice";
-import { venuesReducer } from "./venuesSlice";
 
 const rootReducer = combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
@@ -29,13 +27,11 @@ const rootReducer = combineReducers({
     preferences: preferencesReducer,
     onboarding: onboardingReducer,
     profile: profileReducer,
-    discover: discoverReducer,
     chat: chatReducer,
     moderation: moderationReducer,
     alarm: alarmReducer,
     helplines: helplinesReducer,
     meetups: meetupsReducer,
-    venues: venuesReducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -18,6 +18,7 @@ import (
 	"isara/backend/internal/database"
 	"isara/backend/internal/httpapi"
 	"isara/backend/internal/keys"
+	"isara/backend/internal/metrics"
 	"isara/backend/internal/notification"
 	"isara/backend/internal/ratelimit"
 	"isara/backend/internal/realtime"
@@ -45,6 +46,7 @@ type App struct {
 	// Services holds each domain service in the handler group that serves it.
 	Services httpapi.Handlers
 	Router   *gin.Engine
+	Metrics  *metrics.Metrics
 
 	adapters    Adapters
 	redisClient *redis.Client
@@ -111,10 +113,13 @@ func (a *App) wireServices() (err error) {
 	if a.Router, err = httpapi.NewRouter(a.Dependencies); err != nil {
 		return err
 	}
+	a.Metrics = metrics.New(a.Outbox)
+	a.Router.Use(a.Metrics.ObserveRequest)
 	a.Services.DB = a.DB
 	a.Services.Auth = auth.NewService(a.Dependencies, a.adapters.Mailer)
 	a.addJob("delete expired sessions and codes", retentionInterval, a.Services.Auth.DeleteExpired)
 	a.addJob("delete expired rate limits", retentionInterval, a.Limiter.DeleteExpired)
+	a.addJob("delete completed pushes", retentionInterval, a.Outbox.DeleteCompleted)
 
 	wireFunctions := []func() error{
 		a.wireProfiles, a.wireSafety, a.wireCompanion, a.wireVenues, a.wireAlarms,

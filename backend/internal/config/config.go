@@ -14,6 +14,8 @@ const minSecretKeyLength = 32
 
 // Config is documented variable by variable in docs/operations.md.
 type Config struct {
+	Host                  string   `env:"LISTEN_HOST"`
+	MetricsAddress        string   `env:"METRICS_ADDRESS"`
 	Port                  int      `env:"PORT,notEmpty"`
 	PublicURL             string   `env:"PUBLIC_URL,notEmpty"`
 	DatabaseURL           string   `env:"DATABASE_URL,notEmpty"`

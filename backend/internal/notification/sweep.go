@@ -96,3 +96,17 @@ func withQueuePool(ctx context.Context, queue Queue) context.Context {
 	}
 	return ctx
 }
+
+// MeasureLag returns how long the oldest due notification of a queue has waited.
+func (o *Outbox) MeasureLag(ctx context.Context, queue Queue) (time.Duration, error) {
+	now := o.options.Clock.Now()
+	oldest, err := o.options.DB.GetOldestDueNotificationTime(withQueuePool(ctx, queue), database.GetOldestDueNotificationTimeParams{
+		Queue: string(queue), Now: now,
+	})
+	return now.Sub(oldest), err
+}
+
+// DeleteCompleted removes the finished pushes whose status nothing reads.
+func (o *Outbox) DeleteCompleted(ctx context.Context) error {
+	return o.options.DB.DeleteCompletedNotifications(ctx, o.options.Clock.Now().Add(-maxDeliveryAge))
+}

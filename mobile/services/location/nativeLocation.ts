@@ -27,6 +27,7 @@ export const nativeLocation: LocationService = {
         toPosition(
             await Location.getCurrentPositionAsync({
                 accuracy: Location.Accuracy.Balanced,
+                mayShowUserSettingsDialog: false,
             }),
         ),
     watchPosition(listener) {

@@ -37,19 +37,16 @@ export async function startDevServer({
     isSeeded = false,
     environment = {},
 } = {}) {
-    const child = spawn(
-        devServerPath,
-        ["-temporary", "-host=127.0.0.1", `-seed=${isSeeded}`],
-        {
-            env: {
-                ...process.env,
-                PORT: "0",
-                DATABASE_POOL_SIZE: "4",
-                DATABASE_ALARM_POOL_SIZE: "2",
-                ...environment,
-            },
+    const child = spawn(devServerPath, ["-temporary", `-seed=${isSeeded}`], {
+        env: {
+            ...process.env,
+            LISTEN_HOST: "127.0.0.1",
+            PORT: "0",
+            DATABASE_POOL_SIZE: "4",
+            DATABASE_ALARM_POOL_SIZE: "2",
+            ...environment,
         },
-    );
+    });
     let errorOutput = "";
     child.stderr.on("data", (chunk) => (errorOutput += chunk));
     const exit = once(child, "exit");

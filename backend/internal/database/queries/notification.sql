@@ -32,8 +32,15 @@ UPDATE notifications SET status = 'cancelled', payload = NULL, completed_at = @n
 WHERE id = ANY(@ids::uuid[]) AND status = 'pending';
 
 -- name: GetOldestDueNotificationTime :one
-SELECT coalesce(min(created_at), @now)::timestamptz FROM notifications
+-- A delayed row counts from its due time until its first attempt.
+SELECT coalesce(min(CASE WHEN attempt_count = 0 THEN next_attempt_at ELSE created_at END), @now)::timestamptz
+FROM notifications
 WHERE status = 'pending' AND queue = @queue AND (attempt_count > 0 OR next_attempt_at <= @now);
+
+-- name: DeleteCompletedNotifications :exec
+-- Alarms and shared meetups read their delivery status from SMS and alarm rows, so those stay.
+DELETE FROM notifications WHERE queue = 'default' AND channel = 'push' AND completed_at <= @completed_before::timestamptz
+    AND fallback_id IS NULL;
 
 -- name: ListPushTokens :many
 SELECT push_tokens.platform, push_tokens.token

@@ -1,7 +1,0 @@
-import { createSlice } from "@reduxjs/toolkit";
-
-export const venuesReducer = createSlice({
-    name: "venues",
-    initialState: {},
-    reducers: {},
-}).reducer;
