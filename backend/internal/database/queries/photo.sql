@@ -26,4 +26,5 @@ UPDATE photos SET review_status = $2, rejection_reason = $3 WHERE id = $1 AND re
 
 -- name: ListUnreferencedStorageKeys :many
 SELECT candidate.storage_key::text FROM unnest(@storage_keys::text[]) AS candidate (storage_key)
-WHERE NOT EXISTS (SELECT FROM photos WHERE photos.storage_key = candidate.storage_key);
+WHERE NOT EXISTS (SELECT FROM photos WHERE photos.storage_key = candidate.storage_key)
+    AND NOT EXISTS (SELECT FROM evidence_photos WHERE evidence_photos.storage_key = candidate.storage_key);
