@@ -13,11 +13,7 @@ import (
 
 // BlockMember hides two members from each other and ends their connection.
 func (s *Service) BlockMember(ctx context.Context, caller auth.Caller, targetID uuid.UUID) error {
-	return s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
-		targetName, err := s.lockTarget(ctx, tx, caller, targetID)
-		if err != nil {
-			return err
-		}
+	return s.runOnTarget(ctx, caller, targetID, func(tx *database.Tx, targetName *string) (err error) {
 		err = tx.CreateBlockRecord(ctx, database.CreateBlockRecordParams{
 			BlockerID: caller.ID, BlockedID: targetID, BlockedName: targetName, CreatedAt: s.Clock.Now(),
 		})

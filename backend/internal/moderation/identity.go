@@ -37,8 +37,7 @@ func (s *Service) carryOverBan(ctx context.Context, tx *database.Tx, userID uuid
 	if err != nil {
 		return err
 	}
-	_, err = s.banAccount(ctx, tx, userID, ban.OriginID, ban.Reason)
-	return err
+	return s.banAccount(ctx, tx, userID, ban.OriginID, ban.Reason)
 }
 
 // EndAllConnections ends every connection of a member and keeps the evidence.

@@ -13,6 +13,8 @@ import (
 	"isara/backend/internal/evidence"
 	"isara/backend/internal/i18n"
 	"isara/backend/internal/notification"
+	"isara/backend/internal/photo"
+	"isara/backend/internal/profile"
 )
 
 const pageSize = 30
@@ -22,14 +24,18 @@ type Service struct {
 	core.Dependencies
 	recorder    evidence.Recorder
 	connections *connection.Service
+	profiles *profile.Service
+	photos *photo.Service
 }
 
 // NewService returns a Service.
-func NewService(dependencies core.Dependencies, connections *connection.Service) *Service {
+func NewService(dependencies core.Dependencies, connections *connection.Service, profiles *profile.Service, photos *photo.Service) *Service {
 	return &Service{
 		Dependencies: dependencies,
 		recorder:     evidence.Recorder{Dependencies: dependencies},
 		connections:  connections,
+profiles: profiles,
+photos: photos,
 	}
 }
 

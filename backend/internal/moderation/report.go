@@ -23,11 +23,7 @@ func (s *Service) CreateReport(ctx context.Context, caller auth.Caller, targetID
 		return api.OwnReport{}, err
 	}
 	var report database.Report
-	err := s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
-		targetName, err := s.lockTarget(ctx, tx, caller, targetID)
-		if err != nil {
-			return err
-		}
+	err := s.runOnTarget(ctx, caller, targetID, func(tx *database.Tx, targetName *string) (err error) {
 		if err := s.captureReportEvidence(ctx, tx, caller.ID, targetID); err != nil {
 			return err
 		}

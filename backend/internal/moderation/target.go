@@ -10,28 +10,46 @@ import (
 	"isara/backend/internal/database"
 )
 
-// lockTarget prepares a report or block: it locks the pair and records both identities. It returns the
-// target's name if the caller may see it. A deleted account is a target only for its past connections.
-func (s *Service) lockTarget(ctx context.Context, tx *database.Tx, caller auth.Caller, targetID uuid.UUID) (*string, error) {
+// runOnTarget runs a report or block in a transaction that holds the pair's lock and has recorded both
+// identities. targetName is nil unless the caller may see it.
+func (s *Service) runOnTarget(ctx context.Context, caller auth.Caller, targetID uuid.UUID, run func(tx *database.Tx, targetName *string) error) error {
 	if targetID == caller.ID {
-		return nil, apperror.New(apperror.Invalid, "invalid_request", "member ID is the caller's own")
+		return apperror.New(apperror.Invalid, "invalid_request", "member ID is the caller's own")
 	}
-	if err := tx.LockMemberPair(ctx, database.LockMemberPairParams{FirstID: caller.ID, SecondID: targetID}); err != nil {
-		return nil, err
+	summaries, err := s.profiles.LoadSummaries(ctx, caller, []uuid.UUID{targetID})
+	if err != nil {
+		return err
 	}
-	if err := s.recorder.RecordIdentity(ctx, tx, caller.User); err != nil {
-		return nil, err
-	}
-	pastName, err := tx.GetPastPartnerName(ctx, database.GetPastPartnerNameParams{MemberID: caller.ID, PartnerID: targetID})
-	if !database.IsNoRows(err) {
-		return pastName, err
-	}
-	target, err := tx.GetUser(ctx, targetID)
+	return s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
+		if err := tx.LockMemberPair(ctx, database.LockMemberPairParams{FirstID: caller.ID, SecondID: targetID}); err != nil {
+			return err
+		}
+		if err := s.recorder.RecordIdentity(ctx, tx, caller.User); err != nil {
+			return err
+		}
+		// A past connection stays a target after the account is deleted.
+		targetName, err := tx.GetPastPartnerName(ctx, database.GetPastPartnerNameParams{MemberID: caller.ID, PartnerID: targetID})
+		if database.IsNoRows(err) {
+			err = s.recordMemberIdentity(ctx, tx, targetID)
+		}
+		if err != nil {
+			return err
+		}
+		if summary, isVisible := summaries[targetID]; isVisible {
+			targetName = &summary.DisplayName
+		}
+		return run(tx, targetName)
+	})
+}
+
+// recordMemberIdentity returns a NotFound error unless the account exists.
+func (s *Service) recordMemberIdentity(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
+	user, err := tx.GetUser(ctx, userID)
 	if database.IsNoRows(err) {
-		return nil, apperror.NewNotFound("member")
+		return apperror.NewNotFound("member")
 	}
 	if err != nil {
-		return nil, err
+		return err
 	}
-	return nil, s.recorder.RecordIdentity(ctx, tx, target)
+	return s.recorder.RecordIdentity(ctx, tx, user)
 }

@@ -1,6 +1,6 @@
--- name: LockBans :exec
--- Serializes bans and unbans, each of which updates several reports, accounts and connections.
-SELECT pg_advisory_xact_lock(hashtextextended('bans', 0));
+-- name: LockDecisions :exec
+-- One lock serves every report, ban and unban, because a ban updates several reports and accounts.
+SELECT pg_advisory_xact_lock(hashtextextended('moderation decisions', 0));
 
 -- name: CreateBan :execrows
 INSERT INTO bans (user_id, origin_id, reason, created_at) VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING;

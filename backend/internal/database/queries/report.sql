@@ -23,9 +23,11 @@ SELECT count(*) FROM reports WHERE reporter_id = $1 AND is_outcome_unread;
 -- name: MarkReportOutcomesRead :exec
 UPDATE reports SET is_outcome_unread = false WHERE reporter_id = $1 AND is_outcome_unread;
 
--- name: DismissOpenReport :execrows
-UPDATE reports SET status = 'dismissed', dismissal_reason = $2, decided_at = $3, is_outcome_unread = true
-WHERE id = $1 AND status = 'open';
+-- name: HasOpenReport :one
+SELECT EXISTS (SELECT FROM reports WHERE reporter_id = @reporter_id AND target_id = ANY (@target_ids::uuid[]) AND status = 'open');
+
+-- name: DismissReport :exec
+UPDATE reports SET status = 'dismissed', dismissal_reason = $2, decided_at = $3, is_outcome_unread = true WHERE id = $1;
 
 -- name: ActionOpenReports :many
 UPDATE reports SET status = 'actioned', decided_at = @now::timestamptz, is_outcome_unread = true
