@@ -5,6 +5,12 @@ export const addTagTypes = [
     "Alerts",
     "Timeline",
     "Friends",
+    "QueueCounts",
+    "ReviewQueue",
+    "ReportQueue",
+    "Evidence",
+    "Bans",
+    "AuditLog",
     "Profile",
     "Member",
     "Reports",
@@ -227,6 +233,190 @@ const injectedRtkApi = api
                     body: queryArg.body,
                 }),
                 invalidatesTags: ["Friends"],
+            }),
+            getQueueCounts: build.query<
+                GetQueueCountsApiResponse,
+                GetQueueCountsApiArg
+            >({
+                query: () => ({ url: `/moderation/counts` }),
+                providesTags: ["QueueCounts"],
+            }),
+            listPendingPhotos: build.query<
+                ListPendingPhotosApiResponse,
+                ListPendingPhotosApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/photos`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["ReviewQueue"],
+            }),
+            approvePhoto: build.mutation<
+                ApprovePhotoApiResponse,
+                ApprovePhotoApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/photos/${encodeURIComponent(String(queryArg.id))}/approve`,
+                    method: "POST",
+                }),
+                invalidatesTags: ["QueueCounts"],
+            }),
+            rejectPhoto: build.mutation<
+                RejectPhotoApiResponse,
+                RejectPhotoApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/photos/${encodeURIComponent(String(queryArg.id))}/reject`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["QueueCounts"],
+            }),
+            listPendingRevisions: build.query<
+                ListPendingRevisionsApiResponse,
+                ListPendingRevisionsApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/revisions`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["ReviewQueue"],
+            }),
+            approveRevision: build.mutation<
+                ApproveRevisionApiResponse,
+                ApproveRevisionApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/revisions/${encodeURIComponent(String(queryArg.id))}/approve`,
+                    method: "POST",
+                }),
+                invalidatesTags: ["QueueCounts"],
+            }),
+            rejectRevision: build.mutation<
+                RejectRevisionApiResponse,
+                RejectRevisionApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/revisions/${encodeURIComponent(String(queryArg.id))}/reject`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["QueueCounts"],
+            }),
+            listOpenReports: build.query<
+                ListOpenReportsApiResponse,
+                ListOpenReportsApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/reports`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["ReportQueue"],
+            }),
+            getReportDetail: build.query<
+                GetReportDetailApiResponse,
+                GetReportDetailApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/reports/${encodeURIComponent(String(queryArg.id))}`,
+                }),
+                providesTags: ["ReportQueue"],
+            }),
+            listEvidenceMessages: build.query<
+                ListEvidenceMessagesApiResponse,
+                ListEvidenceMessagesApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/reports/${encodeURIComponent(String(queryArg.id))}/messages`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["Evidence"],
+            }),
+            dismissReport: build.mutation<
+                DismissReportApiResponse,
+                DismissReportApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/reports/${encodeURIComponent(String(queryArg.id))}/dismiss`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["QueueCounts", "ReportQueue"],
+            }),
+            banReportedMember: build.mutation<
+                BanReportedMemberApiResponse,
+                BanReportedMemberApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/reports/${encodeURIComponent(String(queryArg.id))}/ban`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [
+                    "QueueCounts",
+                    "ReviewQueue",
+                    "ReportQueue",
+                    "Bans",
+                ],
+            }),
+            banMember: build.mutation<BanMemberApiResponse, BanMemberApiArg>({
+                query: (queryArg) => ({
+                    url: `/moderation/members/${encodeURIComponent(String(queryArg.id))}/ban`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [
+                    "QueueCounts",
+                    "ReviewQueue",
+                    "ReportQueue",
+                    "Bans",
+                ],
+            }),
+            unbanMember: build.mutation<
+                UnbanMemberApiResponse,
+                UnbanMemberApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/members/${encodeURIComponent(String(queryArg.id))}/unban`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [
+                    "QueueCounts",
+                    "ReviewQueue",
+                    "ReportQueue",
+                    "Bans",
+                ],
+            }),
+            listBans: build.query<ListBansApiResponse, ListBansApiArg>({
+                query: (queryArg) => ({
+                    url: `/moderation/bans`,
+                    params: {
+                        cursor: queryArg.cursor,
+                        email: queryArg.email,
+                    },
+                }),
+                providesTags: ["Bans"],
+            }),
+            listAuditEntries: build.query<
+                ListAuditEntriesApiResponse,
+                ListAuditEntriesApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/moderation/audit-log`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["AuditLog"],
             }),
             uploadPhoto: build.mutation<
                 UploadPhotoApiResponse,
@@ -545,6 +735,101 @@ export type RequestFriendConnectionApiArg = {
         token: string;
     };
 };
+export type GetQueueCountsApiResponse =
+    /** status 200 The number of items that the caller may decide. */ QueueCounts;
+export type GetQueueCountsApiArg = void;
+export type ListPendingPhotosApiResponse =
+    /** status 200 Oldest first. */ PendingPhotoPage;
+export type ListPendingPhotosApiArg = {
+    /** The nextCursor of the previous page. */
+    cursor?: string;
+};
+export type ApprovePhotoApiResponse = unknown;
+export type ApprovePhotoApiArg = {
+    id: string;
+};
+export type RejectPhotoApiResponse = unknown;
+export type RejectPhotoApiArg = {
+    id: string;
+    body: {
+        reason: PhotoRejectionReason;
+    };
+};
+export type ListPendingRevisionsApiResponse =
+    /** status 200 Oldest first. */ PendingRevisionPage;
+export type ListPendingRevisionsApiArg = {
+    /** The nextCursor of the previous page. */
+    cursor?: string;
+};
+export type ApproveRevisionApiResponse = unknown;
+export type ApproveRevisionApiArg = {
+    id: string;
+};
+export type RejectRevisionApiResponse = unknown;
+export type RejectRevisionApiArg = {
+    id: string;
+    body: {
+        reason: RevisionRejectionReason;
+    };
+};
+export type ListOpenReportsApiResponse =
+    /** status 200 Underage and harassment first, then oldest first. */ ReportSummaryPage;
+export type ListOpenReportsApiArg = {
+    /** The nextCursor of the previous page. */
+    cursor?: string;
+};
+export type GetReportDetailApiResponse =
+    /** status 200 The report with its evidence. It does not name the reporter. */ ReportDetail;
+export type GetReportDetailApiArg = {
+    id: string;
+};
+export type ListEvidenceMessagesApiResponse =
+    /** status 200 Newest first. */ EvidenceMessagePage;
+export type ListEvidenceMessagesApiArg = {
+    id: string;
+    /** The nextCursor of the previous page. */
+    cursor?: string;
+};
+export type DismissReportApiResponse = unknown;
+export type DismissReportApiArg = {
+    id: string;
+    body: {
+        reason: DismissalReason;
+    };
+};
+export type BanReportedMemberApiResponse = unknown;
+export type BanReportedMemberApiArg = {
+    id: string;
+    body: {
+        reason: BanReason;
+    };
+};
+export type BanMemberApiResponse = unknown;
+export type BanMemberApiArg = {
+    id: string;
+    body: {
+        reason: BanReason;
+    };
+};
+export type UnbanMemberApiResponse = unknown;
+export type UnbanMemberApiArg = {
+    id: string;
+    body: {
+        reason: UnbanReason;
+    };
+};
+export type ListBansApiResponse = /** status 200 Newest first. */ BanPage;
+export type ListBansApiArg = {
+    /** The nextCursor of the previous page. */
+    cursor?: string;
+    email?: string;
+};
+export type ListAuditEntriesApiResponse =
+    /** status 200 Newest first. */ AuditEntryPage;
+export type ListAuditEntriesApiArg = {
+    /** The nextCursor of the previous page. */
+    cursor?: string;
+};
 export type UploadPhotoApiResponse =
     /** status 201 The photo, last in the caller's order. */ OwnPhoto;
 export type UploadPhotoApiArg = {
@@ -789,6 +1074,127 @@ export type TrustedFriendInput = {
 export type FriendConnectionRequest = {
     ownerName: string;
 };
+export type QueueCounts = {
+    reports: number;
+    photos: number;
+    profiles: number;
+};
+export type PendingPhoto = {
+    id: string;
+    memberId: string;
+    memberName?: string;
+    age?: number;
+    url: string;
+    /** Thumbnails for comparison. */
+    approvedPhotoUrls: string[];
+    submittedAt: string;
+};
+export type PendingPhotoPage = {
+    items: PendingPhoto[];
+    nextCursor?: string;
+};
+export type PhotoRejectionReason =
+    "noFace" | "otherPerson" | "minor" | "explicit" | "contactDetails";
+export type ProfileText = {
+    displayName: string;
+    bio: string;
+    interests: string[];
+};
+export type PendingRevision = {
+    /** Changes with every edit. */
+    id: string;
+    memberId: string;
+    age?: number;
+    text: ProfileText;
+    approvedText?: ProfileText;
+    submittedAt: string;
+};
+export type PendingRevisionPage = {
+    items: PendingRevision[];
+    nextCursor?: string;
+};
+export type RevisionRejectionReason =
+    "name" | "offensive" | "contactDetails" | "advertising";
+export type ReportReason = "harassment" | "fake" | "underage" | "other";
+export type ReportStatus = "open" | "actioned" | "dismissed";
+export type ReportSummary = {
+    id: string;
+    memberName?: string;
+    reason: ReportReason;
+    note: string;
+    status: ReportStatus;
+    createdAt: string;
+};
+export type ReportSummaryPage = {
+    items: ReportSummary[];
+    nextCursor?: string;
+};
+export type EvidenceProfile = {
+    text: ProfileText;
+    age?: number;
+    photoUrls: string[];
+    capturedAt: string;
+};
+export type ReportDetail = {
+    report: ReportSummary;
+    memberId: string;
+    isMemberBanned: boolean;
+    isMemberDeleted: boolean;
+    /** Each captured version of the reported profile, newest first. */
+    profiles: EvidenceProfile[];
+    /** The latest 30 other reports about any account of the same person. */
+    otherReports: ReportSummary[];
+};
+export type EvidenceMessage = {
+    id: number;
+    isFromReportedMember: boolean;
+    text: string;
+    sentAt: string;
+};
+export type EvidenceMessagePage = {
+    items: EvidenceMessage[];
+    nextCursor?: string;
+};
+export type DismissalReason = "noViolation" | "insufficientEvidence";
+export type BanReason =
+    "harassment" | "fake" | "underage" | "scam" | "explicit" | "other";
+export type UnbanReason = "appealUpheld" | "mistake";
+export type Ban = {
+    /** The member's ID. */
+    id: string;
+    memberName?: string;
+    reason: BanReason;
+    isCarriedOver: boolean;
+    isMemberDeleted: boolean;
+    createdAt: string;
+};
+export type BanPage = {
+    items: Ban[];
+    nextCursor?: string;
+};
+export type AuditAction =
+    | "approvePhoto"
+    | "rejectPhoto"
+    | "approveProfile"
+    | "rejectProfile"
+    | "dismissReport"
+    | "ban"
+    | "unban"
+    | "grantRole"
+    | "revokeRole";
+export type AuditEntry = {
+    id: number;
+    action: AuditAction;
+    /** A value of the action's reason enum. */
+    reason?: string;
+    moderatorName?: string;
+    memberName?: string;
+    createdAt: string;
+};
+export type AuditEntryPage = {
+    items: AuditEntry[];
+    nextCursor?: string;
+};
 export type ReviewStatus = "pending" | "approved" | "rejected";
 export type OwnPhoto = {
     id: string;
@@ -836,9 +1242,6 @@ export type Event = {
     /** The ID of the resource that changed. */
     resourceId: string;
 };
-export type ReportReason = "harassment" | "fake" | "underage" | "other";
-export type ReportStatus = "open" | "actioned" | "dismissed";
-export type DismissalReason = "noViolation" | "insufficientEvidence";
 export type OwnReport = {
     id: string;
     /** Absent if the reporter could not see the name. */
@@ -954,6 +1357,22 @@ export const {
     useResendFriendIntroductionMutation,
     useDecideFriendConnectionMutation,
     useRequestFriendConnectionMutation,
+    useGetQueueCountsQuery,
+    useListPendingPhotosQuery,
+    useApprovePhotoMutation,
+    useRejectPhotoMutation,
+    useListPendingRevisionsQuery,
+    useApproveRevisionMutation,
+    useRejectRevisionMutation,
+    useListOpenReportsQuery,
+    useGetReportDetailQuery,
+    useListEvidenceMessagesQuery,
+    useDismissReportMutation,
+    useBanReportedMemberMutation,
+    useBanMemberMutation,
+    useUnbanMemberMutation,
+    useListBansQuery,
+    useListAuditEntriesQuery,
     useUploadPhotoMutation,
     useDeletePhotoMutation,
     useReorderPhotosMutation,

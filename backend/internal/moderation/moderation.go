@@ -24,8 +24,8 @@ type Service struct {
 	core.Dependencies
 	recorder    evidence.Recorder
 	connections *connection.Service
-	profiles *profile.Service
-	photos *photo.Service
+	profiles    *profile.Service
+	photos      *photo.Service
 }
 
 // NewService returns a Service.
@@ -34,8 +34,8 @@ func NewService(dependencies core.Dependencies, connections *connection.Service,
 		Dependencies: dependencies,
 		recorder:     evidence.Recorder{Dependencies: dependencies},
 		connections:  connections,
-profiles: profiles,
-photos: photos,
+		profiles:     profiles,
+		photos:       photos,
 	}
 }
 
