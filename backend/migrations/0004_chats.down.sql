@@ -1,1 +1,3 @@
-DROP TABLE messages, connections;
+DROP VIEW open_chats;
+DROP TABLE chat_participants, messages, connections;
+DROP FUNCTION sync_chat_participants;

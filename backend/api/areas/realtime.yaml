@@ -2,7 +2,8 @@ paths:
   /events:
     get:
       operationId: openEventSocket
-      summary: Upgrades to a WebSocket that carries one Event per text frame.
+      summary: Upgrades to a WebSocket that carries one Event per text frame. An empty frame is a heartbeat.
+      description: Offer the subprotocols `isara.events` and `bearer.<token>`, or send the Authorization header.
       x-access: session
       responses:
         "101":
@@ -19,3 +20,4 @@ components:
       properties:
         type: { $ref: "#/components/schemas/EventType" }
         resourceId: { type: string, format: uuid, description: The ID of the resource that changed. }
+        message: { $ref: "#/components/schemas/ChatMessage" }

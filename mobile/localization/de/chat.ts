@@ -1,5 +1,62 @@
 import type * as en from "../en/chat";
 
-export const chat: typeof en.chat = {};
+export const chat: typeof en.chat = {
+    list: {
+        emptyTitle: "Noch keine Kontakte",
+        emptyMessage:
+            "Wenn ihr euch gegenseitig gefallt, öffnet sich hier euer Chat.",
+        discover: "Wer ist in der Nähe?",
+        newConnections: "Neue Kontakte",
+        newConnectionLabel: "%{name}, neuer Kontakt",
+        messages: "Nachrichten",
+        noMessages: "Tippe oben auf jemanden und sag Hallo.",
+        ownMessage: "Du: %{text}",
+        draft: "Entwurf: %{text}",
+        unsent: "Noch nicht gesendet: %{text}",
+        outdated: "Deine Chats sind vielleicht nicht aktuell.",
+    },
+    thread: {
+        openProfile: "%{name}, Ausweis geprüft. Profil öffnen",
+        introTitle: "Du und %{name} seid verbunden",
+        introMessage:
+            "Ihr habt beide die Ausweisprüfung bestanden. Lass dir Zeit und behalte Adresse und Geld für dich.",
+        ownMessageLabel: "Du, %{time}: %{text}",
+        partnerMessageLabel: "%{name}, %{time}: %{text}",
+        sending: "Wird gesendet …",
+        sent: "Gesendet %{time}",
+        waiting: "Noch nicht gesendet. Wir versuchen es weiter.",
+        refused: "Diese Nachricht konnte nicht gesendet werden.",
+        discard: "Löschen",
+        offline:
+            "Keine Verbindung. Nachrichten gehen raus, sobald du wieder online bist.",
+        showLatest: "Neueste Nachrichten anzeigen",
+        closedTitle: "Dieser Chat ist beendet",
+        closedMessage:
+            "Ihr könnt euch nicht mehr schreiben. Wenn etwas vorgefallen ist, kannst du es weiterhin melden.",
+        backToChats: "Zurück zu den Chats",
+        pastConnections: "Frühere Kontakte",
+    },
+    composer: {
+        label: "Nachricht",
+        send: "Senden",
+        planMeetup: "Treffen planen",
+        report: "Melden",
+        block: "Blockieren",
+        tooLong: "Zu lang zum Senden: %{length} von %{limit} Zeichen",
+        length: "%{length} von %{limit} Zeichen",
+        outboxFull:
+            "Zu viele Nachrichten warten noch. Sobald sie gesendet sind, geht es weiter.",
+    },
+    push: {
+        prompt: "Erfahre, wenn dir jemand schreibt. Namen und Texte erscheinen nie auf dem Sperrbildschirm.",
+        enable: "Aktivieren",
+        defaultChannel: "Nachrichten und Neuigkeiten",
+        alarmChannel: "Alarme von Freund*innen",
+    },
+};
 
-export const chatErrors: typeof en.chatErrors = {};
+export const chatErrors: typeof en.chatErrors = {
+    message_empty: "Schreib zuerst etwas.",
+    message_id_conflict:
+        "Diese Nachricht konnte nicht gesendet werden. Bitte schreib sie noch einmal.",
+};
