@@ -83,6 +83,13 @@ func insertUserRow(ctx context.Context, server *app.App, user User, options User
 			is_banned = $5, ban_reason = CASE WHEN $5 THEN 'harassment' END
 		WHERE id = $1`,
 		user.ID, now.AddDate(-cmp.Or(options.Age, 30), -2, 0), isVerified, options.State == StateModerator, options.State == StateBanned)
+	if err != nil || options.State != StateBanned {
+		return err
+	}
+	_, err = server.DB.Exec(ctx, `
+		WITH identity AS (INSERT INTO identities SELECT id, $2, person_hash FROM users WHERE id = $1)
+		INSERT INTO bans VALUES ($1, $1, 'harassment', $3)`,
+		user.ID, server.Keyring.HashEmail(user.Email), now)
 	return err
 }
 

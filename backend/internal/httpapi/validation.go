@@ -48,12 +48,9 @@ func validateRequest(c *gin.Context, operation operation) error {
 
 // bufferJSONBody refuses an oversized body, and the one character that PostgreSQL cannot store.
 func bufferJSONBody(request *http.Request) error {
-	body, err := io.ReadAll(request.Body)
-	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return apperror.New(apperror.TooLarge, "body_too_large", "request body exceeds %d bytes", tooLarge.Limit)
-	}
+	body, err := readBody(request.Body)
 	if err != nil {
-		return apperror.New(apperror.Invalid, "invalid_request", "request body is incomplete")
+		return err
 	}
 	// An escaped backslash followed by "u0000" is ordinary text.
 	if bytes.Contains(bytes.ReplaceAll(body, []byte(`\\`), nil), []byte(`\u0000`)) {

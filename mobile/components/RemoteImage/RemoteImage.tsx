@@ -6,10 +6,16 @@ interface RemoteImageProps {
     url: string;
     /** Omit it for a decorative image. */
     label?: string;
+    contentFit?: ImageProps["contentFit"];
     style: ImageProps["style"];
 }
 
-export function RemoteImage({ url, label, style }: RemoteImageProps) {
+export function RemoteImage({
+    url,
+    label,
+    contentFit,
+    style,
+}: RemoteImageProps) {
     const { apiUrl } = useServices();
     const uri = url.startsWith("/") ? apiUrl + url : url;
     return (
@@ -18,6 +24,7 @@ export function RemoteImage({ url, label, style }: RemoteImageProps) {
             recyclingKey={uri}
             accessible={label !== undefined}
             accessibilityLabel={label ?? ""}
+            contentFit={contentFit}
             transition={150}
             style={style}
         />

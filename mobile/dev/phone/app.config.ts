@@ -1,8 +1,6 @@
-import type { ExpoConfig } from "expo/config";
+// Expo compiles only this file; tsx lets it import another TypeScript module.
+import "tsx/cjs";
 
-export default {
-    name: "Isara",
-    slug: "isara",
-    scheme: "isara",
-    platforms: ["ios", "android"],
-} satisfies ExpoConfig;
+import { buildConfig } from "../../app.config";
+
+export default buildConfig("../../assets");
