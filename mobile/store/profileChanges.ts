@@ -34,7 +34,7 @@ export const profileChangeSchema = z.discriminatedUnion("kind", [
 
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
-export type PhotoUpload = Extract<ProfileChange, { kind: "upload" }>;
+type PhotoUpload = Extract<ProfileChange, { kind: "upload" }>;
 
 /** Hiding a profile never waits for an upload, a deletion frees a slot first, and an order needs every photo. */
 const sendOrder: ProfileChange["kind"][] = [

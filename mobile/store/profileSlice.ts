@@ -150,8 +150,7 @@ export const profileReducer = persistSlice(profileSlice.reducer, {
     }),
 });
 
-export const selectIsProfileLoaded = (state: RootState) =>
-    state.profile.savedProfile !== null;
+export const selectSavedProfile = (state: RootState) => state.profile.savedProfile;
 
 export const selectQueuedChanges = (state: RootState) =>
     state.profile.queuedChanges;
@@ -170,7 +169,7 @@ export const selectIsSyncWaiting = (state: RootState) =>
 
 /** The saved profile with every queued change applied. */
 export const selectEditedProfile = createSelector(
-    [(state: RootState) => state.profile.savedProfile, selectQueuedChanges],
+    [selectSavedProfile, selectQueuedChanges],
     (savedProfile, queuedChanges) =>
         queuedChanges.reduce<EditedProfile>(
             applyChange,

@@ -18,7 +18,7 @@ import {
     selectNextChange,
 } from "./profileSlice";
 
-export const maxPhotoCount = 6;
+const maxPhotoCount = 6;
 
 const uploadTimeoutMs = 120_000;
 const untracked = { track: false };

@@ -1,4 +1,5 @@
 import { useGetOwnProfileQuery } from "@/api/generated";
+import { useServerEvent } from "@/hooks/useServerEvent";
 import { useServices } from "@/services/ServicesContext";
 import { selectAccountStage } from "@/store/accountSlice";
 import { selectIsForeground, selectIsOnline } from "@/store/deviceSelectors";
@@ -13,7 +14,8 @@ const retryIntervalMs = 15_000;
 export function ProfileTasks() {
     const stage = useAppSelector(selectAccountStage);
     const isEnabled = stage === "profileSetup" || stage === "active";
-    useGetOwnProfileQuery(undefined, { skip: !isEnabled });
+    const { refetch } = useGetOwnProfileQuery(undefined, { skip: !isEnabled });
+    useServerEvent("account", () => isEnabled && refetch());
     useProfileSync(isEnabled);
     usePhotoFileCleanup();
     return null;

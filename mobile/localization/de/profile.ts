@@ -89,9 +89,9 @@ export const profile: typeof en.profile = {
         reason: "Grund: %{reason}",
         contact: "Fragen? Schreib an %{email}.",
     },
+    tooLong: "Verwende höchstens %{max} Zeichen.",
     name: {
         label: "Vorname",
-        tooLong: "Verwende höchstens %{max} Zeichen.",
     },
     bio: {
         label: "Profiltext",
@@ -109,7 +109,7 @@ export const profile: typeof en.profile = {
     photos: {
         title: "Fotos",
         description:
-            "Tippe auf ein Foto, um es zu verschieben oder zu entfernen. Das wird sofort gespeichert.",
+            "Tippe ein Foto an oder halte es zum Verschieben. Änderungen werden sofort gespeichert.",
         privacy: "Wir entfernen Ort und Kameradaten aus jedem Foto.",
         required: "Füge mindestens ein Foto hinzu, um weiterzumachen.",
         add: "Foto hinzufügen",

@@ -84,9 +84,9 @@ export const profile = {
         reason: "Reason: %{reason}",
         contact: "Questions? Write to %{email}.",
     },
+    tooLong: "Use at most %{max} characters.",
     name: {
         label: "First name",
-        tooLong: "Use at most %{max} characters.",
     },
     bio: {
         label: "Bio",
@@ -103,7 +103,7 @@ export const profile = {
     photos: {
         title: "Photos",
         description:
-            "Tap a photo to move or remove it. Changes are saved straight away.",
+            "Tap a photo for options, or hold and drag it. Changes are saved straight away.",
         privacy: "We remove the location and camera details from every photo.",
         required: "Add at least one photo to continue.",
         add: "Add photo",

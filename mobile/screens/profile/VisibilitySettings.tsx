@@ -3,7 +3,7 @@ import { useTranslation } from "@/localization/useTranslation";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import {
     selectEditedProfile,
-    selectIsProfileLoaded,
+    selectSavedProfile,
     selectIsSyncWaiting,
     selectQueuedChanges,
 } from "@/store/profileSlice";
@@ -15,7 +15,7 @@ export function VisibilitySettings() {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const { visibility } = useAppSelector(selectEditedProfile);
-    const isLoaded = useAppSelector(selectIsProfileLoaded);
+    const isLoaded = useAppSelector(selectSavedProfile) !== null;
     const isQueued = useAppSelector(selectQueuedChanges).some(
         ({ kind }) => kind === "visibility",
     );

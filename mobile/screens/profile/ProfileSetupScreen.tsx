@@ -1,0 +1,103 @@
+import { Banner } from "@/components/Banner/Banner";
+import { Button } from "@/components/Button/Button";
+import { Header } from "@/components/Header/Header";
+import { IconButton } from "@/components/IconButton/IconButton";
+import { Page } from "@/components/Page/Page";
+import { StateView } from "@/components/StateView/StateView";
+import { Text } from "@/components/Text/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useTranslation } from "@/localization/useTranslation";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectIsSyncWaiting, selectQueuedText, selectSetupDraft, setupDraftChanged } from "@/store/profileSlice";
+import { syncProfile } from "@/store/profileThunks";
+import { spacing } from "@/theme";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { InterestPicker } from "./InterestPicker";
+import { PhotoGrid } from "./PhotoGrid";
+import { describeRefusal } from "./photoState";
+import { BioField, NameField } from "./ProfileFields";
+import { SetupProgress } from "./SetupProgress";
+import { useProfileSetup } from "./useProfileSetup";
+import { VisibilityOptions } from "./VisibilityOptions";
+
+export function ProfileSetupScreen() {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const setup = useProfileSetup();
+    const { step, stepIndex, control, completeStep } = setup;
+    const { visibility } = useAppSelector(selectSetupDraft);
+    const queuedText = useAppSelector(selectQueuedText);
+    const isSyncWaiting = useAppSelector(selectIsSyncWaiting);
+    const isSubmitted = queuedText !== undefined && !queuedText.refusalCode;
+    const title = t(`profile.setup.${step}.title`);
+    const nextLabel = t(setup.isStepEmpty ? "profile.setup.skip" : "common.continue");
+    useAnnouncement(title);
+
+    if (isSubmitted && isSyncWaiting) {
+        return (
+            <Page header={<SetupHeader />}>
+                <StateView icon="cloud-off" title={t("common.offlineTitle")} message={t("profile.setup.waiting")}>
+                    <Button icon="refresh" label={t("common.retry")} onPress={() => dispatch(syncProfile())} />
+                </StateView>
+            </Page>
+        );
+    }
+    return (
+        <Page
+            // Each step starts scrolled to its top.
+            key={step}
+            header={<SetupHeader onBack={stepIndex > 0 && !isSubmitted ? setup.showPreviousStep : undefined} />}
+            footer={
+                <>
+                    {setup.isPhotoMissing && <Banner tone="danger" message={t("profile.photos.required")} />}
+                    {queuedText?.refusalCode && <Banner tone="danger" message={describeRefusal(t, queuedText.refusalCode)} />}
+                    <Button
+                        label={step === "visibility" ? t("profile.setup.finish") : nextLabel}
+                        variant={setup.isStepEmpty ? "secondary" : "primary"}
+                        isLoading={isSubmitted}
+                        onPress={completeStep}
+                    />
+                </>
+            }
+        >
+            <SetupProgress stepIndex={stepIndex} />
+            <View style={{ gap: spacing.sm }}>
+                <Text variant="title">{title}</Text>
+                <Text color="textMuted">{t(`profile.setup.${step}.description`)}</Text>
+            </View>
+            {step === "name" && <NameField control={control} autoFocus onSubmitEditing={completeStep} />}
+            {step === "photos" && (
+                <>
+                    <PhotoGrid />
+                    <Banner icon="lock-outline" message={t("profile.photos.privacy")} />
+                </>
+            )}
+            {step === "bio" && <BioField control={control} />}
+            {step === "interests" && <InterestPicker control={control} />}
+            {step === "visibility" && (
+                <VisibilityOptions value={visibility} onChange={(choice) => dispatch(setupDraftChanged({ visibility: choice }))} />
+            )}
+        </Page>
+    );
+}
+
+function SetupHeader({ onBack }: { onBack?: () => void }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <Header
+            leading={
+                onBack && (
+                    <View style={{ marginLeft: -spacing.md }}>
+                        <IconButton icon="arrow-back" label={t("common.back")} onPress={onBack} />
+                    </View>
+                )
+            }
+            trailing={
+                <IconButton icon="settings" color="textMuted" label={t("profile.setup.settings")} onPress={() => navigation.navigate("Settings")} />
+            }
+            hasEmergencyButton
+        />
+    );
+}
