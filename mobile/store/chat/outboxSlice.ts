@@ -35,15 +35,26 @@ interface OutboxState {
 
 const initialState: OutboxState = { items: [] };
 
+/** The queue waits as a whole, because no message may overtake the one that failed. */
+function setQueueStatus(state: OutboxState, status: "sending" | "waiting") {
+    for (const message of state.items) {
+        if (message.status !== "refused") {
+            message.status = status;
+        }
+    }
+}
+
 function applyServerAction(state: OutboxState, action: UnknownAction) {
     if (api.endpoints.sendChatMessage.matchRejected(action)) {
         const failedId = action.meta.arg.originalArgs.body.id;
         const message = state.items.find(({ id }) => id === failedId);
         if (message) {
-            message.status = isPermanentError(action.payload)
-                ? "refused"
-                : "waiting";
             message.failureCount += 1;
+            if (isPermanentError(action.payload)) {
+                message.status = "refused";
+            } else {
+                setQueueStatus(state, "waiting");
+            }
         }
     }
     const storedMessages = getCarriedMessages(action)?.messages;
@@ -72,9 +83,12 @@ const outboxSlice = createSlice({
                 Omit<OutboxMessage, "status" | "failureCount">
             >,
         ) {
+            const isWaiting = state.items.some(
+                ({ status }) => status === "waiting",
+            );
             state.items.push({
                 ...action.payload,
-                status: "sending",
+                status: isWaiting ? "waiting" : "sending",
                 failureCount: 0,
             });
         },
@@ -83,6 +97,7 @@ const outboxSlice = createSlice({
             if (message) {
                 message.status = "sending";
             }
+            setQueueStatus(state, "sending");
             resetBackoff(state);
         },
         messageDiscarded(state, action: PayloadAction<string>) {

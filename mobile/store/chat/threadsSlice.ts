@@ -8,6 +8,7 @@ import {
 import { shallowEqual } from "react-redux";
 import { z } from "zod";
 import type { RootState } from "../createStore";
+import { memberBlocked } from "../moderationSlice";
 import { persistSlice } from "../persistence";
 import { accountDataCleared } from "../sessionActions";
 import { getCarriedMessages, getClosedChatId } from "./chatActions";
@@ -105,6 +106,11 @@ const threadsSlice = createSlice({
     extraReducers: (builder) =>
         builder
             .addCase(accountDataCleared, () => initialState)
+            .addCase(memberBlocked, (state, { payload }) =>
+                state.items
+                    .filter(({ partner }) => partner.id === payload.userId)
+                    .forEach(({ id }) => removeThread(state, id)),
+            )
             .addDefaultCase(applyServerAction),
 });
 

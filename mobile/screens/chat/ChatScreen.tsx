@@ -1,0 +1,99 @@
+import { isConnectionError } from "@/api/errors";
+import { Banner } from "@/components/Banner/Banner";
+import { Button } from "@/components/Button/Button";
+import { ErrorState } from "@/components/ErrorState/ErrorState";
+import { Header } from "@/components/Header/Header";
+import { Page } from "@/components/Page/Page";
+import { Skeleton } from "@/components/Skeleton/Skeleton";
+import { StateView } from "@/components/StateView/StateView";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsLocked } from "@/hooks/useIsLocked";
+import { useTranslation } from "@/localization/useTranslation";
+import type { ScreenProps } from "@/navigation/routes";
+import { LockedState } from "@/screens/verification/LockedState";
+import { spacing } from "@/theme";
+import { StyleSheet, View } from "react-native";
+import { Composer } from "./Composer";
+import { MessageList } from "./MessageList";
+import { PartnerLink } from "./PartnerLink";
+import { useChatThread } from "./useChatThread";
+
+export function ChatScreen({ route, navigation }: ScreenProps<"Chat">) {
+    const { t } = useTranslation();
+    const chatId = route.params.connectionId;
+    const isLocked = useIsLocked();
+    const { partner, messages, isClosed, query } = useChatThread(chatId);
+    const header = (
+        <Header
+            hasBackButton
+            hasEmergencyButton
+            leading={partner && !isClosed && <PartnerLink partner={partner} />}
+        />
+    );
+    useAnnouncement(isClosed ? t("chat.thread.closedTitle") : undefined);
+
+    if (isLocked) {
+        return (
+            <Page header={header}>
+                <LockedState />
+            </Page>
+        );
+    }
+    if (isClosed) {
+        return (
+            <Page header={header}>
+                <StateView
+                    icon="speaker-notes-off"
+                    title={t("chat.thread.closedTitle")}
+                    message={t("chat.thread.closedMessage")}
+                >
+                    <Button
+                        label={t("chat.thread.backToChats")}
+                        onPress={() =>
+                            navigation.popTo("Tabs", { screen: "Chats" })
+                        }
+                    />
+                    <Button
+                        variant="text"
+                        label={t("chat.thread.pastConnections")}
+                        onPress={() => navigation.navigate("PastConnections")}
+                    />
+                </StateView>
+            </Page>
+        );
+    }
+    if (!partner || !messages) {
+        return (
+            <Page header={header}>
+                {query.error ? (
+                    <ErrorState error={query.error} onRetry={query.refetch} />
+                ) : (
+                    <Skeleton heights={[64, 42, 64, 42]} />
+                )}
+            </Page>
+        );
+    }
+    return (
+        <Page header={header} isScrollable={false}>
+            {isConnectionError(query.error) && (
+                <View style={styles.banner}>
+                    <Banner
+                        tone="warning"
+                        icon="cloud-off"
+                        message={t("chat.thread.offline")}
+                    />
+                </View>
+            )}
+            <MessageList
+                chatId={chatId}
+                partner={partner}
+                messages={messages}
+            />
+            <Composer chatId={chatId} partner={partner} />
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: { paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
+});

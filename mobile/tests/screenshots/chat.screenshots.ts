@@ -1,0 +1,147 @@
+import {
+    openApp,
+    openTab,
+    pressControl,
+    server,
+    setUpBrowser,
+    waitForText,
+} from "../browser/support/browser";
+import { createChat, sendMessage } from "../support/chat";
+import { captureScreen } from "./capture";
+
+setUpBrowser();
+
+const chatListUrl = /\/chats(\?.*)?$/;
+const chatUrl = /\/chats\/[^/]+$/;
+
+async function submitMessage(page, text) {
+    await page.getByLabel("Message", { exact: true }).fill(text);
+    await pressControl(page, "Send");
+}
+
+async function connectMember(user, displayName) {
+    const member = await server.createUser({ displayName });
+    return { member, chatId: await server.createConnection(user, member) };
+}
+
+test("list states", async () => {
+    const page = await openApp(await server.createUser());
+    await openTab(page, "Chats");
+    await waitForText(page, "No connections yet");
+    await captureScreen(page, "chats-empty");
+
+    await page.route(chatListUrl, () => {});
+    await page.evaluate("localStorage.removeItem('persist:chatList')");
+    await page.reload();
+    await openTab(page, "Chats");
+    await captureScreen(page, "chats-loading");
+
+    await page.route(chatListUrl, (route) => route.abort());
+    await page.reload();
+    await openTab(page, "Chats");
+    await waitForText(page, "No connection");
+    await captureScreen(page, "chats-error");
+
+    const lockedPage = await openApp(
+        await server.createUser({ state: "expiredTrial" }),
+    );
+    await openTab(lockedPage, "Chats");
+    await captureScreen(lockedPage, "chats-locked");
+});
+
+test("full list", async () => {
+    const chat = await createChat(server);
+    for (const name of ["Mira", "Elias", "Noah"]) {
+        await connectMember(chat.lena, name);
+    }
+    const max = await connectMember(
+        chat.lena,
+        "Maximilian-Alexander von Hohenberg",
+    );
+    await sendMessage(
+        chat.lena,
+        max.chatId,
+        "That trail sounds lovely. Which train do you take?",
+    );
+    const deniz = await connectMember(chat.lena, "Deniz");
+    await sendMessage(deniz.member, deniz.chatId, "Haha, fair enough");
+    await chat.lena.put(`/chats/${deniz.chatId}/read-marker`, { sequence: 1 });
+    await chat.sendMessage(chat.jonas, "That exhibition sounds great.");
+    await chat.sendMessage(chat.jonas, "Coffee first?");
+    const page = await openApp(chat.lena);
+    await openTab(page, "Chats");
+    await waitForText(page, "Coffee first?");
+    await captureScreen(page, "chats-full");
+
+    await page.evaluate(`
+        fakeServices.push.permission = "denied";
+        fakeServices.lifecycle.emit(false);
+    `);
+    await page.evaluate("fakeServices.lifecycle.emit(true)");
+    await waitForText(page, "Turn on");
+    await captureScreen(page, "chats-notifications-denied");
+
+    await page.context().setOffline(true);
+    await page.evaluate("fakeServices.network.emit(true)");
+    await waitForText(page, "out of date");
+    await captureScreen(page, "chats-offline");
+});
+
+test("thread states", async () => {
+    const chat = await createChat(server);
+    const page = await openApp(chat.lena);
+    await openTab(page, "Chats");
+    await page.route(chatUrl, () => {});
+    await pressControl(page, "Jonas, new connection");
+    await captureScreen(page, "chat-loading");
+    await page.route(chatUrl, (route) =>
+        route.fulfill({
+            status: 500,
+            json: {},
+            headers: { "Access-Control-Allow-Origin": "*" },
+        }),
+    );
+    await waitForText(page, "Something went wrong");
+    await captureScreen(page, "chat-error");
+    await page.unroute(chatUrl);
+    await waitForText(page, "You and Jonas are connected");
+    await captureScreen(page, "chat-empty");
+
+    await chat.sendMessage(
+        chat.jonas,
+        "That exhibition sounds great. Coffee first?",
+    );
+    await chat.sendMessage(chat.lena, "Yes! I know a nice spot in Haidhausen.");
+    await chat.sendMessage(chat.jonas, "Perfect. Friday works for me.");
+    await page.getByLabel(/^Jonas, .*: Perfect/).waitFor();
+    await submitMessage(page, "See you there!");
+    await waitForText(page, /^Sent /);
+    await captureScreen(page, "chat-full");
+
+    await page.route("**/messages", (route) =>
+        route.fulfill({
+            status: 400,
+            json: {},
+            headers: { "Access-Control-Allow-Origin": "*" },
+        }),
+    );
+    await submitMessage(page, "I'll bring the tickets.");
+    await waitForText(page, "couldn't be sent");
+    await page
+        .getByLabel("Message", { exact: true })
+        .fill("So much to tell. ".repeat(120));
+    await captureScreen(page, "chat-refused");
+    await pressControl(page, "Delete");
+    await page.unroute("**/messages");
+
+    await page.context().setOffline(true);
+    await submitMessage(page, "I'm on the U5.");
+    await submitMessage(page, "Five minutes late, sorry!");
+    await waitForText(page, "No connection");
+    await captureScreen(page, "chat-offline");
+    await page.context().setOffline(false);
+
+    await chat.jonas.put(`/blocks/${chat.lena.id}`);
+    await waitForText(page, "This chat has ended");
+    await captureScreen(page, "chat-closed");
+});
