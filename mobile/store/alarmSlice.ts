@@ -1,3 +1,5 @@
+import type { Position } from "@/services/location/LocationService";
+import type { PermissionResult } from "@/services/types";
 import { api, type TrustedFriend } from "@/api/generated";
 import {
     combineReducers,
@@ -17,7 +19,7 @@ const positionSchema = z.object({
 });
 
 const deviceAlarmSchema = z.object({
-    /** The client-generated ID. The server accepts it for the alarm even after a merge. */
+    /** Client-generated, until the server's answer replaces it after a merge. */
     id: z.string(),
     isTest: z.boolean(),
     /** When the hold completed, in milliseconds by the device's clock. */
@@ -28,19 +30,26 @@ const deviceAlarmSchema = z.object({
 });
 
 const queueSchema = z.object({
-    /** The latest alarm raised on this device, until it is cancelled or ended. */
-    current: deviceAlarmSchema.nullable(),
+    /** The open alarms raised on this device, newest first. Only the first can be unsent. */
+    alarms: z.array(deviceAlarmSchema),
     /** Alarms stopped while queued. The server may have received them, so it must still be told. */
     withdrawnIds: z.array(z.string()),
 });
 
 export type DeviceAlarm = z.infer<typeof deviceAlarmSchema>;
 
-const maxWithdrawnCount = 10;
-const emptyQueue: z.infer<typeof queueSchema> = {
-    current: null,
-    withdrawnIds: [],
-};
+interface QueueState extends z.infer<typeof queueSchema> {
+    /** Not persisted; null until checked. */
+    locationPermission: PermissionResult | null;
+}
+
+const maxStoredCount = 10;
+const emptyQueue: QueueState = { alarms: [], withdrawnIds: [], locationPermission: null };
+
+function removeAlarm(state: QueueState, id: string): void {
+    state.alarms = state.alarms.filter((alarm) => alarm.id !== id);
+    state.withdrawnIds = state.withdrawnIds.filter((other) => other !== id);
+}
 
 const queueSlice = createSlice({
     name: "alarmQueue",
@@ -48,67 +57,62 @@ const queueSlice = createSlice({
     reducers: {
         alarmTriggered(
             state,
-            action: PayloadAction<
-                Pick<DeviceAlarm, "id" | "isTest" | "triggeredAt">
-            >,
+            { payload }: PayloadAction<Pick<DeviceAlarm, "id" | "isTest" | "triggeredAt">>,
         ) {
-            state.current = {
-                ...action.payload,
-                phase: "countdown",
-                position: null,
-            };
+            state.alarms.unshift({ ...payload, phase: "countdown", position: null });
+            state.alarms.splice(maxStoredCount);
+            // The new alarm can merge into a withdrawn one, and a late end request would then end both.
+            state.withdrawnIds = [];
         },
-        countdownCancelled(state) {
-            if (state.current?.phase === "countdown") {
-                state.current = null;
+        countdownCancelled({ alarms }) {
+            if (alarms[0]?.phase === "countdown") {
+                alarms.shift();
             }
         },
-        countdownFinished(state) {
-            if (state.current?.phase === "countdown") {
-                state.current.phase = "sending";
+        countdownFinished({ alarms: [alarm] }) {
+            if (alarm?.phase === "countdown") {
+                alarm.phase = "sending";
             }
         },
-        alarmDelayed(state, { payload: id }: PayloadAction<string>) {
-            if (state.current?.id === id && state.current.phase === "sending") {
-                state.current.phase = "queued";
+        alarmDelayed({ alarms: [alarm] }, action: PayloadAction<string>) {
+            if (alarm?.id === action.payload && alarm.phase === "sending") {
+                alarm.phase = "queued";
             }
         },
-        alarmAccepted(state, { payload: id }: PayloadAction<string>) {
-            if (state.current?.id === id) {
-                state.current.phase = "sent";
-            }
-        },
-        positionMeasured(
-            { current },
-            { payload }: PayloadAction<z.infer<typeof positionSchema>>,
+        alarmAccepted(
+            state,
+            { payload }: PayloadAction<{ requestId: string; alarmId: string }>,
         ) {
-            if (
-                current &&
-                payload.measuredAt > (current.position?.measuredAt ?? 0)
-            ) {
-                current.position = payload;
+            const [alarm] = state.alarms;
+            if (alarm?.id === payload.requestId) {
+                state.alarms.shift();
+                removeAlarm(state, payload.alarmId);
+                state.alarms.unshift({ ...alarm, id: payload.alarmId, phase: "sent" });
+            }
+        },
+        positionMeasured({ alarms: [alarm] }, action: PayloadAction<Position>) {
+            if (alarm && action.payload.measuredAt >= (alarm.position?.measuredAt ?? 0)) {
+                alarm.position = action.payload;
             }
         },
         alarmWithdrawn(state, { payload: id }: PayloadAction<string>) {
-            if (state.current?.id === id) {
-                state.current = null;
-            }
-            state.withdrawnIds = [...state.withdrawnIds, id].slice(
-                -maxWithdrawnCount,
-            );
+            removeAlarm(state, id);
+            state.withdrawnIds = [id, ...state.withdrawnIds].slice(0, maxStoredCount);
         },
         /** The server has confirmed that the alarm is not open. */
-        alarmClosed(state, { payload: id }: PayloadAction<string>) {
-            if (state.current?.id === id) {
-                state.current = null;
-            }
-            state.withdrawnIds = state.withdrawnIds.filter(
-                (withdrawnId) => withdrawnId !== id,
-            );
+        alarmClosed: (state, action: PayloadAction<string>) => removeAlarm(state, action.payload),
+        locationPermissionChecked(state, action: PayloadAction<PermissionResult>) {
+            state.locationPermission = action.payload;
         },
     },
     extraReducers: (builder) =>
-        builder.addCase(accountDataCleared, () => emptyQueue),
+        builder
+            .addCase(accountDataCleared, () => emptyQueue)
+            .addMatcher(api.endpoints.getAlarm.matchFulfilled, (state, { payload }) => {
+                if (payload.state === "resolved" || payload.isExpired) {
+                    removeAlarm(state, payload.id);
+                }
+            }),
 });
 
 const friendSchema = z.object({
@@ -145,6 +149,7 @@ export const {
     positionMeasured,
     alarmWithdrawn,
     alarmClosed,
+    locationPermissionChecked,
 } = queueSlice.actions;
 
 export const alarmReducer = combineReducers({
@@ -160,15 +165,19 @@ export const alarmReducer = combineReducers({
     }),
 });
 
-export const selectDeviceAlarm = (state: RootState) =>
-    state.alarm.queue.current;
+/** The latest open alarm that was raised on this device. */
+export const selectDeviceAlarm = (state: RootState): DeviceAlarm | undefined =>
+    state.alarm.queue.alarms[0];
+
+export const selectLocationPermission = (state: RootState) =>
+    state.alarm.queue.locationPermission;
 
 export const selectWithdrawnAlarmIds = (state: RootState) =>
     state.alarm.queue.withdrawnIds;
 
 export function selectHasUnsentAlarm(state: RootState): boolean {
     const alarm = selectDeviceAlarm(state);
-    return alarm !== null && alarm.phase !== "sent";
+    return alarm !== undefined && alarm.phase !== "sent";
 }
 
 export const selectStoredFriends = (state: RootState) =>

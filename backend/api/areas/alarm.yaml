@@ -45,7 +45,7 @@ paths:
     put:
       operationId: updateAlarmLocation
       summary: Replaces the position of an open alarm, unless the stored one is newer.
-      tags: [Alarms]
+      tags: [AlarmLocation]
       x-access: session
       x-alarm-path: true
       parameters: [{ $ref: "#/components/parameters/ID" }]
@@ -142,7 +142,7 @@ components:
         acknowledgedAt: { type: string, format: date-time }
     Alarm:
       type: object
-      required: [id, kind, state, triggeredAt, receivedAt, recipients, isUnanswered]
+      required: [id, kind, state, triggeredAt, receivedAt, recipients, isUnanswered, isExpired]
       properties:
         id: { type: string, format: uuid }
         kind: { $ref: "#/components/schemas/AlarmKind" }
@@ -153,6 +153,7 @@ components:
         location: { $ref: "#/components/schemas/AlarmLocation" }
         recipients: { type: array, items: { $ref: "#/components/schemas/AlarmRecipient" } }
         isUnanswered: { type: boolean, description: Nobody has acknowledged after 60 seconds. }
+        isExpired: { type: boolean, description: The friends' links no longer work. }
     OpenAlarm:
       type: object
       required: [id, kind]

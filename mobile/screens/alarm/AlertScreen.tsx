@@ -1,0 +1,70 @@
+import { getErrorCode } from "@/api/errors";
+import { useGetAlertQuery } from "@/api/generated";
+import { Badge } from "@/components/Badge/Badge";
+import { Banner } from "@/components/Banner/Banner";
+import { Call112Button } from "@/components/Call112Button/Call112Button";
+import { Header } from "@/components/Header/Header";
+import { Page } from "@/components/Page/Page";
+import { QueryView } from "@/components/QueryView/QueryView";
+import { StateView } from "@/components/StateView/StateView";
+import { Text } from "@/components/Text/Text";
+import { formatDayAndTime } from "@/localization/format";
+import { useTranslation } from "@/localization/useTranslation";
+import type { ScreenProps } from "@/navigation/routes";
+import { useIsFocused } from "@react-navigation/native";
+import { OpenAlertView } from "./OpenAlertView";
+
+const pollingIntervalMs = 5000;
+
+/** A friend's alarm, for a member who is her connected trusted friend. */
+export function AlertScreen({ route }: ScreenProps<"Alert">) {
+    const { t, locale } = useTranslation();
+    const query = useGetAlertQuery(
+        { id: route.params.alertId },
+        { pollingInterval: useIsFocused() ? pollingIntervalMs : 0, skipPollingIfUnfocused: true },
+    );
+    const isExpired = ["alert_expired", "not_found"].includes(getErrorCode(query.error));
+    return (
+        <Page
+            palette="dark"
+            header={
+                <Header
+                    hasBackButton
+                    leading={query.data?.kind === "test" && <Badge tone="warning" label={t("alarm.kinds.test")} />}
+                />
+            }
+            footer={
+                <>
+                    <Text variant="caption" color="textMuted" isCentered>
+                        {t("alarm.notContacted")}
+                    </Text>
+                    <Call112Button />
+                </>
+            }
+        >
+            {isExpired ? (
+                <StateView icon="link-off" title={t("alarm.alert.expiredTitle")} message={t("errors.alert_expired")} />
+            ) : (
+                <QueryView query={query} skeletonHeights={[88, 52, 168]}>
+                    {(alert) =>
+                        alert.resolvedAt ? (
+                            <StateView
+                                icon="notifications-off"
+                                title={t("alarm.alert.endedTitle", { name: alert.senderName })}
+                                message={t("alarm.alert.endedMessage", {
+                                    name: alert.senderName,
+                                    time: formatDayAndTime(alert.resolvedAt, locale),
+                                })}
+                            />
+                        ) : (
+                            <>
+                                {query.error && <Banner tone="warning" icon="cloud-off" message={t("alarm.status.outdated")} />}
+                                <OpenAlertView alert={alert} />
+                            </>
+                        )
+                    }
+                </QueryView>
+            )}
+        </Page>
+    );
+}

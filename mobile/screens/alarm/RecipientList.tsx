@@ -1,0 +1,41 @@
+import type { AlarmRecipient } from "@/api/generated";
+import { Avatar } from "@/components/Avatar/Avatar";
+import { ListCard } from "@/components/Card/Card";
+import { Icon } from "@/components/Icon/Icon";
+import { ListRow } from "@/components/ListRow/ListRow";
+import { formatTime } from "@/localization/format";
+import { useTranslation } from "@/localization/useTranslation";
+
+const statusIcons = {
+    pending: { name: "schedule", color: "textMuted" },
+    accepted: { name: "check", color: "textMuted" },
+    failed: { name: "error-outline", color: "dangerText" },
+    acknowledged: { name: "done-all", color: "primary" },
+} as const;
+
+export function RecipientList({ recipients }: { recipients: AlarmRecipient[] }) {
+    const { t } = useTranslation();
+
+    function describeDelivery({ status, acceptedChannel, acknowledgedAt }: AlarmRecipient): string {
+        if (acknowledgedAt) {
+            return t("alarm.delivery.acknowledged", { time: formatTime(acknowledgedAt) });
+        }
+        return t(`alarm.delivery.${acceptedChannel ?? (status === "failed" ? "failed" : "pending")}`);
+    }
+
+    return (
+        recipients.length > 0 && (
+            <ListCard>
+                {recipients.map((recipient) => (
+                    <ListRow
+                        key={recipient.id}
+                        leading={<Avatar name={recipient.name} />}
+                        title={recipient.name}
+                        subtitle={describeDelivery(recipient)}
+                        trailing={<Icon {...statusIcons[recipient.status]} />}
+                    />
+                ))}
+            </ListCard>
+        )
+    );
+}

@@ -1,0 +1,106 @@
+import { type ErrorCode, getErrorCode } from "@/api/errors";
+import { type TrustedFriendInput, useCreateTrustedFriendMutation } from "@/api/generated";
+import { Banner } from "@/components/Banner/Banner";
+import { Button } from "@/components/Button/Button";
+import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
+import { Header } from "@/components/Header/Header";
+import { Page } from "@/components/Page/Page";
+import { TextField } from "@/components/TextField/TextField";
+import { useToast } from "@/components/Toast/ToastProvider";
+import type { Translate } from "@/localization/translator";
+import { useTranslation } from "@/localization/useTranslation";
+import type { ScreenProps } from "@/navigation/routes";
+import { countCharacters } from "@/utils/countCharacters";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { Controller, useForm } from "react-hook-form";
+import { z } from "zod";
+
+const maxNameLength = 40;
+
+/** The server alone judges a number. These refusals appear beside its field. */
+const phoneErrorCodes: ErrorCode[] = [
+    "phone_invalid",
+    "phone_not_mobile",
+    "phone_country_unsupported",
+    "friend_exists",
+    "friend_opted_out",
+];
+
+function buildSchema(t: Translate) {
+    return z.object({
+        name: z
+            .string()
+            .trim()
+            .min(1, t("errors.friend_name_required"))
+            .refine((name) => countCharacters(name) <= maxNameLength, t("errors.text_too_long")),
+        phone: z.string().trim().min(1, t("errors.phone_invalid")),
+    });
+}
+
+export function AddFriendScreen({ route, navigation }: ScreenProps<"AddFriend">) {
+    const { t } = useTranslation();
+    const showToast = useToast();
+    const [createFriend, { isLoading, error }] = useCreateTrustedFriendMutation();
+    const { control, handleSubmit, setError, setFocus } = useForm<TrustedFriendInput>({
+        resolver: zodResolver(buildSchema(t)),
+        defaultValues: route.params ?? { name: "", phone: "" },
+    });
+
+    const submitForm = handleSubmit(async (trustedFriendInput) => {
+        const result = await createFriend({ trustedFriendInput });
+        const errorCode = getErrorCode(result.error);
+        if (result.data) {
+            showToast(t("alarm.addFriend.added", { name: result.data.name }));
+            navigation.popTo("TrustedFriends");
+        } else if (phoneErrorCodes.includes(errorCode)) {
+            setError("phone", { message: t(`errors.${errorCode}`) });
+        }
+    });
+
+    return (
+        <Page
+            header={<Header title={t("alarm.addFriend.title")} hasBackButton />}
+            footer={<Button label={t("alarm.addFriend.submit")} isLoading={isLoading} onPress={submitForm} />}
+        >
+            {!phoneErrorCodes.includes(getErrorCode(error)) && <ErrorBanner error={error} />}
+            <Controller
+                control={control}
+                name="name"
+                render={({ field, fieldState }) => (
+                    <TextField
+                        ref={field.ref}
+                        label={t("alarm.addFriend.name")}
+                        value={field.value}
+                        onChangeText={field.onChange}
+                        error={fieldState.error?.message}
+                        maxCharacterCount={maxNameLength}
+                        autoCapitalize="words"
+                        autoComplete="off"
+                        autoCorrect={false}
+                        returnKeyType="next"
+                        submitBehavior="submit"
+                        onSubmitEditing={() => setFocus("phone")}
+                    />
+                )}
+            />
+            <Controller
+                control={control}
+                name="phone"
+                render={({ field, fieldState }) => (
+                    <TextField
+                        ref={field.ref}
+                        label={t("alarm.addFriend.phone")}
+                        hint={t("alarm.addFriend.phoneHint")}
+                        value={field.value}
+                        onChangeText={field.onChange}
+                        error={fieldState.error?.message}
+                        keyboardType="phone-pad"
+                        autoComplete="off"
+                        onSubmitEditing={submitForm}
+                    />
+                )}
+            />
+            <Banner icon="sms" message={t("alarm.addFriend.introduction")} />
+        </Page>
+    );
+}
