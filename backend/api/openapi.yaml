@@ -169,7 +169,7 @@ paths:
       operationId: updateAlarmLocation
       summary: Replaces the position of an open alarm, unless the stored one is newer.
       tags:
-        - Alarms
+        - AlarmLocation
       x-access: session
       x-alarm-path: true
       parameters:
@@ -1538,6 +1538,7 @@ components:
         - receivedAt
         - recipients
         - isUnanswered
+        - isExpired
       properties:
         id:
           type: string
@@ -1564,6 +1565,9 @@ components:
         isUnanswered:
           type: boolean
           description: Nobody has acknowledged after 60 seconds.
+        isExpired:
+          type: boolean
+          description: The friends' links no longer work.
     OpenAlarm:
       type: object
       required:

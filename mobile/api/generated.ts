@@ -4,6 +4,7 @@ export const addTagTypes = [
     "Alarms",
     "Alerts",
     "Timeline",
+    "AlarmLocation",
     "Chats",
     "ChatList",
     "Friends",
@@ -101,7 +102,7 @@ const injectedRtkApi = api
                     method: "PUT",
                     body: queryArg.alarmLocationUpdate,
                 }),
-                invalidatesTags: ["Alarms"],
+                invalidatesTags: ["AlarmLocation"],
             }),
             endAlarm: build.mutation<EndAlarmApiResponse, EndAlarmApiArg>({
                 query: (queryArg) => ({
@@ -1112,6 +1113,8 @@ export type Alarm = {
     recipients: AlarmRecipient[];
     /** Nobody has acknowledged after 60 seconds. */
     isUnanswered: boolean;
+    /** The friends' links no longer work. */
+    isExpired: boolean;
 };
 export type AlarmDeviceTime = string | null;
 export type AlarmLocationInput = {

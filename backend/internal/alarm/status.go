@@ -38,7 +38,7 @@ func (s *Service) GetAlarm(ctx context.Context, caller auth.Caller, id uuid.UUID
 		Location:     s.toAPILocation(alarm),
 		Recipients:   recipients,
 		IsUnanswered: !isAcknowledged && s.Clock.Since(alarm.ReceivedAt) >= unansweredAfter,
-		IsExpired: s.isExpired(alarm),
+		IsExpired:    s.isExpired(alarm),
 	}, err
 }
 

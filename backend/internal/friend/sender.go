@@ -32,9 +32,3 @@ func GetSender(ctx context.Context, queries *database.Queries, userID uuid.UUID)
 	}
 	return sender, nil
 }
-
-// GetSenderName returns the Name of GetSender.
-func GetSenderName(ctx context.Context, queries *database.Queries, userID uuid.UUID) (string, error) {
-	sender, err := GetSender(ctx, queries, userID)
-	return sender.Name, err
-}

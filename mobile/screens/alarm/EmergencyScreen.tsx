@@ -5,7 +5,6 @@ import { Page } from "@/components/Page/Page";
 import { StateView } from "@/components/StateView/StateView";
 import { Text } from "@/components/Text/Text";
 import { useTranslation } from "@/localization/useTranslation";
-import { AlarmMeetupRow } from "@/screens/meetups/AlarmMeetupRow";
 import { selectMe } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
 import { spacing } from "@/theme";
@@ -37,9 +36,12 @@ export function EmergencyScreen() {
                     <AlarmTrigger />
                 </View>
             ) : (
-                <StateView icon="call" title={t("alarm.signedOut.title")} message={t("alarm.signedOut.message")} />
+                <StateView
+                    icon="call"
+                    title={t("alarm.signedOut.title")}
+                    message={t("alarm.signedOut.message")}
+                />
             )}
-            <AlarmMeetupRow />
             <ListCard>
                 <HelplinesRow />
                 <TaxiRow />

@@ -9,7 +9,6 @@ import { Page } from "@/components/Page/Page";
 import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
-import { AlarmMeetupRow } from "@/screens/meetups/AlarmMeetupRow";
 import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
@@ -30,7 +29,15 @@ interface StatusLayoutProps extends AlarmSummary {
 }
 
 /** The dark page of an alarm after its countdown. 112 and the phone's own SMS are in every state of it. */
-export function StatusLayout({ kind, title, message, isUrgent, canRepeat = false, endButton, children }: StatusLayoutProps) {
+export function StatusLayout({
+    kind,
+    title,
+    message,
+    isUrgent,
+    canRepeat = false,
+    endButton,
+    children,
+}: StatusLayoutProps) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const ownText = useOwnPhoneText(kind === "test");
@@ -41,7 +48,14 @@ export function StatusLayout({ kind, title, message, isUrgent, canRepeat = false
             header={
                 <Header
                     hasBackButton
-                    leading={kind !== "manual" && <Badge tone="warning" label={t(`alarm.kinds.${kind}`)} />}
+                    leading={
+                        kind !== "manual" && (
+                            <Badge
+                                tone="warning"
+                                label={t(`alarm.kinds.${kind}`)}
+                            />
+                        )
+                    }
                 />
             }
             footer={
@@ -61,15 +75,23 @@ export function StatusLayout({ kind, title, message, isUrgent, canRepeat = false
             {isUrgent && (
                 <View style={styles.group}>
                     <Call112Button />
-                    <Button icon="sms" label={ownText.label} onPress={ownText.openDraft} />
+                    <Button
+                        icon="sms"
+                        label={ownText.label}
+                        onPress={ownText.openDraft}
+                    />
                 </View>
             )}
             {children}
             {kind !== "timer" && <LocationPermissionBanner />}
-            <AlarmMeetupRow />
             <ListCard>
                 {!isUrgent && (
-                    <ListRow icon="sms" title={ownText.label} subtitle={t("alarm.ownText.hint")} onPress={ownText.openDraft} />
+                    <ListRow
+                        icon="sms"
+                        title={ownText.label}
+                        subtitle={t("alarm.ownText.hint")}
+                        onPress={ownText.openDraft}
+                    />
                 )}
                 <TaxiRow />
                 <HelplinesRow />
@@ -77,7 +99,11 @@ export function StatusLayout({ kind, title, message, isUrgent, canRepeat = false
                     <ListRow
                         icon="notifications-active"
                         title={t("alarm.status.repeat")}
-                        onPress={() => navigation.navigate("Emergency", undefined, { pop: true })}
+                        onPress={() =>
+                            navigation.navigate("Emergency", undefined, {
+                                pop: true,
+                            })
+                        }
                     />
                 )}
             </ListCard>

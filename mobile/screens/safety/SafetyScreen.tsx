@@ -12,7 +12,6 @@ import { TestAlarmRow } from "@/screens/alarm/TestAlarmRow";
 import { useOpenAlarms } from "@/screens/alarm/useOpenAlarms";
 import { TrustedFriendsRow } from "@/screens/friends/TrustedFriendsRow";
 import { useTrustedFriends } from "@/screens/friends/useTrustedFriends";
-import { SafetyTimerCard } from "@/screens/meetups/SafetyTimerCard";
 import { useNavigation } from "@react-navigation/native";
 
 export function SafetyScreen() {
@@ -21,7 +20,11 @@ export function SafetyScreen() {
     const { reachableFriends } = useTrustedFriends();
     const { ownAlarm } = useOpenAlarms();
     return (
-        <Page header={<Header title={t("common.tabs.safety")} hasEmergencyButton />}>
+        <Page
+            header={
+                <Header title={t("common.tabs.safety")} hasEmergencyButton />
+            }
+        >
             <OpenAlarmBanners />
             <Card>
                 <AlarmTrigger />
@@ -30,7 +33,6 @@ export function SafetyScreen() {
                     {t("alarm.disclaimer")}
                 </Text>
             </Card>
-            <SafetyTimerCard />
             <ListCard>
                 <TrustedFriendsRow />
                 <HelplinesRow />
