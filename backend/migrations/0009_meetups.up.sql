@@ -20,7 +20,7 @@ CREATE INDEX meetups_connection_id_idx ON meetups (connection_id, starts_at);
 CREATE INDEX meetups_owner_id_idx ON meetups (owner_id);
 CREATE INDEX meetups_connection_ended_at_idx ON meetups (connection_ended_at) WHERE connection_ended_at IS NOT NULL;
 
--- One member's private side of a meetup. Nothing that the other member does writes to it.
+-- One member's private side of a meetup. Only she changes its confirmed version.
 CREATE TABLE meetup_participants (
     meetup_id uuid NOT NULL REFERENCES meetups ON DELETE CASCADE,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -57,7 +57,7 @@ CREATE INDEX meetup_shares_friend_id_idx ON meetup_shares (friend_id);
 CREATE TABLE safety_timers (
     meetup_id uuid NOT NULL,
     user_id uuid NOT NULL,
-    state text NOT NULL CHECK (state IN ('armed', 'confirmed', 'fired')),
+    state text NOT NULL CHECK (state IN ('armed', 'fired')),
     deadline timestamptz NOT NULL,
     -- The alarm that a fired timer created.
     alarm_id uuid,

@@ -7,6 +7,7 @@ export const addTagTypes = [
     "AlarmLocation",
     "Chats",
     "ChatList",
+    "Meetups",
     "Friends",
     "QueueCounts",
     "ReviewQueue",
@@ -18,7 +19,6 @@ export const addTagTypes = [
     "Member",
     "Reports",
     "Discover",
-    "Meetups",
     "Blocks",
     "Venues",
 ] as const;
@@ -204,6 +204,17 @@ const injectedRtkApi = api
                 }),
                 invalidatesTags: ["ChatList"],
             }),
+            scanVenueCode: build.mutation<
+                ScanVenueCodeApiResponse,
+                ScanVenueCodeApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/check-ins`,
+                    method: "POST",
+                    body: queryArg.checkInScan,
+                }),
+                invalidatesTags: ["Meetups", "Timeline"],
+            }),
             getReadiness: build.query<
                 GetReadinessApiResponse,
                 GetReadinessApiArg
@@ -276,6 +287,128 @@ const injectedRtkApi = api
                     body: queryArg.body,
                 }),
                 invalidatesTags: ["Friends"],
+            }),
+            listOpenMeetups: build.query<
+                ListOpenMeetupsApiResponse,
+                ListOpenMeetupsApiArg
+            >({
+                query: () => ({ url: `/meetups` }),
+                providesTags: ["Meetups"],
+            }),
+            createMeetup: build.mutation<
+                CreateMeetupApiResponse,
+                CreateMeetupApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/meetups`,
+                    method: "POST",
+                    body: queryArg.newMeetup,
+                }),
+                invalidatesTags: ["Meetups", "Timeline"],
+            }),
+            getMeetup: build.query<GetMeetupApiResponse, GetMeetupApiArg>({
+                query: (queryArg) => ({
+                    url: `/meetups/${encodeURIComponent(String(queryArg.id))}`,
+                }),
+                providesTags: ["Meetups"],
+            }),
+            updateMeetup: build.mutation<
+                UpdateMeetupApiResponse,
+                UpdateMeetupApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/meetups/${encodeURIComponent(String(queryArg.id))}`,
+                    method: "PUT",
+                    body: queryArg.meetupUpdate,
+                }),
+                invalidatesTags: ["Meetups", "Timeline"],
+            }),
+            previewMeetupCancellation: build.query<
+                PreviewMeetupCancellationApiResponse,
+                PreviewMeetupCancellationApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/meetups/${encodeURIComponent(String(queryArg.id))}/cancellation`,
+                }),
+                providesTags: ["Meetups"],
+            }),
+            cancelMeetup: build.mutation<
+                CancelMeetupApiResponse,
+                CancelMeetupApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/meetups/${encodeURIComponent(String(queryArg.id))}/cancellation`,
+                    method: "POST",
+                }),
+                invalidatesTags: ["Meetups", "Timeline"],
+            }),
+            setMeetupOutcome: build.mutation<
+                SetMeetupOutcomeApiResponse,
+                SetMeetupOutcomeApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/meetups/${encodeURIComponent(String(queryArg.id))}/outcome`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Meetups", "Timeline"],
+            }),
+            armSafetyTimer: build.mutation<
+                ArmSafetyTimerApiResponse,
+                ArmSafetyTimerApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/meetups/${encodeURIComponent(String(queryArg.id))}/timer`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Meetups"],
+            }),
+            disarmSafetyTimer: build.mutation<
+                DisarmSafetyTimerApiResponse,
+                DisarmSafetyTimerApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/meetups/${encodeURIComponent(String(queryArg.id))}/timer`,
+                    method: "DELETE",
+                }),
+                invalidatesTags: ["Meetups"],
+            }),
+            previewMeetupMessage: build.query<
+                PreviewMeetupMessageApiResponse,
+                PreviewMeetupMessageApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/meetup-message`,
+                    params: {
+                        connectionId: queryArg.connectionId,
+                        meetupId: queryArg.meetupId,
+                        startsAt: queryArg.startsAt,
+                        venueId: queryArg.venueId,
+                        placeText: queryArg.placeText,
+                        sharesPartnerName: queryArg.sharesPartnerName,
+                    },
+                }),
+                providesTags: [],
+            }),
+            getSharedMeetup: build.query<
+                GetSharedMeetupApiResponse,
+                GetSharedMeetupApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/shared-meetups/${encodeURIComponent(String(queryArg.id))}`,
+                }),
+                providesTags: [],
+            }),
+            acknowledgeSharedMeetup: build.mutation<
+                AcknowledgeSharedMeetupApiResponse,
+                AcknowledgeSharedMeetupApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/shared-meetups/${encodeURIComponent(String(queryArg.id))}/receipt`,
+                    method: "POST",
+                }),
+                invalidatesTags: [],
             }),
             getQueueCounts: build.query<
                 GetQueueCountsApiResponse,
@@ -792,6 +925,11 @@ export type MarkChatReadApiArg = {
         sequence: number;
     };
 };
+export type ScanVenueCodeApiResponse =
+    /** status 200 The attempt that the scan started, completed or repeated. */ CheckIn;
+export type ScanVenueCodeApiArg = {
+    checkInScan: CheckInScan;
+};
 export type GetReadinessApiResponse = unknown;
 export type GetReadinessApiArg = void;
 export type GetLivenessApiResponse = unknown;
@@ -825,6 +963,70 @@ export type RequestFriendConnectionApiArg = {
     body: {
         token: string;
     };
+};
+export type ListOpenMeetupsApiResponse =
+    /** status 200 Meetups with a timer first, then by start. */ Meetup[];
+export type ListOpenMeetupsApiArg = void;
+export type CreateMeetupApiResponse = /** status 200 The meetup. */ Meetup;
+export type CreateMeetupApiArg = {
+    newMeetup: NewMeetup;
+};
+export type GetMeetupApiResponse =
+    /** status 200 The shared plan with the caller's private side. */ Meetup;
+export type GetMeetupApiArg = {
+    id: string;
+};
+export type UpdateMeetupApiResponse = /** status 200 The meetup. */ Meetup;
+export type UpdateMeetupApiArg = {
+    id: string;
+    meetupUpdate: MeetupUpdate;
+};
+export type PreviewMeetupCancellationApiResponse =
+    /** status 200 The SMS that the caller's notified friends would get. */ MeetupMessage;
+export type PreviewMeetupCancellationApiArg = {
+    id: string;
+};
+export type CancelMeetupApiResponse = /** status 200 The meetup. */ Meetup;
+export type CancelMeetupApiArg = {
+    id: string;
+};
+export type SetMeetupOutcomeApiResponse = /** status 200 The meetup. */ Meetup;
+export type SetMeetupOutcomeApiArg = {
+    id: string;
+    body: {
+        outcome: MeetupOutcome;
+    };
+};
+export type ArmSafetyTimerApiResponse = /** status 200 The meetup. */ Meetup;
+export type ArmSafetyTimerApiArg = {
+    id: string;
+    body: {
+        deadline: string;
+    };
+};
+export type DisarmSafetyTimerApiResponse = /** status 200 The meetup. */ Meetup;
+export type DisarmSafetyTimerApiArg = {
+    id: string;
+};
+export type PreviewMeetupMessageApiResponse =
+    /** status 200 The SMS that saving this plan would send to the caller's friends. */ MeetupMessage;
+export type PreviewMeetupMessageApiArg = {
+    connectionId: string;
+    /** Omitted for a new meetup. */
+    meetupId?: string;
+    startsAt: string;
+    venueId?: string;
+    placeText?: MeetupPlaceText;
+    sharesPartnerName: boolean;
+};
+export type GetSharedMeetupApiResponse =
+    /** status 200 The version that the sender last confirmed. */ SharedMeetup;
+export type GetSharedMeetupApiArg = {
+    id: string;
+};
+export type AcknowledgeSharedMeetupApiResponse = unknown;
+export type AcknowledgeSharedMeetupApiArg = {
+    id: string;
 };
 export type GetQueueCountsApiResponse =
     /** status 200 The number of items that the caller may decide. */ QueueCounts;
@@ -1195,6 +1397,22 @@ export type Chat = {
     /** In sequence order. */
     messages: ChatMessage[];
 };
+export type CheckIn = {
+    id: string;
+    meetupId: string;
+    venueId: string;
+    state: "waiting" | "complete" | "expired";
+    isStartedByCaller: boolean;
+    /** Relative so that a wrong phone clock cannot distort the countdown. */
+    remainingSeconds: number;
+    completedAt?: string;
+};
+export type CheckInScan = {
+    /** The content of a QR code or the typed digits. */
+    code: string;
+    meetupId?: string;
+    venueId?: string;
+};
 export type TrustedFriendStatus =
     "sms" | "connectionPending" | "connected" | "optedOut";
 export type TrustedFriend = {
@@ -1213,6 +1431,89 @@ export type TrustedFriendInput = {
 };
 export type FriendConnectionRequest = {
     ownerName: string;
+};
+export type MeetupPartner = {
+    id: string;
+    name: string;
+};
+export type MeetupState = "planned" | "checkedIn" | "done" | "cancelled";
+export type MeetupPlace = {
+    name: string;
+    /** False for free text and for a venue that is no longer a partner. */
+    isSafeVenue: boolean;
+    venueId?: string;
+    address?: string;
+    safeWord?: string;
+};
+export type ConfirmedMeetup = {
+    startsAt: string;
+    place: MeetupPlace;
+};
+export type NotifiedFriend = {
+    id: string;
+    name: string;
+    /** The delivery of the latest message. */
+    status: "pending" | "sent" | "failed";
+};
+export type SafetyTimer = {
+    state: "armed" | "fired";
+    deadline: string;
+    alarmId?: string;
+};
+export type MeetupOutcome = "good" | "neutral" | "bad";
+export type Meetup = {
+    id: string;
+    connectionId: string;
+    partner?: MeetupPartner;
+    state: MeetupState;
+    version: number;
+    startsAt: string;
+    place: MeetupPlace;
+    checkIn?: CheckIn;
+    confirmed?: ConfirmedMeetup;
+    /** The plan or its cancellation is newer than what the caller confirmed. */
+    needsConfirmation: boolean;
+    canChange: boolean;
+    canSetOutcome: boolean;
+    sharesPartnerName: boolean;
+    notifiedFriends: NotifiedFriend[];
+    timer?: SafetyTimer;
+    outcome?: MeetupOutcome;
+};
+export type MeetupPlaceText = string;
+export type MeetupPlan = {
+    startsAt: string;
+    venueId?: string;
+    placeText?: MeetupPlaceText;
+};
+export type MeetupPrecautions = {
+    notifiedFriendIds?: string[];
+    sharesPartnerName?: boolean;
+    /** Omitting it leaves an armed timer unchanged. */
+    timerDeadline?: string;
+};
+export type NewMeetup = {
+    id: string;
+    connectionId: string;
+    plan: MeetupPlan;
+    precautions?: MeetupPrecautions;
+};
+export type MeetupUpdate = {
+    /** The version that the caller saw. */
+    version: number;
+    plan: MeetupPlan;
+    precautions: MeetupPrecautions;
+};
+export type MeetupMessage = {
+    text: string;
+};
+export type SharedMeetup = {
+    senderName: string;
+    startsAt: string;
+    place: string;
+    address?: string;
+    partnerName?: string;
+    isCancelled: boolean;
 };
 export type QueueCounts = {
     reports: number;
@@ -1499,6 +1800,7 @@ export const {
     useGetChatQuery,
     useSendChatMessageMutation,
     useMarkChatReadMutation,
+    useScanVenueCodeMutation,
     useGetReadinessQuery,
     useGetLivenessQuery,
     useListTrustedFriendsQuery,
@@ -1507,6 +1809,18 @@ export const {
     useResendFriendIntroductionMutation,
     useDecideFriendConnectionMutation,
     useRequestFriendConnectionMutation,
+    useListOpenMeetupsQuery,
+    useCreateMeetupMutation,
+    useGetMeetupQuery,
+    useUpdateMeetupMutation,
+    usePreviewMeetupCancellationQuery,
+    useCancelMeetupMutation,
+    useSetMeetupOutcomeMutation,
+    useArmSafetyTimerMutation,
+    useDisarmSafetyTimerMutation,
+    usePreviewMeetupMessageQuery,
+    useGetSharedMeetupQuery,
+    useAcknowledgeSharedMeetupMutation,
     useGetQueueCountsQuery,
     useListPendingPhotosQuery,
     useApprovePhotoMutation,

@@ -1,0 +1,32 @@
+import { ConfirmSheet } from "@/components/ConfirmSheet/ConfirmSheet";
+import { useTranslation } from "@/localization/useTranslation";
+import {
+    type NavigationAction,
+    useNavigation,
+    usePreventRemove,
+} from "@react-navigation/native";
+import { useState } from "react";
+
+/** Asks before a back button or gesture leaves a screen with unsaved input. */
+export function DiscardGuard({ isEnabled }: { isEnabled: boolean }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const [pendingAction, setPendingAction] = useState<NavigationAction>();
+    usePreventRemove(isEnabled, ({ data }) => setPendingAction(data.action));
+    return (
+        pendingAction && (
+            <ConfirmSheet
+                isDestructive
+                title={t("meetups.discard.title")}
+                message={t("meetups.discard.message")}
+                confirmLabel={t("meetups.discard.confirm")}
+                cancelLabel={t("meetups.discard.keep")}
+                onConfirm={() => {
+                    setPendingAction(undefined);
+                    navigation.dispatch(pendingAction);
+                }}
+                onClose={() => setPendingAction(undefined)}
+            />
+        )
+    );
+}

@@ -1,0 +1,111 @@
+import type { Meetup, NotifiedFriend } from "@/api/generated";
+import { Avatar } from "@/components/Avatar/Avatar";
+import { ListCard } from "@/components/Card/Card";
+import { Icon } from "@/components/Icon/Icon";
+import { ListRow } from "@/components/ListRow/ListRow";
+import { Section } from "@/components/Section/Section";
+import { useTranslation } from "@/localization/useTranslation";
+import { SafeWordReveal } from "@/screens/venues/SafeWordReveal";
+import { selectAccountStage } from "@/store/accountSlice";
+import { useAppSelector } from "@/store/hooks";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { TimerSheet } from "./timer/TimerSheet";
+
+const deliveryIcons = {
+    pending: { name: "schedule", color: "textMuted" },
+    sent: { name: "check", color: "primary" },
+    failed: { name: "error-outline", color: "dangerText" },
+} as const;
+
+/** The member's private side of a meetup: notified friends, safe word, and arming the timer. */
+export function MeetupPrecautions({ meetup }: { meetup: Meetup }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const isActive = useAppSelector(selectAccountStage) === "active";
+    const [isTimerSheetOpen, setIsTimerSheetOpen] = useState(false);
+    const { confirmed, notifiedFriends } = meetup;
+    const { venueId, safeWord } = (confirmed ?? meetup).place;
+    const isUnderWay =
+        meetup.state === "checkedIn" ||
+        (meetup.state === "planned" && meetup.canChange);
+    const rows = [
+        ...notifiedFriends.map((friend) => (
+            <FriendRow
+                key={friend.id}
+                friend={friend}
+                isCancellation={!confirmed}
+            />
+        )),
+        isActive && isUnderWay && (
+            <ListRow
+                key="friends"
+                icon="group-add"
+                title={t(
+                    notifiedFriends.length > 0
+                        ? "meetups.detail.editFriends"
+                        : "meetups.detail.tellFriends",
+                )}
+                onPress={() =>
+                    navigation.navigate("MeetupPlanner", {
+                        meetupId: meetup.id,
+                    })
+                }
+            />
+        ),
+        confirmed && isUnderWay && !meetup.timer && (
+            <ListRow
+                key="timer"
+                icon="timer"
+                title={t("meetups.timer.armTitle")}
+                subtitle={t("meetups.timer.summary")}
+                onPress={() => setIsTimerSheetOpen(true)}
+            />
+        ),
+        venueId && safeWord && (
+            <SafeWordReveal
+                key="safeWord"
+                venueId={venueId}
+                cachedSafeWord={safeWord}
+            />
+        ),
+    ].filter(Boolean);
+    if (rows.length === 0) {
+        return null;
+    }
+    return (
+        <Section title={t("meetups.privateTitle")}>
+            <ListCard>{rows}</ListCard>
+            {confirmed && isTimerSheetOpen && (
+                <TimerSheet
+                    meetupId={meetup.id}
+                    mode="arm"
+                    from={confirmed.startsAt}
+                    onClose={() => setIsTimerSheetOpen(false)}
+                />
+            )}
+        </Section>
+    );
+}
+
+function FriendRow({
+    friend,
+    isCancellation,
+}: {
+    friend: NotifiedFriend;
+    isCancellation: boolean;
+}) {
+    const { t } = useTranslation();
+    const status =
+        friend.status === "sent" && isCancellation
+            ? "cancellationSent"
+            : friend.status;
+    return (
+        <ListRow
+            leading={<Avatar name={friend.name} />}
+            title={friend.name}
+            subtitle={t(`meetups.delivery.${status}`)}
+            trailing={<Icon {...deliveryIcons[friend.status]} />}
+        />
+    );
+}

@@ -1,0 +1,134 @@
+import { isConnectionError } from "@/api/errors";
+import { Banner } from "@/components/Banner/Banner";
+import { Button } from "@/components/Button/Button";
+import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
+import { StateView } from "@/components/StateView/StateView";
+import { Text } from "@/components/Text/Text";
+import { useTranslation } from "@/localization/useTranslation";
+import { useServices } from "@/services/ServicesContext";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { CodeSheet } from "./CodeSheet";
+import { useCameraPermission } from "./useCameraPermission";
+import type { CheckInFlow } from "./useCheckIn";
+import { Viewfinder } from "./Viewfinder";
+
+export function ScanView({
+    flow,
+    partnerName,
+}: {
+    flow: CheckInFlow;
+    partnerName: string;
+}) {
+    const { t } = useTranslation();
+    const { scanner, links, haptics } = useServices();
+    const isFocused = useIsFocused();
+    const { permission, requestPermission } = useCameraPermission();
+    const [hasCameraFailed, setHasCameraFailed] = useState(false);
+    const [isTyping, setIsTyping] = useState(false);
+    const { error, meetup } = flow;
+
+    useEffect(() => {
+        if (error) {
+            haptics.playFeedback("warning");
+        }
+    }, [error, haptics]);
+
+    function setTyping(isOpen: boolean) {
+        flow.resumeScanning();
+        setIsTyping(isOpen);
+    }
+
+    const typeButton = (
+        <Button
+            variant="secondary"
+            icon="dialpad"
+            label={t("meetups.checkIn.typeCode")}
+            onPress={() => setTyping(true)}
+        />
+    );
+    const codeSheet = isTyping && (
+        <CodeSheet flow={flow} onClose={() => setTyping(false)} />
+    );
+
+    if (
+        hasCameraFailed ||
+        permission === "denied" ||
+        permission === "blocked"
+    ) {
+        const cause = hasCameraFailed ? "cameraFailed" : "cameraDenied";
+        return (
+            <>
+                <StateView
+                    icon="no-photography"
+                    title={t(`meetups.checkIn.${cause}Title`)}
+                    message={t(`meetups.checkIn.${cause}Message`)}
+                >
+                    {permission === "denied" && (
+                        <Button
+                            label={t("meetups.checkIn.allowCamera")}
+                            onPress={requestPermission}
+                        />
+                    )}
+                    {permission === "blocked" && (
+                        <Button
+                            label={t("common.openSettings")}
+                            onPress={() => void links.openSettings()}
+                        />
+                    )}
+                    {typeButton}
+                </StateView>
+                {codeSheet}
+            </>
+        );
+    }
+
+    function renderStatus() {
+        if (error && !isTyping) {
+            return isConnectionError(error) ? (
+                <Banner
+                    tone="danger"
+                    icon="cloud-off"
+                    message={t("meetups.checkIn.offline")}
+                    action={{
+                        label: t("common.retry"),
+                        onPress: flow.resumeScanning,
+                    }}
+                />
+            ) : (
+                <ErrorBanner error={error} />
+            );
+        }
+        return flow.attempt?.state === "waiting" ? (
+            <Banner
+                icon="how-to-reg"
+                message={t("meetups.checkIn.partnerWaiting", {
+                    name: partnerName,
+                })}
+            />
+        ) : (
+            <Text color="textMuted" isCentered>
+                {t("meetups.checkIn.instruction")}
+            </Text>
+        );
+    }
+
+    return (
+        <>
+            <Viewfinder label={meetup?.place.name} isBusy={flow.isSubmitting}>
+                {permission === "granted" && isFocused && !isTyping && (
+                    <scanner.Camera
+                        onScan={flow.submitPayload}
+                        onError={() => setHasCameraFailed(true)}
+                    />
+                )}
+            </Viewfinder>
+            <Text variant="section" isCentered>
+                {t("meetups.checkIn.scanningTitle")}
+            </Text>
+            {renderStatus()}
+            {typeButton}
+            {codeSheet}
+        </>
+    );
+}

@@ -1,0 +1,74 @@
+import { Badge } from "@/components/Badge/Badge";
+import { useTranslation } from "@/localization/useTranslation";
+import { createThemedStyles, radii, spacing, useColors } from "@/theme";
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+const cornerMarks =
+    "M2 22V12A10 10 0 0 1 12 2h10M78 2h10a10 10 0 0 1 10 10v10M98 78v10a10 10 0 0 1-10 10H78M22 98H12A10 10 0 0 1 2 88V78";
+
+interface ViewfinderProps {
+    label?: string;
+    isBusy: boolean;
+    /** The camera preview. */
+    children: ReactNode;
+}
+
+export function Viewfinder({ label, isBusy, children }: ViewfinderProps) {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const { onScrim } = useColors();
+    return (
+        <View style={styles.viewfinder}>
+            {children}
+            <View aria-hidden style={styles.marks}>
+                <Svg width="100%" height="100%" viewBox="0 0 100 100">
+                    <Path
+                        d={cornerMarks}
+                        fill="none"
+                        stroke={onScrim}
+                        strokeWidth={2}
+                        strokeLinecap="round"
+                    />
+                </Svg>
+            </View>
+            {label !== undefined && (
+                <View style={styles.label}>
+                    <Badge tone="overlay" icon="storefront" label={label} />
+                </View>
+            )}
+            {isBusy && (
+                <View style={[StyleSheet.absoluteFill, styles.busy]}>
+                    <ActivityIndicator
+                        aria-label={t("common.loading")}
+                        size="large"
+                        color={onScrim}
+                    />
+                </View>
+            )}
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    viewfinder: {
+        flex: 1,
+        minHeight: 220,
+        borderRadius: radii.hero,
+        overflow: "hidden",
+        backgroundColor: colors.scrim,
+    },
+    marks: { position: "absolute", inset: "14%" },
+    label: {
+        position: "absolute",
+        top: spacing.md,
+        left: spacing.md,
+        right: spacing.md,
+    },
+    busy: {
+        alignItems: "center",
+        justifyContent: "center",
+        backgroundColor: colors.scrim,
+    },
+}));

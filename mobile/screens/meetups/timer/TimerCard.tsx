@@ -1,0 +1,155 @@
+import {
+    type SafetyTimer,
+    useDisarmSafetyTimerMutation,
+} from "@/api/generated";
+import { Button } from "@/components/Button/Button";
+import { Card } from "@/components/Card/Card";
+import { IconTile } from "@/components/IconTile/IconTile";
+import { Text } from "@/components/Text/Text";
+import { useToast } from "@/components/Toast/ToastProvider";
+import { useNow } from "@/hooks/useNow";
+import { formatDay, formatTime } from "@/localization/format";
+import { useTranslation } from "@/localization/useTranslation";
+import { useServices } from "@/services/ServicesContext";
+import { spacing } from "@/theme";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { NoFriendsBanner } from "./NoFriendsBanner";
+import { TimerErrorBanner } from "./TimerErrorBanner";
+import { TimerSheet } from "./TimerSheet";
+
+interface TimerCardProps {
+    meetupId: string;
+    timer: SafetyTimer;
+}
+
+export function TimerCard(props: TimerCardProps) {
+    return props.timer.state === "fired" ? (
+        <FiredTimerCard timer={props.timer} />
+    ) : (
+        <ArmedTimerCard {...props} />
+    );
+}
+
+function ArmedTimerCard({ meetupId, timer }: TimerCardProps) {
+    const { t, locale } = useTranslation();
+    const { haptics } = useServices();
+    const showToast = useToast();
+    const [disarmTimer, { error, isLoading, reset }] =
+        useDisarmSafetyTimerMutation();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const isOverdue = useNow(10_000) >= Date.parse(timer.deadline);
+
+    async function handleConfirm() {
+        if ((await disarmTimer({ id: meetupId })).data) {
+            haptics.playFeedback("success");
+            showToast(t("meetups.timer.confirmed"));
+        }
+    }
+
+    function handleExtend() {
+        reset();
+        setIsSheetOpen(true);
+    }
+
+    return (
+        <Card>
+            <TimerHeading
+                caption={`${t("meetups.timer.title")} · ${formatDay(timer.deadline, locale)}`}
+                title={t("meetups.timer.confirmBy", {
+                    time: formatTime(timer.deadline),
+                })}
+            />
+            <Text variant="caption" color="textMuted">
+                {t(isOverdue ? "meetups.timer.overdue" : "meetups.timer.armed")}
+            </Text>
+            <NoFriendsBanner />
+            <TimerErrorBanner error={error} deadline={timer.deadline} />
+            <View style={styles.actions}>
+                <Button
+                    icon="check"
+                    label={t("meetups.timer.okay")}
+                    isLoading={isLoading}
+                    onPress={handleConfirm}
+                    style={styles.action}
+                />
+                <Button
+                    variant="secondary"
+                    label={t("meetups.timer.extend")}
+                    onPress={handleExtend}
+                    style={styles.action}
+                />
+            </View>
+            {isSheetOpen && (
+                <TimerSheet
+                    meetupId={meetupId}
+                    mode="extend"
+                    from={timer.deadline}
+                    onClose={() => setIsSheetOpen(false)}
+                />
+            )}
+        </Card>
+    );
+}
+
+function FiredTimerCard({
+    timer: { deadline, alarmId },
+}: {
+    timer: SafetyTimer;
+}) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <Card>
+            <TimerHeading
+                isDanger
+                caption={t("meetups.timer.title")}
+                title={t("meetups.timer.firedTitle", {
+                    time: formatTime(deadline),
+                })}
+            />
+            <Text variant="caption" color="textMuted">
+                {t("meetups.timer.fired")}
+            </Text>
+            {alarmId && (
+                <Button
+                    variant="dangerOutline"
+                    label={t("meetups.timer.openAlert")}
+                    onPress={() =>
+                        navigation.navigate("AlarmDetail", { alarmId })
+                    }
+                />
+            )}
+        </Card>
+    );
+}
+
+function TimerHeading({
+    caption,
+    title,
+    isDanger,
+}: {
+    caption: string;
+    title: string;
+    isDanger?: boolean;
+}) {
+    return (
+        <View style={styles.heading}>
+            <IconTile icon="timer" size={48} isDanger={isDanger} />
+            <View style={styles.headingText}>
+                <Text variant="caption" color="textMuted">
+                    {caption}
+                </Text>
+                <Text variant="section">{title}</Text>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+    headingText: { flex: 1 },
+    actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+    action: { flexGrow: 1 },
+});

@@ -1,3 +1,0 @@
-import type { ScannerService } from "./ScannerService";
-
-export const nativeScanner: ScannerService = {};
