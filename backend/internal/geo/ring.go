@@ -1,0 +1,98 @@
+package geo
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"isara/backend/internal/api"
+)
+
+// roundingMarginKm widens a ring when its cells are enumerated. SortCells then applies the exact bounds.
+const roundingMarginKm = 0.001
+
+// Ring is the set of cells whose centre is at least InnerKm and less than OuterKm from Origin.
+type Ring struct {
+	Origin           api.Coordinates
+	InnerKm, OuterKm float64
+}
+
+// CellRange is an inclusive run of cells in one row.
+type CellRange struct {
+	First, Last Cell
+}
+
+// ListRanges covers the ring. The ranges may overlap and may include cells just outside it.
+func (r Ring) ListRanges() []CellRange {
+	outerDeg := convertKmToDegrees(r.OuterKm + roundingMarginKm)
+	innerDeg := convertKmToDegrees(max(r.InnerKm-roundingMarginKm, 0))
+	var ranges []CellRange
+	for row := findRow(r.Origin.Lat - outerDeg); row <= findRow(r.Origin.Lat+outerDeg); row++ {
+		outerOffset, innerOffset := r.computeLongitudeOffset(row, outerDeg), r.computeLongitudeOffset(row, innerDeg)
+		if innerOffset == 0 {
+			ranges = appendRanges(ranges, row, r.Origin.Lng-outerOffset, r.Origin.Lng+outerOffset)
+			continue
+		}
+		ranges = appendRanges(ranges, row, r.Origin.Lng-outerOffset, r.Origin.Lng-innerOffset)
+		ranges = appendRanges(ranges, row, r.Origin.Lng+innerOffset, r.Origin.Lng+outerOffset)
+	}
+	return ranges
+}
+
+// ListCells returns the cells of ListRanges.
+func (r Ring) ListCells() []Cell {
+	var cells []Cell
+	for _, cellRange := range r.ListRanges() {
+		for cell := cellRange.First; cell <= cellRange.Last; cell++ {
+			cells = append(cells, cell)
+		}
+	}
+	return cells
+}
+
+// SortCells returns those of cells that are in the ring, once each, ordered by distance and then by ID.
+func (r Ring) SortCells(cells []Cell) []Cell {
+	type measuredCell struct {
+		cell       Cell
+		distanceKm float64
+	}
+	measured := make([]measuredCell, 0, len(cells))
+	for _, cell := range cells {
+		if distanceKm := ComputeDistanceKm(r.Origin, cell.GetCenter()); distanceKm >= r.InnerKm && distanceKm < r.OuterKm {
+			measured = append(measured, measuredCell{cell, distanceKm})
+		}
+	}
+	slices.SortFunc(measured, func(first, second measuredCell) int {
+		return cmp.Or(cmp.Compare(first.distanceKm, second.distanceKm), cmp.Compare(first.cell, second.cell))
+	})
+	sorted := make([]Cell, len(measured))
+	for index, entry := range measured {
+		sorted[index] = entry.cell
+	}
+	return slices.Compact(sorted)
+}
+
+// computeLongitudeOffset solves the haversine formula for the longitude at which a row is distanceDeg from Origin.
+// It returns 0 if the whole row is farther, and 180 if the whole row is nearer.
+func (r Ring) computeLongitudeOffset(row int, distanceDeg float64) float64 {
+	lat := getRowLatitude(row)
+	haversine := (computeHaversine(distanceDeg) - computeHaversine(lat-r.Origin.Lat)) / (computeCosine(lat) * computeCosine(r.Origin.Lat))
+	return 2 * math.Asin(math.Sqrt(min(max(haversine, 0), 1))) / radiansPerDegree
+}
+
+// appendRanges adds the cells of a row whose centre lies between two longitudes, split at the antimeridian.
+func appendRanges(ranges []CellRange, row int, westLng, eastLng float64) []CellRange {
+	columnCount := countColumns(row)
+	convertToColumn := func(lng float64) float64 { return (lng+180)/360*float64(columnCount) - 0.5 }
+	firstColumn, lastColumn := int(math.Ceil(convertToColumn(westLng))), int(math.Floor(convertToColumn(eastLng)))
+	for _, shift := range [...]int{-columnCount, 0, columnCount} {
+		if first, last := max(firstColumn+shift, 0), min(lastColumn+shift, columnCount-1); first <= last {
+			ranges = append(ranges, CellRange{First: newCell(row, first), Last: newCell(row, last)})
+		}
+	}
+	return ranges
+}
+
+func convertKmToDegrees(distanceKm float64) float64 {
+	return distanceKm / earthRadiusKm / radiansPerDegree
+}
