@@ -8,6 +8,8 @@ export const addTagTypes = [
     "Chats",
     "ChatList",
     "Meetups",
+    "Discover",
+    "Profile",
     "Friends",
     "QueueCounts",
     "ReviewQueue",
@@ -15,10 +17,8 @@ export const addTagTypes = [
     "Evidence",
     "Bans",
     "AuditLog",
-    "Profile",
     "Member",
     "Reports",
-    "Discover",
     "Blocks",
     "Venues",
 ] as const;
@@ -228,6 +228,104 @@ const injectedRtkApi = api
                     providesTags: [],
                 },
             ),
+            listDiscoverCards: build.query<
+                ListDiscoverCardsApiResponse,
+                ListDiscoverCardsApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/discover`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["Discover"],
+            }),
+            getDiscoverSettings: build.query<
+                GetDiscoverSettingsApiResponse,
+                GetDiscoverSettingsApiArg
+            >({
+                query: () => ({ url: `/discover/settings` }),
+                providesTags: ["Discover", "Profile"],
+            }),
+            setDiscoverLocation: build.mutation<
+                SetDiscoverLocationApiResponse,
+                SetDiscoverLocationApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/discover/location`,
+                    method: "PUT",
+                    body: queryArg.coordinates,
+                }),
+                invalidatesTags: ["Discover"],
+            }),
+            setDiscoverCity: build.mutation<
+                SetDiscoverCityApiResponse,
+                SetDiscoverCityApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/discover/city`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Discover"],
+            }),
+            setDiscoverDistance: build.mutation<
+                SetDiscoverDistanceApiResponse,
+                SetDiscoverDistanceApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/discover/distance`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Discover"],
+            }),
+            setDiscoverPreferences: build.mutation<
+                SetDiscoverPreferencesApiResponse,
+                SetDiscoverPreferencesApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/discover/preferences`,
+                    method: "PUT",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: ["Discover"],
+            }),
+            deleteDiscoverPreferences: build.mutation<
+                DeleteDiscoverPreferencesApiResponse,
+                DeleteDiscoverPreferencesApiArg
+            >({
+                query: () => ({
+                    url: `/discover/preferences`,
+                    method: "DELETE",
+                }),
+                invalidatesTags: ["Discover"],
+            }),
+            likeMember: build.mutation<LikeMemberApiResponse, LikeMemberApiArg>(
+                {
+                    query: (queryArg) => ({
+                        url: `/likes/${encodeURIComponent(String(queryArg.id))}`,
+                        method: "PUT",
+                    }),
+                    invalidatesTags: ["Chats"],
+                },
+            ),
+            passMember: build.mutation<PassMemberApiResponse, PassMemberApiArg>(
+                {
+                    query: (queryArg) => ({
+                        url: `/passes/${encodeURIComponent(String(queryArg.id))}`,
+                        method: "PUT",
+                    }),
+                    invalidatesTags: [],
+                },
+            ),
+            undoPass: build.mutation<UndoPassApiResponse, UndoPassApiArg>({
+                query: (queryArg) => ({
+                    url: `/passes/${encodeURIComponent(String(queryArg.id))}`,
+                    method: "DELETE",
+                }),
+                invalidatesTags: ["Discover"],
+            }),
             listTrustedFriends: build.query<
                 ListTrustedFriendsApiResponse,
                 ListTrustedFriendsApiArg
@@ -934,6 +1032,52 @@ export type GetReadinessApiResponse = unknown;
 export type GetReadinessApiArg = void;
 export type GetLivenessApiResponse = unknown;
 export type GetLivenessApiArg = void;
+export type ListDiscoverCardsApiResponse =
+    /** status 200 Up to 20 cards. */ DiscoverPage;
+export type ListDiscoverCardsApiArg = {
+    /** The nextCursor of the previous page. */
+    cursor?: string;
+};
+export type GetDiscoverSettingsApiResponse =
+    /** status 200 The caller's settings. */ DiscoverSettings;
+export type GetDiscoverSettingsApiArg = void;
+export type SetDiscoverLocationApiResponse = unknown;
+export type SetDiscoverLocationApiArg = {
+    coordinates: Coordinates;
+};
+export type SetDiscoverCityApiResponse = unknown;
+export type SetDiscoverCityApiArg = {
+    body: {
+        city: DiscoverCity;
+    };
+};
+export type SetDiscoverDistanceApiResponse = unknown;
+export type SetDiscoverDistanceApiArg = {
+    body: {
+        distanceKm: number;
+    };
+};
+export type SetDiscoverPreferencesApiResponse = unknown;
+export type SetDiscoverPreferencesApiArg = {
+    body: {
+        preferences: DiscoverPreferences;
+        hasConsented: boolean;
+    };
+};
+export type DeleteDiscoverPreferencesApiResponse = unknown;
+export type DeleteDiscoverPreferencesApiArg = void;
+export type LikeMemberApiResponse = /** status 200 Stored. */ LikeResult;
+export type LikeMemberApiArg = {
+    id: string;
+};
+export type PassMemberApiResponse = unknown;
+export type PassMemberApiArg = {
+    id: string;
+};
+export type UndoPassApiResponse = unknown;
+export type UndoPassApiArg = {
+    id: string;
+};
 export type ListTrustedFriendsApiResponse =
     /** status 200 The caller's friends, oldest first. */ TrustedFriend[];
 export type ListTrustedFriendsApiArg = void;
@@ -1413,6 +1557,65 @@ export type CheckInScan = {
     meetupId?: string;
     venueId?: string;
 };
+export type MemberProfile = {
+    id: string;
+    displayName: string;
+    age: number;
+    bio: string;
+    interests: string[];
+    photoUrls: string[];
+};
+export type MemberPreview = {
+    id: string;
+    age: number;
+    interests: string[];
+    blurredPhotoUrl: string;
+};
+export type DiscoverCard = {
+    id: string;
+    /** The upper bound of the distance band: 2, 5, 10, 25 or 50. */
+    distanceBandKm: number;
+    profile?: MemberProfile;
+    preview?: MemberPreview;
+};
+export type DiscoverPage = {
+    items: DiscoverCard[];
+    nextCursor?: string;
+};
+export type DiscoverCity =
+    | "munich"
+    | "augsburg"
+    | "freising"
+    | "ingolstadt"
+    | "landshut"
+    | "nuremberg"
+    | "regensburg"
+    | "rosenheim";
+export type Gender = "woman" | "man" | "nonbinary";
+export type DiscoverPreferences = {
+    gender?: Gender;
+    /** Empty or complete means everyone, including members who state no gender. */
+    shownGenders: Gender[];
+    minAge: number;
+    /** 80 means no upper limit. */
+    maxAge: number;
+};
+export type DiscoverSettings = {
+    distanceKm: number;
+    hasLocation: boolean;
+    city?: DiscoverCity;
+    preferences?: DiscoverPreferences;
+    /** Whether the caller's own profile may appear in Discover. */
+    isDiscoverable: boolean;
+};
+export type Coordinates = {
+    lat: number;
+    lng: number;
+};
+export type LikeResult = {
+    /** Present when the like is mutual. */
+    connectionId?: string;
+};
 export type TrustedFriendStatus =
     "sms" | "connectionPending" | "connected" | "optedOut";
 export type TrustedFriend = {
@@ -1661,14 +1864,6 @@ export type ProfileInput = {
     interests: string[];
     visibility: ProfileVisibility;
 };
-export type MemberProfile = {
-    id: string;
-    displayName: string;
-    age: number;
-    bio: string;
-    interests: string[];
-    photoUrls: string[];
-};
 export type PushDevice = {
     platform: "ios" | "android";
     /** The native APNs or FCM token. */
@@ -1750,10 +1945,6 @@ export type Helpline = {
     dailyHours?: HelplineDailyHours;
 };
 export type VenueCategory = "cafe" | "bar" | "restaurant";
-export type Coordinates = {
-    lat: number;
-    lng: number;
-};
 export type VenueOpeningPeriod = {
     /** Monday is 1. */
     weekday: number;
@@ -1803,6 +1994,16 @@ export const {
     useScanVenueCodeMutation,
     useGetReadinessQuery,
     useGetLivenessQuery,
+    useListDiscoverCardsQuery,
+    useGetDiscoverSettingsQuery,
+    useSetDiscoverLocationMutation,
+    useSetDiscoverCityMutation,
+    useSetDiscoverDistanceMutation,
+    useSetDiscoverPreferencesMutation,
+    useDeleteDiscoverPreferencesMutation,
+    useLikeMemberMutation,
+    usePassMemberMutation,
+    useUndoPassMutation,
     useListTrustedFriendsQuery,
     useCreateTrustedFriendMutation,
     useDeleteTrustedFriendMutation,
