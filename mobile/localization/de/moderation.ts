@@ -10,14 +10,15 @@ export const moderation: typeof en.moderation = {
     blockedUnnamed: "Blockiert. Die Person wird nicht benachrichtigt.",
     reportFailed: "Deine Meldung wurde nicht gesendet",
     blockFailed: "Die Blockierung wurde nicht gespeichert",
-    showMore: "Mehr anzeigen",
     reportSheet: {
         title: "Meldung gesendet",
-        message: "Unser Team sieht sie sich an. Die Person erfährt nicht, wer sie gemeldet hat. Erzähl uns gern mehr.",
+        message:
+            "Unser Team sieht sie sich an. Die Person erfährt nicht, wer sie gemeldet hat. Erzähl uns gern mehr.",
         noteLabel: "Was ist passiert? (optional)",
         noteTooLong: "Bitte schreib höchstens %{count} Zeichen.",
         saved: "Danke. Das Ergebnis findest du in den Einstellungen.",
-        discardWarning: "Deine Angaben sind noch nicht gesendet. Die Meldung bleibt in jedem Fall.",
+        discardWarning:
+            "Deine Angaben sind noch nicht gesendet. Die Meldung bleibt in jedem Fall.",
         discard: "Verwerfen",
         send: "Angaben senden",
     },
@@ -31,42 +32,58 @@ export const moderation: typeof en.moderation = {
         title: "Deine Meldungen",
         intro: "Die gemeldete Person erfährt nie, wer sie gemeldet hat.",
         emptyTitle: "Keine Meldungen",
-        emptyMessage: "Wenn du jemanden meldest, siehst du hier, was daraus geworden ist.",
-        outcomeNotice: "Wir haben über deine Meldung entschieden. Siehe Einstellungen › Deine Meldungen.",
+        emptyMessage:
+            "Wenn du jemanden meldest, siehst du hier, was daraus geworden ist.",
+        outcomeNotice:
+            "Wir haben über deine Meldung entschieden. Siehe Einstellungen › Deine Meldungen.",
         addDetails: "Angaben ergänzen",
-        status: { open: "In Prüfung", actioned: "Wir haben gehandelt", dismissed: "Abgeschlossen" },
+        status: {
+            open: "In Prüfung",
+            actioned: "Wir haben gehandelt",
+            dismissed: "Abgeschlossen",
+        },
         outcome: {
             open: "Unser Team sieht sich deine Meldung an.",
-            actioned: "Wir haben dieses Konto gesperrt. Danke, dass du dich gemeldet hast.",
-            noViolation: "Wir haben keinen Verstoß gegen die Community-Regeln gefunden. Du kannst die Person trotzdem blockieren.",
-            insufficientEvidence: "Die Hinweise haben nicht gereicht. Deine Meldung zählt, falls weitere kommen.",
+            actioned:
+                "Wir haben dieses Konto gesperrt. Danke, dass du dich gemeldet hast.",
+            noViolation:
+                "Wir haben keinen Verstoß gegen die Community-Regeln gefunden. Du kannst die Person trotzdem blockieren.",
+            insufficientEvidence:
+                "Die Hinweise haben nicht gereicht. Deine Meldung zählt, falls weitere kommen.",
         },
     },
     blockedMembers: {
         title: "Blockierte Mitglieder",
         intro: "Du und diese Personen könnt euch weder sehen noch schreiben. Sie wurden nicht benachrichtigt.",
         emptyTitle: "Niemand ist blockiert",
-        emptyMessage: "Du kannst jede Person mit einem Tipp blockieren, im Profil oder in eurem Chat.",
+        emptyMessage:
+            "Du kannst jede Person mit einem Tipp blockieren, im Profil oder in eurem Chat.",
         blockedOn: "Blockiert am %{date}",
         unblock: "Aufheben",
         unblockMember: "Blockierung von %{name} aufheben",
         confirmTitle: "Blockierung von %{name} aufheben?",
-        confirmMessage: "Ihr könnt euch wieder unter Entdecken sehen. Ein früherer Kontakt und sein Chat kommen nicht zurück.",
+        confirmMessage:
+            "Ihr könnt euch wieder unter Entdecken sehen. Ein früherer Kontakt und sein Chat kommen nicht zurück.",
     },
     pastConnections: {
         title: "Frühere Kontakte",
+        startedOn: "Vom %{date}",
+        endedOn: "Bis %{date}",
         intro: "Einen früheren Kontakt kannst du 6 Monate lang melden. Unser Team kann euren Chat noch lesen, auch wenn das Konto weg ist.",
         emptyTitle: "Keine früheren Kontakte",
-        emptyMessage: "Wenn ein Kontakt endet, bleibt er 6 Monate hier, damit du ihn noch melden kannst.",
+        emptyMessage:
+            "Wenn ein Kontakt endet, bleibt er 6 Monate hier, damit du ihn noch melden kannst.",
     },
     banned: {
         title: "Dein Konto ist gesperrt",
         message: "Dein Profil ist verborgen und deine Chats sind geschlossen.",
         reasonTitle: "Grund",
         appealTitle: "Haben wir uns geirrt?",
-        appealMessage: "Schreib von deiner Anmeldeadresse an %{email}, dann prüfen wir es noch einmal.",
+        appealMessage:
+            "Schreib von deiner Anmeldeadresse an %{email}, dann prüfen wir es noch einmal.",
         appeal: "Einspruch schreiben",
-        mailFailed: "Es ließ sich keine Mail-App öffnen. Bitte schreib an %{email}.",
+        mailFailed:
+            "Es ließ sich keine Mail-App öffnen. Bitte schreib an %{email}.",
         safetyTitle: "Weiter für dich da",
         alarm: "Notfallalarm",
         friends: "Vertrauenspersonen",
@@ -83,8 +100,27 @@ export const moderation: typeof en.moderation = {
         explicit: "Sexuelle oder gewalttätige Inhalte",
         other: "Anderer Verstoß gegen die Community-Regeln",
     },
-    unbanReasons: { appealUpheld: "Einspruch berechtigt", mistake: "Versehentlich gesperrt" },
-    dismissalReasons: { noViolation: "Kein Regelverstoß", insufficientEvidence: "Nicht genug Hinweise" },
+    photoRejectionReasons: {
+        noFace: "Gesicht nicht erkennbar",
+        otherPerson: "Zeigt eine andere Person",
+        minor: "Zeigt Minderjährige",
+        explicit: "Nacktheit, Gewalt oder Hass",
+        contactDetails: "Kontaktdaten oder Werbung",
+    },
+    revisionRejectionReasons: {
+        name: "Kein echter Name",
+        offensive: "Beleidigend oder sexuell",
+        contactDetails: "Kontaktdaten",
+        advertising: "Werbung",
+    },
+    unbanReasons: {
+        appealUpheld: "Einspruch berechtigt",
+        mistake: "Versehentlich gesperrt",
+    },
+    dismissalReasons: {
+        noViolation: "Kein Regelverstoß",
+        insufficientEvidence: "Nicht genug Hinweise",
+    },
     console: {
         title: "Moderation",
         queues: { reports: "Meldungen", photos: "Fotos", profiles: "Profile" },
@@ -101,21 +137,21 @@ export const moderation: typeof en.moderation = {
         rejectTitle: "Warum lehnst du ab?",
         banInstead: "Mitglied sperren",
         banTitle: "%{name} sperren?",
-        banMessage: "Das Mitglied liest den Grund. Seine Kontakte enden, und die Sperre gilt für E-Mail und Ausweis.",
+        banConfirm: "%{name} sperren",
+        dismissConfirm: "Meldung abweisen",
+        banMessage:
+            "Das Mitglied liest den Grund. Seine Kontakte enden, und die Sperre gilt für E-Mail und Ausweis.",
         reasonHint: "Das Mitglied liest den Grund in seiner Sprache.",
         dismissTitle: "Warum weist du ab?",
         dismissMessage: "Die meldende Person liest den Grund.",
         bannedNotice: "%{name} ist gesperrt.",
         dismissedNotice: "Meldung abgewiesen.",
         photoOf: "Foto von %{name}",
-        approvedPhotos: "Freigegebene Fotos",
         newProfile: "Neues Profil",
         editedProfile: "Änderung",
         before: "Vorher: %{text}",
         noBio: "Keine Beschreibung",
         reportCount: { one: "1 Meldung", other: "%{count} Meldungen" },
-        verified: "Ausweis geprüft",
-        unverified: "Nicht verifiziert",
         accountDeleted: "Konto gelöscht",
         accountBanned: "Gesperrt",
     },
@@ -130,20 +166,28 @@ export const moderation: typeof en.moderation = {
         showEarlier: "Frühere Nachrichten anzeigen",
         reporter: "Meldende Person",
         otherReports: "Weitere Meldungen zu dieser Person",
-        status: { open: "Offen", actioned: "Gesperrt", dismissed: "Abgewiesen" },
+        status: {
+            open: "Offen",
+            actioned: "Gesperrt",
+            dismissed: "Abgewiesen",
+        },
     },
     bans: {
         title: "Gesperrte Mitglieder",
         searchLabel: "Einspruch per E-Mail-Adresse finden",
         emptyTitle: "Keine Sperren",
-        emptyMessage: "Hier stehen gesperrte Mitglieder, und du kannst eine Sperre aufheben.",
+        emptyMessage:
+            "Hier stehen gesperrte Mitglieder, und du kannst eine Sperre aufheben.",
         noMatchTitle: "Keine Sperre zu dieser Adresse",
-        noMatchMessage: "Gefunden wird nur die vollständige Adresse.",
+        searchHint: "Gefunden wird nur die vollständige Adresse.",
+        noMatchMessage:
+            "Frag nach der Adresse, mit der sich das Mitglied anmeldet.",
         carriedOver: "Von einem anderen Konto übernommen",
         unban: "Entsperren",
         unbanMember: "%{name} entsperren",
         unbanTitle: "%{name} entsperren?",
-        unbanMessage: "Das hebt die Sperre für alle Konten dieser Person auf. Beendete Kontakte kommen nicht zurück.",
+        unbanMessage:
+            "Das hebt die Sperre für alle Konten dieser Person auf. Beendete Kontakte kommen nicht zurück.",
         unbannedNotice: "%{name} ist nicht mehr gesperrt.",
     },
     audit: {
@@ -166,7 +210,9 @@ export const moderation: typeof en.moderation = {
 };
 
 export const moderationErrors: typeof en.moderationErrors = {
-    report_closed: "Über diese Meldung haben wir schon entschieden. Du kannst eine neue senden.",
+    report_closed:
+        "Über diese Meldung haben wir schon entschieden. Du kannst eine neue senden.",
     already_decided: "Darüber hat schon jemand anderes entschieden.",
-    own_case: "Das betrifft dich selbst, deshalb muss jemand anderes entscheiden.",
+    own_case:
+        "Das betrifft dich selbst, deshalb muss jemand anderes entscheiden.",
 };

@@ -8,14 +8,15 @@ export const moderation = {
     blockedUnnamed: "Blocked. They won't be told.",
     reportFailed: "Your report wasn't sent",
     blockFailed: "The block wasn't saved",
-    showMore: "Show more",
     reportSheet: {
         title: "Report sent",
-        message: "Our team will look at it. The person won't learn who reported them. Tell us more if you like.",
+        message:
+            "Our team will look at it. The person won't learn who reported them. Tell us more if you like.",
         noteLabel: "What happened? (optional)",
         noteTooLong: "Please keep it to %{count} characters.",
         saved: "Thank you. You'll find the outcome under Settings.",
-        discardWarning: "What you added isn't sent yet. Your report stays either way.",
+        discardWarning:
+            "What you added isn't sent yet. Your report stays either way.",
         discard: "Discard",
         send: "Send details",
     },
@@ -29,40 +30,54 @@ export const moderation = {
         title: "Your reports",
         intro: "The person you report never learns who reported them.",
         emptyTitle: "No reports",
-        emptyMessage: "When you report someone, you'll see here what came of it.",
-        outcomeNotice: "We've decided on your report. See Settings › Your reports.",
+        emptyMessage:
+            "When you report someone, you'll see here what came of it.",
+        outcomeNotice:
+            "We've decided on your report. See Settings › Your reports.",
         addDetails: "Add details",
-        status: { open: "In review", actioned: "Action taken", dismissed: "Closed" },
+        status: {
+            open: "In review",
+            actioned: "Action taken",
+            dismissed: "Closed",
+        },
         outcome: {
             open: "Our team is looking at your report.",
             actioned: "We suspended this account. Thank you for speaking up.",
-            noViolation: "We found no breach of the community rules. You can still block this person.",
-            insufficientEvidence: "We didn't have enough to act on. Your report counts if there are more.",
+            noViolation:
+                "We found no breach of the community rules. You can still block this person.",
+            insufficientEvidence:
+                "We didn't have enough to act on. Your report counts if there are more.",
         },
     },
     blockedMembers: {
         title: "Blocked members",
         intro: "You and these people can't see or write to each other. They haven't been told.",
         emptyTitle: "Nobody is blocked",
-        emptyMessage: "You can block anyone with one tap, on their profile or in your chat.",
+        emptyMessage:
+            "You can block anyone with one tap, on their profile or in your chat.",
         blockedOn: "Blocked on %{date}",
         unblock: "Unblock",
         unblockMember: "Unblock %{name}",
         confirmTitle: "Unblock %{name}?",
-        confirmMessage: "You may see each other in Discover again. A past connection and its chat don't come back.",
+        confirmMessage:
+            "You may see each other in Discover again. A past connection and its chat don't come back.",
     },
     pastConnections: {
         title: "Past connections",
+        startedOn: "From %{date}",
+        endedOn: "Until %{date}",
         intro: "You can report a past connection for 6 months. Our team can still read your chat, even if the account is gone.",
         emptyTitle: "No past connections",
-        emptyMessage: "When a connection ends, it stays here for 6 months so that you can still report it.",
+        emptyMessage:
+            "When a connection ends, it stays here for 6 months so that you can still report it.",
     },
     banned: {
         title: "Your account is suspended",
         message: "Your profile is hidden and your chats are closed.",
         reasonTitle: "Reason",
         appealTitle: "Think we got it wrong?",
-        appealMessage: "Write to %{email} from the address you sign in with, and we'll look at it again.",
+        appealMessage:
+            "Write to %{email} from the address you sign in with, and we'll look at it again.",
         appeal: "Write an appeal",
         mailFailed: "No mail app could be opened. Please write to %{email}.",
         safetyTitle: "Still here for you",
@@ -81,8 +96,27 @@ export const moderation = {
         explicit: "Sexual or violent content",
         other: "Another breach of the community rules",
     },
-    unbanReasons: { appealUpheld: "Appeal upheld", mistake: "Banned by mistake" },
-    dismissalReasons: { noViolation: "No breach of the rules", insufficientEvidence: "Not enough evidence" },
+    photoRejectionReasons: {
+        noFace: "Face not visible",
+        otherPerson: "Shows someone else",
+        minor: "Shows a minor",
+        explicit: "Nudity, violence or hate",
+        contactDetails: "Contact details or advertising",
+    },
+    revisionRejectionReasons: {
+        name: "Not a real name",
+        offensive: "Offensive or sexual",
+        contactDetails: "Contact details",
+        advertising: "Advertising",
+    },
+    unbanReasons: {
+        appealUpheld: "Appeal upheld",
+        mistake: "Banned by mistake",
+    },
+    dismissalReasons: {
+        noViolation: "No breach of the rules",
+        insufficientEvidence: "Not enough evidence",
+    },
     console: {
         title: "Moderation",
         queues: { reports: "Reports", photos: "Photos", profiles: "Profiles" },
@@ -99,21 +133,21 @@ export const moderation = {
         rejectTitle: "Why is it rejected?",
         banInstead: "Ban this member",
         banTitle: "Ban %{name}?",
-        banMessage: "The member reads the reason. Their connections end, and the ban holds for their email and ID.",
+        banConfirm: "Ban %{name}",
+        dismissConfirm: "Dismiss report",
+        banMessage:
+            "The member reads the reason. Their connections end, and the ban holds for their email and ID.",
         reasonHint: "The member reads the reason in their language.",
         dismissTitle: "Why is it dismissed?",
         dismissMessage: "The reporter reads the reason.",
         bannedNotice: "%{name} is banned.",
         dismissedNotice: "Report dismissed.",
         photoOf: "Photo of %{name}",
-        approvedPhotos: "Approved photos",
         newProfile: "New profile",
         editedProfile: "Edit",
         before: "Before: %{text}",
         noBio: "No bio",
         reportCount: { one: "1 report", other: "%{count} reports" },
-        verified: "ID verified",
-        unverified: "Not verified",
         accountDeleted: "Account deleted",
         accountBanned: "Banned",
     },
@@ -136,18 +170,21 @@ export const moderation = {
         emptyTitle: "No bans",
         emptyMessage: "Banned members appear here, and you can lift a ban.",
         noMatchTitle: "No ban for this address",
-        noMatchMessage: "Only the complete address is found.",
+        searchHint: "Only the complete address is found.",
+        noMatchMessage: "Ask for the address that the member signs in with.",
         carriedOver: "Carried over from another account",
         unban: "Unban",
         unbanMember: "Unban %{name}",
         unbanTitle: "Unban %{name}?",
-        unbanMessage: "This lifts the ban on every account of this person. Ended connections don't come back.",
+        unbanMessage:
+            "This lifts the ban on every account of this person. Ended connections don't come back.",
         unbannedNotice: "%{name} is no longer banned.",
     },
     audit: {
         title: "Audit log",
         emptyTitle: "No decisions yet",
-        emptyMessage: "Every decision is listed here with its moderator and reason.",
+        emptyMessage:
+            "Every decision is listed here with its moderator and reason.",
         byModerator: "By %{name}",
         actions: {
             approvePhoto: "Photo approved",
@@ -164,7 +201,8 @@ export const moderation = {
 };
 
 export const moderationErrors = {
-    report_closed: "We have already decided on this report. You can send a new one.",
+    report_closed:
+        "We have already decided on this report. You can send a new one.",
     already_decided: "Another moderator has already decided this.",
     own_case: "This concerns you, so another moderator has to decide it.",
 };

@@ -1,0 +1,70 @@
+import type { AuditAction, AuditEntry } from "@/api/generated";
+import { useAuditEntriesInfiniteQuery } from "@/api/moderationPages";
+import { ListCard } from "@/components/Card/Card";
+import { Header } from "@/components/Header/Header";
+import type { IconName } from "@/components/Icon/Icon";
+import { ListRow } from "@/components/ListRow/ListRow";
+import { Page } from "@/components/Page/Page";
+import { StateView } from "@/components/StateView/StateView";
+import { formatDayAndTime } from "@/localization/format";
+import { useTranslation } from "@/localization/useTranslation";
+import { PagedList } from "./PagedList";
+import { formatReason, reasonGroupsByAction } from "./reasons";
+
+const actionIcons: Record<AuditAction, IconName> = {
+    approvePhoto: "photo",
+    rejectPhoto: "hide-image",
+    approveProfile: "how-to-reg",
+    rejectProfile: "person-off",
+    dismissReport: "outlined-flag",
+    ban: "gavel",
+    unban: "lock-open",
+    grantRole: "add-moderator",
+    revokeRole: "remove-moderator",
+};
+
+export function AuditLogScreen() {
+    const { t } = useTranslation();
+    const query = useAuditEntriesInfiniteQuery();
+    return (
+        <Page
+            isScrollable={false}
+            header={
+                <Header hasBackButton title={t("moderation.audit.title")} />
+            }
+        >
+            <PagedList
+                query={query}
+                itemHeight={76}
+                emptyState={
+                    <StateView
+                        icon="history"
+                        title={t("moderation.audit.emptyTitle")}
+                        message={t("moderation.audit.emptyMessage")}
+                    />
+                }
+                renderItem={(entry) => <AuditRow entry={entry} />}
+            />
+        </Page>
+    );
+}
+
+function AuditRow({ entry }: { entry: AuditEntry }) {
+    const { t, locale } = useTranslation();
+    const reasonGroup = reasonGroupsByAction[entry.action];
+    const details = [
+        reasonGroup && formatReason(t, reasonGroup, entry.reason),
+        entry.moderatorName &&
+            t("moderation.audit.byModerator", { name: entry.moderatorName }),
+        formatDayAndTime(entry.createdAt, locale),
+    ];
+    return (
+        <ListCard>
+            <ListRow
+                icon={actionIcons[entry.action]}
+                title={`${t(`moderation.audit.actions.${entry.action}`)}: ${entry.memberName ?? t("moderation.unnamedMember")}`}
+                subtitle={details.filter(Boolean).join(" · ")}
+            />
+        </ListCard>
+    );
+}
