@@ -1,10 +1,9 @@
-import { Button } from "@/components/Button/Button";
 import { IconButton } from "@/components/IconButton/IconButton";
 import { Text } from "@/components/Text/Text";
 import { useTranslation } from "@/localization/useTranslation";
 import { useGoBack } from "@/navigation/useGoBack";
+import { EmergencyButton } from "@/screens/alarm/EmergencyButton";
 import { spacing } from "@/theme";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -28,7 +27,6 @@ export function Header({
     hasEmergencyButton = false,
 }: HeaderProps) {
     const { t } = useTranslation();
-    const navigation = useNavigation();
     const goBack = useGoBack();
     const { width, fontScale } = useWindowDimensions();
     const tabTitleVariant =
@@ -57,15 +55,7 @@ export function Header({
                 )}
             </View>
             {trailing}
-            {hasEmergencyButton && (
-                <Button
-                    variant="danger"
-                    isCompact
-                    icon="emergency"
-                    label={t("common.emergency")}
-                    onPress={() => navigation.navigate("Emergency")}
-                />
-            )}
+            {hasEmergencyButton && <EmergencyButton />}
         </View>
     );
 }
