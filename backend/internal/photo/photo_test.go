@@ -57,7 +57,7 @@ func TestDeletionSparesTheFilesOfAReport(t *testing.T) {
 	server := testserver.Start(t)
 	member := createMemberWithPhotos(server, 1)
 	filesBefore := listStoredFiles(t, server)
-	createMemberWithPhotos(server, 0).Post("/reports", testserver.JSON{"id": uuid.New(), "targetId": member.ID}).RequireSuccess()
+	createMemberWithPhotos(server, 0).Post("/reports", testserver.JSON{"memberId": member.ID}).RequireSuccess()
 
 	member.Delete("/photos/" + listPhotoIDs(member)[0].String()).RequireSuccess()
 	server.AdvanceClock(48 * time.Hour)
