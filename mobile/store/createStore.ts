@@ -12,6 +12,7 @@ import { persistStore } from "redux-persist";
 import { accountReducer } from "./accountSlice";
 import { alarmReducer } from "./alarmSlice";
 import { chatReducer } from "./chatSlice";
+import { discoverReducer } from "./discoverSlice";
 import { helplinesReducer } from "./helplinesSlice";
 import { meetupsReducer } from "./meetupsSlice";
 import { moderationReducer } from "./moderationSlice";
@@ -27,6 +28,7 @@ const rootReducer = combineReducers({
     preferences: preferencesReducer,
     onboarding: onboardingReducer,
     profile: profileReducer,
+    discover: discoverReducer,
     chat: chatReducer,
     moderation: moderationReducer,
     alarm: alarmReducer,
