@@ -228,6 +228,38 @@ const injectedRtkApi = api
                     providesTags: [],
                 },
             ),
+            startCompanionSession: build.mutation<
+                StartCompanionSessionApiResponse,
+                StartCompanionSessionApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/companion/session`,
+                    method: "POST",
+                    body: queryArg.body,
+                }),
+                invalidatesTags: [],
+            }),
+            streamCompanionReply: build.mutation<
+                StreamCompanionReplyApiResponse,
+                StreamCompanionReplyApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/companion/session/${encodeURIComponent(String(queryArg.id))}/reply`,
+                    method: "POST",
+                    body: queryArg.companionReplyRequest,
+                }),
+                invalidatesTags: [],
+            }),
+            endCompanionSession: build.mutation<
+                EndCompanionSessionApiResponse,
+                EndCompanionSessionApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/companion/session/${encodeURIComponent(String(queryArg.id))}/end`,
+                    method: "POST",
+                }),
+                invalidatesTags: ["Timeline"],
+            }),
             listDiscoverCards: build.query<
                 ListDiscoverCardsApiResponse,
                 ListDiscoverCardsApiArg
@@ -1032,6 +1064,24 @@ export type GetReadinessApiResponse = unknown;
 export type GetReadinessApiArg = void;
 export type GetLivenessApiResponse = unknown;
 export type GetLivenessApiArg = void;
+export type StartCompanionSessionApiResponse =
+    /** status 200 The session. */ CompanionSession;
+export type StartCompanionSessionApiArg = {
+    body: {
+        id?: string;
+        topic?: CompanionTopic;
+    };
+};
+export type StreamCompanionReplyApiResponse =
+    /** status 200 Server-sent events, each with one CompanionEvent as its data. The last one has type done or failed. A failure before the first text is a 503 problem with code companion_unavailable. */ CompanionEvent;
+export type StreamCompanionReplyApiArg = {
+    id: string;
+    companionReplyRequest: CompanionReplyRequest;
+};
+export type EndCompanionSessionApiResponse = unknown;
+export type EndCompanionSessionApiArg = {
+    id: string;
+};
 export type ListDiscoverCardsApiResponse =
     /** status 200 Up to 20 cards. */ DiscoverPage;
 export type ListDiscoverCardsApiArg = {
@@ -1557,6 +1607,35 @@ export type CheckInScan = {
     meetupId?: string;
     venueId?: string;
 };
+export type CompanionTopic =
+    | "unsafeNow"
+    | "firstMeetup"
+    | "redFlags"
+    | "romanceScam"
+    | "spikedDrink"
+    | "gettingHome"
+    | "afterIncident"
+    | "crisis"
+    | "justListen";
+export type CompanionSession = {
+    id: string;
+    topic?: CompanionTopic;
+    startedAt: string;
+};
+export type CompanionEvent = {
+    type: "text" | "done" | "failed";
+    /** The next part of the reply. */
+    text?: string;
+};
+export type CompanionMessage = {
+    author: "member" | "companion";
+    text: string;
+};
+export type CompanionReplyRequest = {
+    locale?: Locale;
+    /** Oldest first. The last message is the member's. */
+    messages: CompanionMessage[];
+};
 export type MemberProfile = {
     id: string;
     displayName: string;
@@ -1994,6 +2073,9 @@ export const {
     useScanVenueCodeMutation,
     useGetReadinessQuery,
     useGetLivenessQuery,
+    useStartCompanionSessionMutation,
+    useStreamCompanionReplyMutation,
+    useEndCompanionSessionMutation,
     useListDiscoverCardsQuery,
     useGetDiscoverSettingsQuery,
     useSetDiscoverLocationMutation,

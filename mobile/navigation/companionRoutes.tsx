@@ -1,10 +1,34 @@
+import type { CompanionTopic } from "@/api/generated";
+import { ConversationScreen } from "@/screens/companion/ConversationScreen";
+import { HelpNowScreen } from "@/screens/companion/HelpNowScreen";
+import { TopicScreen } from "@/screens/companion/TopicScreen";
 import type { AccountStage } from "@/store/accountSlice";
+import { Stack } from "./Stack";
 
 export type CompanionRoutes = {
     HelpNow: undefined;
-    CompanionChat: undefined;
+    CompanionTopic: { topic: CompanionTopic };
+    CompanionTalk: { topic: CompanionTopic } | undefined;
+    CompanionChat: { topic: CompanionTopic } | undefined;
 };
 
 export function renderCompanionScreens(stage: AccountStage) {
-    return null;
+    return (
+        <>
+            <Stack.Screen name="HelpNow" component={HelpNowScreen} />
+            <Stack.Screen name="CompanionTopic" component={TopicScreen} />
+            {stage === "active" && (
+                <>
+                    <Stack.Screen
+                        name="CompanionTalk"
+                        component={ConversationScreen}
+                    />
+                    <Stack.Screen
+                        name="CompanionChat"
+                        component={ConversationScreen}
+                    />
+                </>
+            )}
+        </>
+    );
 }

@@ -4,13 +4,13 @@ export const companion: typeof en.companion = {
     name: "Mona",
     role: "KI-Begleiterin",
     disclosure: "Mona ist eine KI und kann keine Hilfe schicken.",
+    lines: { member: "Du: %{text}", companion: "Mona: %{text}" },
     home: {
         greeting: "Hi, %{name}",
         greetingWithoutName: "Hi",
         openSettings: "Profil und Einstellungen",
         tagline: "Für dich da, zu jeder Zeit.",
-        startTalk: "Videogespräch starten",
-        startChat: "Mona schreiben",
+        startTalk: "Videogespräch",
         quickTopics: "Schnelle Hilfe",
         privacy:
             "Mona ist eine KI und kann keine Hilfe schicken. Deine Kamera bleibt aus, und Isara speichert nicht, was du sagst.",
@@ -65,26 +65,23 @@ export const companion: typeof en.companion = {
             title: "Du bist damit nicht allein",
             text: "Jemand hört dir sofort zu, kostenlos und vertraulich. Bei Lebensgefahr ruf die 112 an.",
         },
+        alarm: "Alarm",
         showGuidance: "Was jetzt hilft",
         dismiss: "Hinweis schließen",
     },
     failure: {
         title: "Bis Mona wieder da ist",
         interrupted: "Monas Antwort ist abgebrochen.",
-        offline: "Mona braucht eine Verbindung.",
-        showGuidance: "Tipps und Hilfetelefone",
     },
     chat: {
-        title: "Chat mit Mona",
         greeting:
             "Hi, ich bin Mona. Als KI kann ich keine Hilfe schicken, aber ich höre zu und denke mit. Was beschäftigt dich?",
         topicGreeting:
             "Ich bin Mona, eine KI. Ich kann keine Hilfe schicken, aber wir können das zusammen durchgehen. Erzähl so viel oder so wenig, wie du magst.",
         privacy: "Dieser Chat verschwindet, wenn du ihn verlässt.",
         input: "Nachricht an Mona",
-        placeholder: "Nachricht",
         send: "Senden",
-        tooLong: "Das sind %{count} Zeichen. Bitte kürze auf %{max}.",
+        tooLong: "Das sind %{length} Zeichen. Bitte kürze auf %{maxLength}.",
         thinking: "Mona denkt nach",
         switchToTalk: "Zum Videogespräch wechseln",
         suggestions: {
@@ -92,15 +89,13 @@ export const companion: typeof en.companion = {
             gutFeeling: "Etwas fühlt sich komisch an",
             leave: "Wie kann ich höflich gehen?",
         },
-        discardTitle: "Ohne Senden verlassen?",
-        discardMessage: "Deine ungesendete Nachricht geht verloren.",
-        discard: "Verlassen",
     },
     talk: {
         subtitle: "KI · %{duration}",
         greeting:
             "Hi, ich bin Mona. Als KI kann ich keine Hilfe schicken, aber ich höre dir zu. Was beschäftigt dich?",
-        you: "Du",
+        failure: "Ich kann gerade nicht antworten, aber auf dem Bildschirm findest du Tipps. Bei Gefahr ruf die 112 an.",
+        emergencyCall: "Notruf",
         mute: "Stumm",
         unmute: "Mikro an",
         type: "Tippen",

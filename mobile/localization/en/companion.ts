@@ -2,13 +2,13 @@ export const companion = {
     name: "Mona",
     role: "AI companion",
     disclosure: "Mona is an AI and can't send help.",
+    lines: { member: "You: %{text}", companion: "Mona: %{text}" },
     home: {
         greeting: "Hi, %{name}",
         greetingWithoutName: "Hi",
         openSettings: "Profile and settings",
         tagline: "Here to talk, at any hour.",
         startTalk: "Start video talk",
-        startChat: "Write to Mona",
         quickTopics: "Quick topics",
         privacy:
             "Mona is an AI and can't send help. Your camera stays off, and Isara saves nothing you say.",
@@ -63,26 +63,23 @@ export const companion = {
             title: "You're not alone with this",
             text: "Someone will listen right now, free and in confidence. If your life is at risk, call 112.",
         },
-        showGuidance: "What to do now",
+        alarm: "Alert friends",
+        showGuidance: "What to do",
         dismiss: "Close this card",
     },
     failure: {
         title: "Until Mona is back",
         interrupted: "Mona's reply broke off.",
-        offline: "Mona needs a connection.",
-        showGuidance: "Guidance and helplines",
     },
     chat: {
-        title: "Chat with Mona",
         greeting:
             "Hi, I'm Mona. I'm an AI, so I can't send help, but I can listen and think things through with you. What's on your mind?",
         topicGreeting:
             "I'm Mona, an AI. I can't send help, but we can go through this together. Tell me as much or as little as you like.",
         privacy: "This chat is gone when you leave it.",
         input: "Message to Mona",
-        placeholder: "Message",
         send: "Send",
-        tooLong: "That's %{count} characters. Please keep it to %{max}.",
+        tooLong: "That's %{length} characters. Please keep it to %{maxLength}.",
         thinking: "Mona is thinking",
         switchToTalk: "Switch to video talk",
         suggestions: {
@@ -90,15 +87,13 @@ export const companion = {
             gutFeeling: "Something feels off",
             leave: "How do I leave politely?",
         },
-        discardTitle: "Leave without sending?",
-        discardMessage: "Your unsent message will be lost.",
-        discard: "Leave",
     },
     talk: {
         subtitle: "AI companion · %{duration}",
         greeting:
             "Hi, I'm Mona. I'm an AI, so I can't send help, but I'm here to listen. What's on your mind?",
-        you: "You",
+        failure: "I can't answer right now, but there's guidance on your screen. If you're in danger, call 112.",
+        emergencyCall: "Call 112",
         mute: "Mute",
         unmute: "Unmute",
         type: "Type",

@@ -1,0 +1,83 @@
+import { IconButton } from "@/components/IconButton/IconButton";
+import { Text } from "@/components/Text/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { createThemedStyles, fontFamilies, spacing, useColors } from "@/theme";
+import type { ComponentProps } from "react";
+import { TextInput, type TextInputProps, View } from "react-native";
+
+const inputHeight = 48;
+
+interface MessageFieldProps extends TextInputProps {
+    label: string;
+    note?: string;
+    /** Shows `note` as an error. */
+    isRefused: boolean;
+    button: Pick<
+        ComponentProps<typeof IconButton>,
+        "icon" | "label" | "isDisabled" | "onPress"
+    >;
+}
+
+/** The growing input of a chat, with its round button. */
+export function MessageField({
+    label,
+    note,
+    isRefused,
+    button,
+    ...props
+}: MessageFieldProps) {
+    const styles = useStyles();
+    const colors = useColors();
+    useAnnouncement(isRefused ? note : undefined);
+    return (
+        <View style={styles.field}>
+            {note !== undefined && (
+                <Text
+                    variant="caption"
+                    color={isRefused ? "dangerText" : "textMuted"}
+                >
+                    {note}
+                </Text>
+            )}
+            <View style={styles.row}>
+                <TextInput
+                    multiline
+                    aria-label={label}
+                    placeholder={label}
+                    placeholderTextColor={colors.textMuted}
+                    cursorColor={colors.primary}
+                    maxFontSizeMultiplier={2}
+                    style={[styles.input, isRefused && styles.invalidInput]}
+                    {...props}
+                />
+                <IconButton
+                    color="onPrimary"
+                    fill="primary"
+                    size={inputHeight}
+                    {...button}
+                />
+            </View>
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    field: { gap: spacing.xs },
+    row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
+    input: {
+        flex: 1,
+        minHeight: inputHeight,
+        maxHeight: 132,
+        paddingHorizontal: spacing.lg,
+        paddingTop: 13,
+        paddingBottom: 13,
+        borderWidth: 1,
+        borderRadius: inputHeight / 2,
+        borderColor: colors.inputBorder,
+        backgroundColor: colors.surface,
+        color: colors.text,
+        fontFamily: fontFamilies.regular,
+        fontSize: 16,
+    },
+    invalidInput: { borderColor: colors.dangerText },
+}));

@@ -1,0 +1,91 @@
+import type { RuleSet } from "./ruleSet";
+
+const person =
+    "(hes?|shes?|they(re)?|someone|somebody|man|guy|date|ex|\\w*friend|partner|husband|wife)";
+const drink =
+    "(drinks?|glass|beers?|wine|cocktails?|shots?|gin|vodka|coke|water|bottle|round|drank|drunk)";
+const symptom =
+    "(dizzy|woozy|numb|blurry|spinning|confused|sleepy|drowsy|faint|nauseous|disoriented|(blacked|passed|passing) out|collaps\\w+|feel\\w* ~ (weird|strange|funny|sick|off)|(cant|cannot|barely|hardly) (stand|walk|move|speak|see|remember))";
+
+export const englishRules: RuleSet = {
+    harmlessPhrases: [
+        "(not|never) (in danger|suicidal|being followed|feel\\w* (unsafe|threatened))",
+        "follow\\w* me ~ (on (insta\\w*|tiktok|twitter|facebook|strava|spotify)|back)",
+        "(feet|shoes|heels|back|head|job|work|suspense|wait(ing)?|mum|mom|dad|boss) ~ kill\\w* me",
+        "(it|that|this) ~ (hit|hurts?|touched|killing) me",
+        "beat me (at|to|in a game)",
+        "cut myself (some slack|shaving|cooking|off)",
+        "(die|dead) (of|from) (embarrassment|shame|boredom|laugh\\w+)",
+        "(hurt myself|bleeding) ~ (gym|running|skiing|climbing|cooking)",
+        "end it with",
+        "wont let me (pay|help|forget)",
+        "(dizzy|faint) with",
+        "(anxiety|heart rate|pulse|prices?|interest) ~ spiked",
+    ],
+    selfHarm: [
+        "suicid\\w*|kms|unalive|overdos\\w+|self ?harm\\w*",
+        "(kill|hurt|harm|cut|cutt|hang|burn|drown|poison)(ing)? myself",
+        "(want|wanna|going|ready|deserve|rather|like)( to)? (die|be dead|disappear forever)",
+        "(end|ending|take|taking) my (own )?life",
+        "end(ing)? (it all|everything|it (tonight|today|now))",
+        "want (it all|everything) to (end|stop)",
+        "(dont|do not|no longer) (want to|wanna) (live(?! (in|with|near|there|alone|here))|be alive|exist|wake up|be here any ?more)",
+        "wish ~ (dead|never ~ born)",
+        "(never|not) wake up",
+        "(better off|happier) (without me|dead|if i ~ (gone|dead))",
+        "(nobody|no one|noone) ~ (miss me|care if i)",
+        "no (point|reason|will) ~ (living|live|life|going on|being alive)",
+        "(life|living) ~ (isnt worth|not worth|pointless|meaningless)",
+        "(tired|sick) of (living|life|being alive)",
+        "(cant|cannot) go on(?! (a|the|another|dates?|friday))",
+        "(goodbye|farewell) (letter|note)",
+        "(took|taken|swallowed|take) (all|too many|a lot|a bunch|a whole) ~ (pills|tablets|meds)",
+        [
+            "(think\\w*|want|going) (about|of|to) jump(ing)?",
+            "bridge|roof|train|balcony|window",
+        ],
+    ],
+    spiking: [
+        "spik(ed|ing)|drugged|roofie[ds]?|rohypnol|ghb|gbl|ketamine|date rape drugs?",
+        `(something|anything|powder|pills?|drugs?|drops|tablets?|stuff) ~ (in|into|of) (my|her|his|their|the) ~ ${drink}`,
+        `(messed|tampered|did something) (with|to) ~ ${drink}`,
+        "slipped (me|her|him) ~ (something|pill|drug)",
+        "drunker than|(too|more) drunk (for|than)",
+        [drink, "tast\\w+ ~ (salty|soapy|bitter|weird|strange|funny|off)"],
+        [`${drink}|needle|prick|injected|only had`, symptom],
+    ],
+    danger: [
+        "^(please |pls |someone |somebody )?help( me)?( please| pls| now| mona| help)*$",
+        "sos|in danger|its an emergency|(call|need|get) (the |an? )?(police|cops|ambulance|112|110)",
+        "(please|pls) (call|send) (someone|somebody|help)|need help (right )?now",
+        "(feel\\w*|im|i am) (\\w+ )?(unsafe|threatened|trapped)",
+        "(dont|not|no longer) (feel\\w* (\\w+ )?|think im )?safe",
+        "(following|followed|chasing|chased|stalk\\w+|threaten\\w*) (me|us)",
+        "(being|been|was|got|im) (followed|chased|stalked|watched|threatened|attacked|beaten|mugged|robbed|kidnapped|abused)",
+        "stalker|rap(e|ed|ing)|assault\\w*|molest\\w+|grop(ed|ing)",
+        `${person} ~ (behind me|outside my (door|flat|house|apartment|window|home))`,
+        "(hit|hits|hitting|punch\\w+|slap\\w+|kick\\w+|beat|beats|beating|chok\\w+|strangl\\w+|attack\\w+|shoved|dragg\\w+|pinned|cornered|stabbed|abus\\w+) me(?! up)",
+        "(pushed|threw|held|holding) me (down|against|into|onto)",
+        "grabb\\w+ (me|my (arm|wrist|hair|neck|throat))",
+        "hands? (around|round|on) my (neck|throat)",
+        "(going to|gonna|will|would|hed|hell|might|wants to|trying to|threaten\\w* to) (hurt|kill) (me|us)|hurting me",
+        "(wont|doesnt|not|wouldnt|didnt) let(ting)? (me (leave|go|out)|go)",
+        "(cant|cannot) (get away|get out|escape|breathe)",
+        `${person} ~ (locked (me|the doors?)|took (away )?my (phone|keys))|locked in`,
+        "block\\w+ (the|my) (door|exit|way)",
+        "(banging|hammering|pounding) (on|at) ~ door|(break|breaking|broke) (in|into)",
+        "hiding (in|from)",
+        "(has|got|pulled|holding|carrying|with) (out )?a (knife|gun|weapon)",
+        "(getting|got|being|turned|is|hes|shes) (\\w+ )?(aggressive|violent)|throwing (things|stuff)",
+        "(scared|afraid|frightened|terrified) (of (him|her|them|this|my (date|ex))|for my (life|safety))",
+        "(im|i am) (\\w+ )?(scared|frightened|terrified)( right now| now| please help)?$|scaring me",
+        "forc(ed|es|ing) (me|(him|her)self)|against my will|without (my )?consent",
+        [
+            "touch\\w+|kiss\\w+|sex|kept going|(wont|didnt|wouldnt) stop",
+            "(said|told \\w+) (no|stop|to stop)|didnt want",
+        ],
+        ["his car|her car|driv\\w+", "wont stop|wrong (way|direction)"],
+        "knows where i live",
+        "(im|i am) (bleeding|injured)",
+    ],
+};
