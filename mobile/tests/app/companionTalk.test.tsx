@@ -1,0 +1,198 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { pressControl } from "../support/app";
+import {
+    openCompanion,
+    sayToMona,
+    setModelBehavior,
+    waitUntilListening,
+    womensHelpline,
+} from "../support/companion";
+import { network } from "../support/network";
+
+const question = "Can I just leave?";
+const replySentences = [
+    "You don't owe anyone a reason to leave.",
+    "Shall we look at your way home together?",
+];
+const openTalk = (prepareServices?) =>
+    openCompanion("Start video talk", prepareServices);
+
+/** Opens a talk in which Mona is in the middle of her greeting. */
+async function openTalkWhileSpeaking() {
+    const app = await openTalk(
+        ({ speechSynthesis }) => (speechSynthesis.heldWord = "Mona."),
+    );
+    await screen.findByText("Tap Mona to interrupt");
+    await waitFor(() =>
+        expect(app.services.speechSynthesis.isSpeaking).toBe(true),
+    );
+    return app;
+}
+
+test("Mona answers aloud and listens again, and never does both at once", async () => {
+    const overlaps = [];
+    const { services } = await openTalk(
+        ({ speechRecognition, speechSynthesis }) => {
+            const speakText = speechSynthesis.speakText.bind(speechSynthesis);
+            speechSynthesis.speakText = async (text, options) => {
+                overlaps.push(speechRecognition.isListening);
+                await speakText(text, options);
+                overlaps.push(speechRecognition.isListening);
+            };
+        },
+    );
+
+    await sayToMona(services, question);
+    await waitUntilListening(services);
+
+    expect(services.speechSynthesis.spokenTexts.slice(-2)).toEqual(
+        replySentences,
+    );
+    expect(screen.getByText(replySentences.join(" "))).toBeOnTheScreen();
+    expect(new Set(overlaps)).toEqual(new Set([false]));
+});
+
+test("the first sentence is spoken while the stream is still open", async () => {
+    const frame = `data: ${JSON.stringify({ type: "text", text: "First one. Second" })}\n\n`;
+    network.interceptor = async (request, send) =>
+        request.url.endsWith("/reply")
+            ? new Response(
+                  new ReadableStream({
+                      start(stream) {
+                          stream.enqueue(Buffer.from(frame));
+                          request.signal.addEventListener("abort", () =>
+                              stream.close(),
+                          );
+                      },
+                  }),
+              )
+            : send();
+    const { services } = await openTalk();
+
+    await sayToMona(services, question);
+
+    await waitFor(() =>
+        expect(services.speechSynthesis.spokenTexts.at(-1)).toBe("First one."),
+    );
+    expect(await screen.findByText("Thinking")).toBeOnTheScreen();
+});
+
+test("the member's words are captioned while she speaks", async () => {
+    const { services } = await openTalk();
+    await waitUntilListening(services);
+
+    services.speechRecognition.sayPartialText("Can I just");
+
+    expect(await screen.findByText("You: Can I just")).toBeOnTheScreen();
+});
+
+test("a tap on Mona stops her voice and opens the microphone", async () => {
+    const { services } = await openTalkWhileSpeaking();
+
+    await pressControl("Interrupt Mona");
+
+    await waitUntilListening(services);
+    expect(services.speechSynthesis.isSpeaking).toBe(false);
+    expect(services.speechSynthesis.spokenTexts).toEqual(["Hi, I'm Mona."]);
+});
+
+test("Emergency silences Mona", async () => {
+    const { services } = await openTalkWhileSpeaking();
+
+    await pressControl("Emergency");
+
+    await waitFor(() =>
+        expect(services.speechSynthesis.isSpeaking).toBe(false),
+    );
+});
+
+test("Mute closes the microphone until Unmute", async () => {
+    const { services } = await openTalk();
+    await waitUntilListening(services);
+
+    await pressControl("Mute");
+    expect(services.speechRecognition.isListening).toBe(false);
+    await pressControl("Unmute");
+
+    await waitUntilListening(services);
+});
+
+test("the microphone closes in the background", async () => {
+    const { services, setForeground } = await openTalk();
+    await waitUntilListening(services);
+
+    setForeground(false);
+
+    await waitFor(() =>
+        expect(services.speechRecognition.isListening).toBe(false),
+    );
+});
+
+test("the screen stays awake until End, which also closes the microphone", async () => {
+    const { services } = await openTalk();
+    await waitUntilListening(services);
+    expect(services.display.keepAwakeCount).toBe(1);
+
+    await pressControl("End");
+
+    await waitFor(() => expect(services.display.keepAwakeCount).toBe(0));
+    expect(services.speechRecognition.isListening).toBe(false);
+});
+
+test("switching to typing keeps the conversation", async () => {
+    const { services } = await openTalk();
+    await sayToMona(services, question);
+
+    await pressControl("Type");
+
+    expect(await screen.findByText(question)).toBeOnTheScreen();
+    expect(await screen.findByText(replySentences.join(" "))).toBeOnTheScreen();
+});
+
+test("spoken danger brings the card, guidance and helplines while the AI service fails", async () => {
+    await setModelBehavior("unavailable");
+    const { services } = await openTalk();
+
+    await sayToMona(services, "Someone is following me");
+
+    expect(screen.getByText("Are you in danger?")).toBeOnTheScreen();
+    expect(await screen.findByText("Go where people are")).toBeOnTheScreen();
+    expect(screen.getByText(womensHelpline)).toBeOnTheScreen();
+});
+
+test.each([
+    [
+        "a blocked microphone",
+        { permission: "blocked" },
+        /without the microphone/,
+    ],
+    [
+        "no on-device recognition",
+        { isSupported: false },
+        /can't recognise your language offline/,
+    ],
+])(
+    "%s leads to the text chat, with a link to settings",
+    async (_name, device, expectedReason) => {
+        const { services } = await openTalk(({ speechRecognition }) =>
+            Object.assign(speechRecognition, device),
+        );
+
+        await pressControl("Open settings");
+
+        expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+        expect(screen.getByLabelText("Message to Mona")).toBeOnTheScreen();
+        expect(services.links.settingsOpenCount).toBe(1);
+    },
+);
+
+test("a recogniser that fails leads to the text chat", async () => {
+    const { services } = await openTalk();
+    await waitUntilListening(services);
+
+    services.speechRecognition.failRecognition();
+
+    expect(
+        await screen.findByText(/microphone isn't available/),
+    ).toBeOnTheScreen();
+});
