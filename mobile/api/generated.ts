@@ -32,6 +32,20 @@ const injectedRtkApi = api
                 query: () => ({ url: `/me` }),
                 providesTags: ["Me"],
             }),
+            deleteAccount: build.mutation<
+                DeleteAccountApiResponse,
+                DeleteAccountApiArg
+            >({
+                query: () => ({ url: `/me`, method: "DELETE" }),
+                invalidatesTags: [],
+            }),
+            exportAccount: build.query<
+                ExportAccountApiResponse,
+                ExportAccountApiArg
+            >({
+                query: () => ({ url: `/me/export` }),
+                providesTags: [],
+            }),
             completeOnboarding: build.mutation<
                 CompleteOnboardingApiResponse,
                 CompleteOnboardingApiArg
@@ -951,6 +965,12 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetMeApiResponse = /** status 200 The caller's account. */ Me;
 export type GetMeApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type ExportAccountApiResponse = /** status 200 The export. */ {
+    [key: string]: any;
+};
+export type ExportAccountApiArg = void;
 export type CompleteOnboardingApiResponse =
     /** status 200 The caller's account. */ Me;
 export type CompleteOnboardingApiArg = {
@@ -2051,6 +2071,8 @@ export type VenueSafeWord = {
 };
 export const {
     useGetMeQuery,
+    useDeleteAccountMutation,
+    useExportAccountQuery,
     useCompleteOnboardingMutation,
     useSetLocaleMutation,
     useStartVerificationMutation,

@@ -1,5 +1,11 @@
+import { getErrorCode } from "@/api/errors";
 import { api, type Me } from "@/api/generated";
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import {
+    createSlice,
+    isAnyOf,
+    isRejectedWithValue,
+    type PayloadAction,
+} from "@reduxjs/toolkit";
 import { z } from "zod";
 import type { RootState } from "./createStore";
 import { persistSlice } from "./persistence";
@@ -11,6 +17,9 @@ const meSchema = z.object({
     locale: z.enum(["de", "en"]),
     accountState: z.enum(["onboarding", "underage", "banned", "active"]),
     idStatus: z.enum(["none", "pending", "verified", "failed"]),
+    idFailureReason: z
+        .enum(["rejected", "expired", "duplicate", "mismatch", "reversed"])
+        .optional(),
     trialEndsAt: z.string(),
     isLocked: z.boolean(),
     role: z.enum(["member", "moderator"]),
@@ -23,9 +32,18 @@ const meSchema = z.object({
 interface AccountState {
     /** The last known account, so that the first screen renders without the network. */
     me: Me | null;
+    /** Counts the refusals that show `me` may be outdated. */
+    accessRefusalCount: number;
 }
 
-const initialState: AccountState = { me: null };
+const initialState: AccountState = { me: null, accessRefusalCount: 0 };
+
+const accessRefusalCodes = [
+    "banned",
+    "underage",
+    "trial_expired",
+    "verification_required",
+];
 
 const accountSlice = createSlice({
     name: "account",
@@ -34,19 +52,35 @@ const accountSlice = createSlice({
         accountLoaded(state, action: PayloadAction<Me>) {
             state.me = action.payload;
         },
+        trialEnded(state) {
+            if (state.me) {
+                state.me.isLocked = true;
+            }
+        },
     },
     extraReducers: (builder) =>
         builder
             .addCase(accountDataCleared, () => initialState)
-            .addMatcher(api.endpoints.getMe.matchFulfilled, (state, action) => {
-                // A response that arrives after sign-out belongs to no stored account.
-                if (state.me?.id === action.payload.id) {
-                    state.me = action.payload;
+            .addMatcher(
+                isAnyOf(
+                    api.endpoints.getMe.matchFulfilled,
+                    api.endpoints.completeOnboarding.matchFulfilled,
+                ),
+                (state, action) => {
+                    // A response that arrives after sign-out belongs to no stored account.
+                    if (state.me?.id === action.payload.id) {
+                        state.me = action.payload;
+                    }
+                },
+            )
+            .addMatcher(isRejectedWithValue, (state, action) => {
+                if (accessRefusalCodes.includes(getErrorCode(action.payload))) {
+                    state.accessRefusalCount += 1;
                 }
             }),
 });
 
-export const { accountLoaded } = accountSlice.actions;
+export const { accountLoaded, trialEnded } = accountSlice.actions;
 
 export const accountReducer = persistSlice(accountSlice.reducer, {
     key: "account",
@@ -59,6 +93,9 @@ export const selectMe = (state: RootState) => state.account.me;
 
 export const selectIsSignedIn = (state: RootState) =>
     state.token !== null && state.account.me !== null;
+
+export const selectAccessRefusalCount = (state: RootState) =>
+    state.account.accessRefusalCount;
 
 /** Decides which screens exist. */
 export type AccountStage =

@@ -1,5 +1,6 @@
 import { baseApi } from "@/api/baseApi";
-import type { Me } from "@/api/generated";
+import { getErrorCode } from "@/api/errors";
+import { api, type Me } from "@/api/generated";
 import { accountLoaded, selectMe } from "./accountSlice";
 import type { AppThunk } from "./createStore";
 import { accountDataCleared } from "./sessionActions";
@@ -47,8 +48,30 @@ export const startSession =
 /** Removes the token and the member's data from this device. */
 export const clearSession =
     (): AppThunk<Promise<void>> =>
-    async (dispatch, _getState, { tokenStore }) => {
+    async (dispatch, _getState, { tokenStore, fileShare }) => {
         dispatch(accountDataCleared());
         dispatch(baseApi.util.resetApiState());
         await tokenStore.deleteToken();
+        fileShare.deleteSharedFiles();
+    };
+
+/** Revokes this device's session, or all of the member's. Rejects, and keeps the session, if the server did not revoke it. */
+export const signOut =
+    (scope: "device" | "everywhere"): AppThunk<Promise<void>> =>
+    async (dispatch) => {
+        const { revokeSession, revokeAllSessions } = api.endpoints;
+        const endpoint = scope === "device" ? revokeSession : revokeAllSessions;
+        const { error } = await dispatch(endpoint.initiate());
+        const isAlreadyRevoked =
+            scope === "device" && getErrorCode(error) === "unauthenticated";
+        if (error && !isAlreadyRevoked) {
+            throw error;
+        }
+        await dispatch(clearSession());
+    };
+
+export const deleteAccount =
+    (): AppThunk<Promise<void>> => async (dispatch) => {
+        await dispatch(api.endpoints.deleteAccount.initiate()).unwrap();
+        await dispatch(clearSession());
     };

@@ -10,6 +10,23 @@ paths:
           content:
             application/json:
               schema: { $ref: "#/components/schemas/Me" }
+    delete:
+      operationId: deleteAccount
+      summary: Deletes the account at once. Gets 409 while a safety timer is armed or an alarm is open.
+      x-access: session
+      responses:
+        "204": { description: Deleted. docs/privacy.md lists what is kept. }
+  /me/export:
+    get:
+      operationId: exportAccount
+      summary: Returns the caller's stored data, with one property for each kind. See docs/privacy.md.
+      x-access: session
+      responses:
+        "200":
+          description: The export.
+          content:
+            application/json:
+              schema: { type: object, additionalProperties: true }
   /me/onboarding:
     post:
       operationId: completeOnboarding

@@ -9,18 +9,22 @@ import (
 	"isara/backend/internal/calendar"
 	"isara/backend/internal/core"
 	"isara/backend/internal/database"
+	"isara/backend/internal/discovery"
 	"isara/backend/internal/moderation"
+	"isara/backend/internal/photo"
 )
 
 // Service manages the caller's own account.
 type Service struct {
 	core.Dependencies
 	moderation *moderation.Service
+	photos     *photo.Service
+	discovery  *discovery.Service
 }
 
 // NewService returns a Service.
-func NewService(dependencies core.Dependencies, moderationService *moderation.Service) *Service {
-	return &Service{Dependencies: dependencies, moderation: moderationService}
+func NewService(dependencies core.Dependencies, moderationService *moderation.Service, photos *photo.Service, discoveryService *discovery.Service) *Service {
+	return &Service{Dependencies: dependencies, moderation: moderationService, photos: photos, discovery: discoveryService}
 }
 
 // GetMe returns the caller's account.

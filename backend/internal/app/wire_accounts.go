@@ -6,7 +6,7 @@ import (
 )
 
 func (a *App) wireAccounts() error {
-	a.Services.Accounts = account.NewService(a.Dependencies, a.Services.Moderation)
+	a.Services.Accounts = account.NewService(a.Dependencies, a.Services.Moderation, a.Services.Photos, a.Services.Discovery)
 	a.Services.Verification = verification.NewService(a.Dependencies, a.adapters.IDProvider, a.Services.Accounts, a.Services.Moderation)
 	a.addJob("expire pending ID checks", retentionInterval, a.Services.Verification.ExpirePendingChecks)
 	return nil

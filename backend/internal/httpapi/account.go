@@ -26,3 +26,12 @@ func (h AccountHandlers) CompleteOnboarding(ctx context.Context, request Complet
 func (h AccountHandlers) SetLocale(ctx context.Context, request SetLocaleRequestObject) (SetLocaleResponseObject, error) {
 	return SetLocale204Response{}, h.Accounts.SetLocale(ctx, getCaller(ctx), request.Body.Locale)
 }
+
+func (h AccountHandlers) ExportAccount(ctx context.Context, _ ExportAccountRequestObject) (ExportAccountResponseObject, error) {
+	export, err := h.Accounts.ExportAccount(ctx, getCaller(ctx))
+	return ExportAccount200JSONResponse(export), err
+}
+
+func (h AccountHandlers) DeleteAccount(ctx context.Context, _ DeleteAccountRequestObject) (DeleteAccountResponseObject, error) {
+	return DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, getCaller(ctx))
+}

@@ -2,6 +2,280 @@ import type * as en from "../en/account";
 
 export const account: typeof en.account = {
     chooseDate: "Datum wählen",
+    needHelp: "Brauchst du jetzt Hilfe?",
+    step: "Schritt %{stepNumber} von %{stepCount}",
+    welcome: {
+        wordmark: "isara",
+        tagline: "Echte Menschen treffen,\nmit mehr Sicherheit.",
+        idCheck: "Jedes Match ist mit Ausweis geprüft",
+        venues: "Sichere Orte in ganz München",
+        friends: "Deine Vertrauten auf Knopfdruck",
+        continueWithEmail: "Weiter mit E-Mail",
+        sessionExpired:
+            "Du wurdest abgemeldet. Melde dich wieder an, um weiterzumachen.",
+    },
+    email: {
+        title: "Wie lautet deine E-Mail-Adresse?",
+        description:
+            "Ob neu oder wieder da: Wir schicken dir einen Code zum Anmelden. Ganz ohne Passwort.",
+        label: "E-Mail-Adresse",
+        hint: "Andere Mitglieder sehen sie nie.",
+        submit: "Code senden",
+        privacyLink: "So schützen wir deine Daten",
+    },
+    code: {
+        title: "Gib deinen Code ein",
+        description:
+            "Wir haben sechs Ziffern an %{email} geschickt. Sie gelten 10 Minuten.",
+        label: "Sechsstelliger Code",
+        resend: "Neuen Code senden",
+        resendIn:
+            "Noch nichts da? Schau im Spam-Ordner nach oder hol dir in %{remainingSeconds} s einen neuen Code.",
+        resent: "Wir haben einen neuen Code geschickt. Der vorherige gilt nicht mehr.",
+    },
+    dateOfBirth: {
+        title: "Wann bist du geboren?",
+        description: "Gib das Datum so an, wie es in deinem Ausweis steht.",
+        label: "Geburtsdatum",
+        hint: "Andere sehen dein Alter, nie deinen Geburtstag.",
+        confirmTitle: "Du bist %{age}. Stimmt das?",
+        confirmMessage:
+            "Geboren am %{date}. Bitte prüfe das genau, denn du kannst es später nicht ändern.",
+        confirm: "Ja, das stimmt",
+        change: "Datum ändern",
+    },
+    disclaimerStep: {
+        title: "Bevor du loslegst",
+        accept: "Verstanden und einverstanden",
+        rulesApply: "Auch ihnen stimmst du zu.",
+    },
+    underage: {
+        title: "Isara ist nur für Erwachsene",
+        message:
+            "Du musst mindestens 18 sein, deshalb können wir dieses Konto nicht zulassen. Das ist endgültig. Wenn dich etwas belastet, bekommst du jederzeit Hilfe.",
+    },
+    verification: {
+        title: "Ausweisprüfung",
+        status: {
+            none: "Noch nicht geprüft",
+            pending: "Ergebnis steht aus",
+            verified: "Bestätigt",
+            failed: "Nicht bestanden",
+        },
+        introductionTitle: "Zeig, dass du du bist",
+        introductionMessage:
+            "Nach der Prüfung kannst du gesehen werden, liken und chatten.",
+        start: {
+            none: "Prüfung starten",
+            pending: "Abgebrochen? Neu starten",
+            failed: "Noch einmal versuchen",
+        },
+        consentTitle: "Deine Einwilligung",
+        consentMessage:
+            "Ein externer Anbieter verarbeitet deinen Ausweis und ein Selfie-Video, also biometrische Daten, um zu bestätigen, dass beide dieselbe Person zeigen.\n\nIsara erhält nur das Ergebnis, dein Geburtsdatum und eine Kennung, die ein Konto pro Person erlaubt. Du kannst deine Einwilligung widerrufen, indem du uns schreibst oder dein Konto löschst.",
+        consent: "Zustimmen und weiter",
+        notNow: "Jetzt nicht",
+        titles: {
+            pending: "Dein Ergebnis steht noch aus",
+            verified: "Dein Ausweis ist bestätigt",
+            failed: "Wir konnten dich nicht bestätigen",
+        },
+        messages: {
+            pending:
+                "Wenn du beide Schritte abgeschlossen hast, musst du nichts weiter tun. Du kannst diese Seite verlassen, wir geben dir Bescheid.",
+            verified:
+                "Du kannst jetzt liken und chatten. Dein Profil erscheint nach der Freigabe für die Menschen, die du auswählst.",
+            rejected:
+                "Versuch es noch einmal mit einem gültigen Ausweis, allen vier Ecken im Bild, gutem Licht und freiem Gesicht.",
+            expired:
+                "Innerhalb von zwei Tagen kam kein Ergebnis, vielleicht wurde die Prüfung nicht beendet. Bitte starte sie neu.",
+            duplicate:
+                "Dieser Ausweis gehört schon zu einem anderen Konto. Melde dich mit dessen E-Mail-Adresse an oder schreib uns, falls es nicht deins ist.",
+            mismatch:
+                "Dieses Konto wurde schon mit dem Ausweis einer anderen Person geprüft. Nimm den Ausweis derselben Person oder schreib uns.",
+            reversed:
+                "Der Anbieter hat seine Bestätigung nach erneuter Prüfung zurückgezogen, deshalb sind deine Chats geschlossen. Versuch es noch einmal oder schreib uns.",
+        },
+        cameraBlocked: "Kamera startet nicht?",
+        cameraBlockedNote:
+            "Erlaube Kamera und Mikrofon für Isara und deinen Browser in den Einstellungen.",
+    },
+    settings: {
+        title: "Einstellungen",
+        yourAccount: "Dein Konto",
+        editProfile: "Profil bearbeiten",
+        visibility: "Wer dich sehen kann",
+        visibilityDescription:
+            "Deine Wahl braucht keine Freigabe. Solange dein Ausweis nicht bestätigt ist, sieht niemand dein Profil.",
+        membersSection: "Andere Mitglieder",
+        aboutSection: "Über Isara",
+        accountSection: "Konto und Daten",
+        routes: {
+            BlockedMembers: "Blockierte Mitglieder",
+            PastConnections: "Frühere Verbindungen",
+            OwnReports: "Deine Meldungen",
+            Moderation: "Moderation",
+        },
+        contact: "Schreib uns",
+        noMailApp:
+            "Keine Mail-App gefunden. Bitte schreib an %{operatorEmail}.",
+    },
+    language: {
+        title: "Sprache",
+        description:
+            "Gilt auch für deine Mitteilungen und für SMS an deine Vertrauenspersonen.",
+        device: "Wie mein Handy",
+        de: "Deutsch",
+        en: "English",
+    },
+    export: {
+        title: "Deine Daten herunterladen",
+        message:
+            "Du bekommst eine Datei (JSON) mit Konto, Profil, gesendeten Nachrichten, Treffen und Alarmen. Sie ist persönlich, bewahre sie also gut auf. Die Foto-Links darin laufen ab, speichere deine Fotos daher bald.",
+        confirm: "Datei erstellen",
+    },
+    signOut: {
+        device: {
+            title: "Abmelden",
+            message:
+                "Deine Daten werden von diesem Handy entfernt, auch alles noch nicht Gesendete. Der Alarm funktioniert nur, solange du angemeldet bist.",
+        },
+        everywhere: {
+            title: "Überall abmelden",
+            message:
+                "Damit meldest du alle Handys ab, auch dieses. Das hilft, wenn du ein Handy verloren hast oder jemand Zugriff hat. Kann die Person deine E-Mails lesen, ändere zuerst dort dein Passwort.",
+        },
+        confirm: "Ja, abmelden",
+        clearDevice: "Trotzdem vom Handy entfernen",
+        clearDeviceNote:
+            "Dieses Handy kann weiter Mitteilungen erhalten, bis du „Überall abmelden“ nutzt.",
+    },
+    guard: {
+        alarmTitle: "Dein Alarm ist noch nicht gesendet",
+        alarmMessage:
+            "Er ginge verloren, und deine Vertrauenspersonen würden nicht benachrichtigt. Warte, bis er gesendet ist, oder beende ihn zuerst.",
+        openAlarm: "Zum Alarm",
+        timerTitle: "Dein Sicherheitstimer läuft",
+        timerMessage:
+            "Bestätige zuerst, dass es dir gut geht. Danach ginge das von hier aus nicht mehr.",
+    },
+    deletion: {
+        title: "Konto löschen",
+        beforeYouGo: "Bevor du gehst",
+        hideInstead: "Lieber eine Pause machen",
+        hideInsteadNote: "Verbirg dein Profil und behalte deine Chats.",
+        start: "Mein Konto löschen",
+        confirmTitle: "Endgültig löschen?",
+        confirmMessage:
+            "Dein Konto wird sofort gelöscht und lässt sich nicht wiederherstellen. Links, die deine Vertrauenspersonen bekommen haben, funktionieren dann nicht mehr.",
+        confirm: "Endgültig löschen",
+        keep: "Konto behalten",
+        done: "Dein Konto wurde gelöscht.",
+    },
+    rules: {
+        title: "Community-Regeln",
+        introduction:
+            "Sie gelten für Profile, Chats und Treffen gleichermaßen.",
+    },
+    disclaimer: {
+        title: "Sicherheitshinweis",
+        introduction: "Isara macht Treffen sicherer. Bitte kenne die Grenzen.",
+    },
+    privacy: {
+        title: "Datenschutz",
+        introduction:
+            "Keine Werbung, kein Tracking. Das speichern wir, und so ist es geschützt.",
+    },
+    points: {
+        call112: {
+            title: "Im Notfall: 112 anrufen",
+            text: "Isara überwacht keine Alarme und verständigt keine Rettungsdienste.",
+        },
+        alarmLimits: {
+            title: "Der Alarm geht an deine Vertrauten",
+            text: "Er braucht eine Verbindung, und wir können nicht versprechen, dass ihn jemand rechtzeitig sieht.",
+        },
+        idLimits: {
+            title: "Ein Ausweis ist keine Garantie",
+            text: "Er bestätigt, wer jemand ist, nicht wie sich die Person verhält. Triff dich öffentlich und hör auf dein Gefühl.",
+        },
+        companionLimits: {
+            title: "Mona ist eine KI",
+            text: "Sie kann zuhören und Rat geben, sich aber irren und keine Hilfe schicken.",
+        },
+        beYourself: {
+            title: "Sei du selbst",
+            text: "Ein Konto pro Person, mit eigenen, aktuellen Fotos und wahren Angaben.",
+        },
+        adultsOnly: {
+            title: "Nur Erwachsene",
+            text: "Niemand unter 18, auch nicht auf Fotos. Melde Personen, die jünger wirken.",
+        },
+        respect: {
+            title: "Nein heißt Nein",
+            text: "Akzeptiere ein Nein oder Schweigen beim ersten Mal. Nichts Sexuelles ohne klare Zustimmung.",
+        },
+        noAbuse: {
+            title: "Kein Hass, keine Drohungen",
+            text: "Dazu zählen Belästigung, Stalking, Druck und jede Abwertung von Menschen.",
+        },
+        noMoney: {
+            title: "Kein Geld, keine Werbung",
+            text: "Bitte nie um Geld, wirb nicht und biete keine bezahlten Dienste an.",
+        },
+        discretion: {
+            title: "Privates bleibt privat",
+            text: "Veröffentliche keine Fotos, Nachrichten oder Aufenthaltsorte anderer.",
+        },
+        enforcement: {
+            title: "Verstöße haben Folgen",
+            text: "Unser Team prüft Meldungen, und wer meldet, bleibt anonym. Eine Sperre gilt für die Person, nicht nur für das Konto.",
+        },
+        privateFields: {
+            title: "E-Mail und Geburtsdatum",
+            text: "Wir nutzen sie für die Anmeldung und dein Alter. Andere Mitglieder sehen sie nie.",
+        },
+        location: {
+            title: "Dein Standort bleibt ungefähr",
+            text: "Wir runden ihn vor dem Speichern auf etwa 1 km. Nur ein Alarm enthält deine genaue Position, für 30 Tage.",
+        },
+        idPrivacy: {
+            title: "Wir sehen deinen Ausweis nie",
+            text: "Ein externer Anbieter prüft ihn. Wir speichern weder Bilder noch deinen vollen Namen.",
+        },
+        companionPrivacy: {
+            title: "Gespräche mit Mona bleiben flüchtig",
+            text: "Stimme und Kamera bleiben auf deinem Handy. Deine Worte gehen als Text an die KI; wir speichern nur Thema und Zeit.",
+        },
+        friendsPrivacy: {
+            title: "Dein Adressbuch bleibt bei dir",
+            text: "Wir speichern nur Namen und Nummern der Vertrauenspersonen, die du auswählst.",
+        },
+        evidence: {
+            title: "Beweise bleiben 6 Monate",
+            text: "Nach einer Meldung oder dem Ende einer Verbindung bleiben Nachrichten und beide Profile für die Moderation erhalten, auch wenn ein Konto gelöscht wird.",
+        },
+        dataControl: {
+            title: "Du entscheidest",
+            text: "In den Einstellungen kannst du jederzeit deine Daten herunterladen oder dein Konto löschen.",
+        },
+        idDocument: {
+            title: "1. Ausweis scannen",
+            text: "Personalausweis, Reisepass oder Aufenthaltstitel.",
+        },
+        idSelfie: {
+            title: "2. Kurzes Selfie-Video aufnehmen",
+            text: "Es zeigt, dass der Ausweis dir gehört.",
+        },
+        deletedData: {
+            title: "Dein Konto wird gelöscht",
+            text: "Dazu gehören Profil, Fotos, Likes, Vertrauenspersonen, Alarme und Verlauf. Deine Chats werden geschlossen und geplante Treffen abgesagt.",
+        },
+        retainedHashes: {
+            title: "Sperren bleiben bestehen",
+            text: "Dafür, für Blockierungen und für Ablehnungen unter 18 behalten wir einen Code, aus dem sich weder E-Mail noch Ausweis ablesen lässt.",
+        },
+    },
     trial: {
         daysLeft: {
             one: "Noch 1 Tag zum Umsehen",
@@ -20,4 +294,27 @@ export const account: typeof en.account = {
     },
 };
 
-export const accountErrors: typeof en.accountErrors = {};
+export const accountErrors: typeof en.accountErrors = {
+    email_invalid:
+        "Das sieht nicht nach einer E-Mail-Adresse aus. Bitte prüfe sie.",
+    mail_failed:
+        "Wir konnten die E-Mail nicht senden. Prüfe die Adresse und versuch es noch einmal.",
+    code_incorrect:
+        "Der Code stimmt nicht. Schau in die neueste E-Mail und versuch es noch einmal.",
+    code_expired:
+        "Der Code ist abgelaufen oder wurde schon benutzt. Bitte hol dir einen neuen.",
+    code_attempts_exceeded:
+        "Zu viele Fehlversuche. Bitte hol dir einen neuen Code.",
+    date_of_birth_invalid:
+        "Dieses Geburtsdatum kann nicht stimmen. Bitte prüfe es.",
+    disclaimer_required:
+        "Bitte stimme dem Sicherheitshinweis zu, um fortzufahren.",
+    onboarding_completed: "Du hast dein Geburtsdatum schon bestätigt.",
+    already_verified: "Dein Ausweis ist schon bestätigt.",
+    id_provider_unavailable:
+        "Die Ausweisprüfung ist gerade nicht erreichbar. Bitte versuch es in ein paar Minuten noch einmal.",
+    deletion_timer_armed:
+        "Dein Sicherheitstimer läuft noch. Bestätige zuerst, dass es dir gut geht.",
+    deletion_alarm_open:
+        "Ein Alarm von dir ist noch aktiv. Beende ihn zuerst, damit deine Vertrauenspersonen Bescheid bekommen.",
+};

@@ -1,5 +1,278 @@
 export const account = {
     chooseDate: "Choose a date",
+    needHelp: "Need help now?",
+    step: "Step %{stepNumber} of %{stepCount}",
+    welcome: {
+        wordmark: "isara",
+        tagline: "Meet real people,\nmore safely.",
+        idCheck: "Every match has passed an ID check",
+        venues: "Safe venues across Munich",
+        friends: "Your friends, one press away",
+        continueWithEmail: "Continue with email",
+        sessionExpired:
+            "You've been signed out. Sign in again to carry on where you left off.",
+    },
+    email: {
+        title: "What's your email?",
+        description:
+            "New here or coming back: we'll send you a code to sign in. No password needed.",
+        label: "Email address",
+        hint: "Other members never see it.",
+        submit: "Send code",
+        privacyLink: "How we handle your data",
+    },
+    code: {
+        title: "Enter your code",
+        description:
+            "We sent six digits to %{email}. They're valid for 10 minutes.",
+        label: "Six-digit code",
+        resend: "Send a new code",
+        resendIn:
+            "Nothing yet? Check your spam folder, or get a new code in %{remainingSeconds} s.",
+        resent: "We sent a new code. The previous one no longer works.",
+    },
+    dateOfBirth: {
+        title: "When were you born?",
+        description: "Enter the date as it appears on your ID.",
+        label: "Date of birth",
+        hint: "Others see your age, never your birthday.",
+        confirmTitle: "You're %{age}. Is that right?",
+        confirmMessage:
+            "Born on %{date}. Please check carefully, because you can't change this later.",
+        confirm: "Yes, that's right",
+        change: "Change date",
+    },
+    disclaimerStep: {
+        title: "Before you start",
+        accept: "I understand and agree",
+        rulesApply: "You also agree to these.",
+    },
+    underage: {
+        title: "Isara is for adults only",
+        message:
+            "You need to be 18 or older, so we can't let this account in. This decision is final. If something is worrying you, you can always get help.",
+    },
+    verification: {
+        title: "ID check",
+        status: {
+            none: "Not verified yet",
+            pending: "Waiting for the result",
+            verified: "Verified",
+            failed: "Not passed",
+        },
+        introductionTitle: "Show that you're you",
+        introductionMessage:
+            "Once you're verified, you can be seen, like others and chat.",
+        start: {
+            none: "Start ID check",
+            pending: "Didn't finish? Start again",
+            failed: "Try again",
+        },
+        consentTitle: "Your consent",
+        consentMessage:
+            "An external provider will process your ID document and a selfie video, which is biometric data, to confirm that they show the same person.\n\nIsara receives only the result, your date of birth and an identifier that allows one account per person. You can withdraw your consent by writing to us or deleting your account.",
+        consent: "Agree and continue",
+        notNow: "Not now",
+        titles: {
+            pending: "Waiting for your result",
+            verified: "You're verified",
+            failed: "We couldn't verify you",
+        },
+        messages: {
+            pending:
+                "If you've finished both steps, there's nothing more to do. You can leave this screen, and we'll let you know.",
+            verified:
+                "You can now like and chat. Your profile appears once it has been approved, to the people you choose.",
+            rejected:
+                "Try again with a valid document, all four corners in view, in good light and with your face uncovered.",
+            expired:
+                "No result arrived within two days, perhaps because the check wasn't finished. Please start again.",
+            duplicate:
+                "This ID already belongs to another account. Sign in with that account's email, or write to us if it isn't yours.",
+            mismatch:
+                "This account was checked with another person's ID before. Use the same person's ID, or write to us.",
+            reversed:
+                "The provider withdrew its approval after a second look, so your chats have closed. You can try again or write to us.",
+        },
+        cameraBlocked: "Camera not starting?",
+        cameraBlockedNote:
+            "Allow camera and microphone for Isara and your browser in Settings.",
+    },
+    settings: {
+        title: "Settings",
+        yourAccount: "Your account",
+        editProfile: "Edit profile",
+        visibility: "Who can see you",
+        visibilityDescription:
+            "Your choice needs no review. Until your ID is verified, nobody sees your profile.",
+        membersSection: "Other members",
+        aboutSection: "About Isara",
+        accountSection: "Account and data",
+        routes: {
+            BlockedMembers: "Blocked members",
+            PastConnections: "Past connections",
+            OwnReports: "Your reports",
+            Moderation: "Moderation",
+        },
+        contact: "Contact us",
+        noMailApp: "No mail app was found. Please write to %{operatorEmail}.",
+    },
+    language: {
+        title: "Language",
+        description:
+            "Also used for your notifications and for texts to your trusted friends.",
+        device: "Same as my phone",
+        de: "Deutsch",
+        en: "English",
+    },
+    export: {
+        title: "Download your data",
+        message:
+            "You get one file (JSON) with your account, profile, sent messages, meetups and alarms. It's personal, so keep it somewhere only you can open. Its photo links expire, so save your photos soon.",
+        confirm: "Create file",
+    },
+    signOut: {
+        device: {
+            title: "Sign out",
+            message:
+                "Your data is removed from this phone, including anything not yet sent. The alarm works only while you're signed in.",
+        },
+        everywhere: {
+            title: "Sign out everywhere",
+            message:
+                "This signs out every phone, including this one. Use it if you lost a phone or someone else has access. If they can read your email, change that password first.",
+        },
+        confirm: "Yes, sign out",
+        clearDevice: "Clear this phone anyway",
+        clearDeviceNote:
+            "This phone may keep getting notifications until you use “Sign out everywhere”.",
+    },
+    guard: {
+        alarmTitle: "Your alarm hasn't been sent yet",
+        alarmMessage:
+            "It would be lost, and your friends wouldn't be alerted. Wait until it's sent, or end it first.",
+        openAlarm: "Go to alarm",
+        timerTitle: "Your safety timer is running",
+        timerMessage:
+            "Confirm that you're okay first. Afterwards you could no longer do it from here.",
+    },
+    deletion: {
+        title: "Delete account",
+        beforeYouGo: "Before you go",
+        hideInstead: "Take a break instead",
+        hideInsteadNote: "Hide your profile and keep your chats.",
+        start: "Delete my account",
+        confirmTitle: "Delete for good?",
+        confirmMessage:
+            "Your account is deleted right away and can't be restored. Links that your friends received stop working.",
+        confirm: "Delete for good",
+        keep: "Keep my account",
+        done: "Your account has been deleted.",
+    },
+    rules: {
+        title: "Community rules",
+        introduction: "These apply to profiles, chats and meetups alike.",
+    },
+    disclaimer: {
+        title: "Safety notice",
+        introduction:
+            "Isara helps you meet more safely. Please know its limits.",
+    },
+    privacy: {
+        title: "Privacy",
+        introduction:
+            "No ads and no tracking. This is what we store, and who can see it.",
+    },
+    points: {
+        call112: {
+            title: "In an emergency, call 112",
+            text: "Isara does not monitor alarms or contact emergency services.",
+        },
+        alarmLimits: {
+            title: "The alarm alerts your friends",
+            text: "It needs a connection, and we can't promise that anyone sees it in time.",
+        },
+        idLimits: {
+            title: "An ID check isn't a guarantee",
+            text: "It confirms who someone is, not how they'll behave. Meet in public and trust your gut.",
+        },
+        companionLimits: {
+            title: "Mona is an AI",
+            text: "She can listen and advise, but she can be wrong and can't send help.",
+        },
+        beYourself: {
+            title: "Be yourself",
+            text: "One account per person, with your own recent photos and true details.",
+        },
+        adultsOnly: {
+            title: "Adults only",
+            text: "Nobody under 18, in photos either. Report anyone who seems younger.",
+        },
+        respect: {
+            title: "No means no",
+            text: "Accept a no, or silence, the first time. Nothing sexual without clear consent.",
+        },
+        noAbuse: {
+            title: "No hate, threats or harassment",
+            text: "That includes stalking, pressure and putting people down for who they are.",
+        },
+        noMoney: {
+            title: "No money, no selling",
+            text: "Never ask for money, advertise or offer paid services.",
+        },
+        discretion: {
+            title: "Keep private things private",
+            text: "Don't publish other people's photos, messages or whereabouts.",
+        },
+        enforcement: {
+            title: "Breaking the rules has consequences",
+            text: "Moderators review reports, and reporters stay anonymous. A ban applies to the person, not just the account.",
+        },
+        privateFields: {
+            title: "Email and date of birth",
+            text: "We use them for sign-in and your age. Other members never see them.",
+        },
+        location: {
+            title: "Your location stays approximate",
+            text: "We round it to about 1 km before storing it. Only an alarm holds your exact position, for 30 days.",
+        },
+        idPrivacy: {
+            title: "We never see your ID",
+            text: "An external provider checks it. We store no images and no legal name.",
+        },
+        companionPrivacy: {
+            title: "Talks with Mona aren't stored",
+            text: "Your voice and camera stay on your phone. Your words go to the AI as text; we keep only the topic and time.",
+        },
+        friendsPrivacy: {
+            title: "Your address book stays with you",
+            text: "We store only the names and numbers of the trusted friends you choose.",
+        },
+        evidence: {
+            title: "Evidence is kept for 6 months",
+            text: "After a report or the end of a connection, its messages and both profiles stay available to moderators, even if an account is deleted.",
+        },
+        dataControl: {
+            title: "You're in control",
+            text: "Download your data or delete your account at any time in Settings.",
+        },
+        idDocument: {
+            title: "1. Scan your document",
+            text: "ID card, passport or residence permit.",
+        },
+        idSelfie: {
+            title: "2. Record a short selfie video",
+            text: "It shows that the document is yours.",
+        },
+        deletedData: {
+            title: "Your account is erased",
+            text: "That includes your profile, photos, likes, trusted friends, alarms and timeline. Your chats close and planned meetups are cancelled.",
+        },
+        retainedHashes: {
+            title: "Bans and blocks stay in force",
+            text: "For those, and for under-18 refusals, we keep a code from which your email or ID can't be read.",
+        },
+    },
     trial: {
         daysLeft: {
             one: "1 day left to look around",
@@ -17,4 +290,23 @@ export const account = {
     },
 };
 
-export const accountErrors = {};
+export const accountErrors = {
+    email_invalid: "That doesn't look like an email address. Please check it.",
+    mail_failed: "We couldn't send the email. Check the address and try again.",
+    code_incorrect:
+        "That code isn't right. Check the latest email and try again.",
+    code_expired:
+        "That code has expired or was already used. Please get a new one.",
+    code_attempts_exceeded: "Too many wrong tries. Please get a new code.",
+    date_of_birth_invalid:
+        "That date of birth can't be right. Please check it.",
+    disclaimer_required: "Please accept the safety notice to continue.",
+    onboarding_completed: "You've already confirmed your date of birth.",
+    already_verified: "Your ID is already verified.",
+    id_provider_unavailable:
+        "The ID check can't be reached right now. Please try again in a few minutes.",
+    deletion_timer_armed:
+        "Your safety timer is still running. Confirm that you're okay first.",
+    deletion_alarm_open:
+        "An alarm of yours is still active. End it first, so that your friends are told.",
+};

@@ -22,7 +22,7 @@ function IosPicker({
     const palette = usePaletteName();
     const [value, setValue] = useState(initialValue);
     return (
-        <Sheet title={title} onClose={onCancel}>
+        <Sheet title={title} onClose={onCancel} isContentDraggable={false}>
             <DateTimePicker
                 display="spinner"
                 mode={mode === "date" ? "date" : "datetime"}

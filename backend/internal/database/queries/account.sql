@@ -16,3 +16,21 @@ WITH refusal AS (
 )
 UPDATE users SET is_underage = true, id_status = CASE WHEN id_status = 'none' THEN 'none' ELSE 'failed' END
 WHERE id = @id;
+
+-- name: LockAccountForDeletion :one
+-- FOR UPDATE also blocks new rows that refer to the account, such as a connection that would escape the evidence.
+SELECT * FROM users WHERE id = $1 FOR UPDATE;
+
+-- name: GetDeletionBlockers :one
+SELECT
+    EXISTS (SELECT FROM safety_timers WHERE safety_timers.user_id = @user_id AND state = 'armed') AS has_armed_timer,
+    EXISTS (
+        SELECT FROM alarms
+        WHERE alarms.user_id = @user_id AND state = 'sent' AND kind <> 'test' AND received_at > @received_after
+    ) AS has_open_alarm;
+
+-- name: ListAccountPhotos :many
+SELECT storage_key, review_status, rejection_reason, created_at FROM photos WHERE user_id = $1 ORDER BY sort_order;
+
+-- name: DeleteUser :exec
+DELETE FROM users WHERE id = $1;

@@ -1,0 +1,122 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen, waitFor } from "@testing-library/react-native";
+import { launchApp, pressControl, server } from "../support/app";
+
+const welcomeLabel = "Continue with email";
+
+async function openSettings(user) {
+    const app = await launchApp({ user });
+    await pressControl("Profile and settings");
+    await screen.findByText("Account and data");
+    return app;
+}
+
+async function readDeviceStorage() {
+    return JSON.stringify(
+        await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
+    );
+}
+
+test("a chosen language applies to the app and reaches the server", async () => {
+    const user = await server.createUser();
+    await openSettings(user);
+    await pressControl("Language, English");
+
+    await pressControl("Deutsch", "radio");
+
+    expect(await screen.findByText("Konto und Daten")).toBeOnTheScreen();
+    await waitFor(async () =>
+        expect((await user.get("/me")).locale).toBe("de"),
+    );
+});
+
+test.each([
+    ["verified", 0],
+    ["moderator", 1],
+])("a %s account has %i Moderation rows", async (state, expectedRowCount) => {
+    await openSettings(await server.createUser({ state }));
+
+    expect(
+        screen.queryAllByRole("button", { name: "Moderation" }),
+    ).toHaveLength(expectedRowCount);
+});
+
+test("the export is offered as a JSON file", async () => {
+    const user = await server.createUser();
+    const { services } = await openSettings(user);
+    await pressControl("Download your data");
+
+    await pressControl("Create file");
+
+    await waitFor(() => expect(services.fileShare.sharedFiles).toHaveLength(1));
+    expect(
+        JSON.parse(services.fileShare.sharedFiles[0].contents).account.email,
+    ).toBe(user.email);
+});
+
+test.each(["Sign out", "Sign out everywhere"])(
+    "%s revokes the session and clears the device",
+    async (label) => {
+        const user = await server.createUser({ displayName: "Zenobia" });
+        await openSettings(user);
+        await pressControl(label);
+
+        await pressControl("Yes, sign out");
+
+        await screen.findByText(welcomeLabel);
+        await expect(user.get("/me")).rejects.toThrow("401");
+        await waitFor(async () =>
+            expect(await readDeviceStorage()).not.toMatch(
+                new RegExp(`${user.id}|${user.token}|Zenobia`),
+            ),
+        );
+    },
+);
+
+test("an offline sign-out says that it failed and offers to clear the device", async () => {
+    const { setOnline } = await openSettings(await server.createUser());
+    setOnline(false);
+    await pressControl("Sign out");
+    await pressControl("Yes, sign out");
+
+    await pressControl("Clear this phone anyway");
+
+    expect(await screen.findByText(welcomeLabel)).toBeOnTheScreen();
+});
+
+test("sign-out waits until an armed timer is confirmed", async () => {
+    const user = await server.createUser();
+    const connectionId = await server.createConnection(
+        user,
+        await server.createUser(),
+    );
+    const addHours = (hourCount) =>
+        new Date(Date.now() + hourCount * 3_600_000).toISOString();
+    const meetup = await user.post("/meetups", {
+        id: crypto.randomUUID(),
+        connectionId,
+        plan: { startsAt: addHours(1), placeText: "Westpark" },
+    });
+    await user.put(`/meetups/${meetup.id}/timer`, { deadline: addHours(3) });
+    await openSettings(user);
+
+    await pressControl("Sign out");
+
+    await screen.findByText("Your safety timer is running");
+    expect(screen.queryByText("Yes, sign out")).toBeNull();
+    await pressControl("I'm okay");
+    expect(await screen.findByText("Yes, sign out")).toBeOnTheScreen();
+});
+
+test("a banned member can delete her account", async () => {
+    const user = await server.createUser({ state: "banned" });
+    await launchApp({ user });
+    await pressControl(/^Settings/);
+    await pressControl("Delete account");
+    await pressControl("Delete my account");
+
+    await pressControl("Delete for good");
+
+    await screen.findByText("Your account has been deleted.");
+    await expect(user.get("/me")).rejects.toThrow("401");
+});

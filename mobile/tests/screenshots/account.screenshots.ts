@@ -1,0 +1,157 @@
+import {
+    openApp,
+    openPage,
+    openTab,
+    pressControl,
+    server,
+    setUpBrowser,
+    waitForText,
+} from "../browser/support/browser";
+import { decideIdCheck } from "../support/idCheck";
+import { captureScreen, captureWebPage } from "./capture";
+
+setUpBrowser();
+
+async function captureText(page, text, stateName) {
+    await waitForText(page, text);
+    await captureScreen(page, stateName);
+}
+
+async function enterDateOfBirth(page, date) {
+    await pressControl(page, /^Date of birth,/);
+    await page.getByLabel("YYYY-MM-DD").fill(date);
+    await pressControl(page, "Done");
+    await pressControl(page, "Continue");
+}
+
+test("onboarding", async () => {
+    const email = "lena.hofmann@example.org";
+    const page = await openApp();
+    await captureText(page, "Continue with email", "onboarding-welcome");
+    await pressControl(page, "Continue with email");
+    await captureText(page, "What's your email?", "onboarding-email");
+    await page.getByLabel("Email address").fill("lena.hofmann@example");
+    await pressControl(page, "Send code");
+    await captureText(page, "doesn't look like", "onboarding-email-invalid");
+    await page.getByLabel("Email address").fill(email);
+    await pressControl(page, "Send code");
+    const codeField = page.getByLabel("Six-digit code");
+    await codeField.fill("482");
+    await captureScreen(page, "onboarding-code");
+    await codeField.fill("482000");
+    await captureText(
+        page,
+        "That code isn't right",
+        "onboarding-code-incorrect",
+    );
+    await page.context().setOffline(true);
+    await codeField.fill(
+        /\d{6}/.exec((await server.listMessagesTo(email))[0].text)[0],
+    );
+    await captureText(page, "can't be reached", "onboarding-code-offline");
+    await page.context().setOffline(false);
+    await pressControl(page, "Try again");
+    await captureText(page, "When were you born?", "onboarding-date-of-birth");
+    await enterDateOfBirth(page, "1996-04-12");
+    await captureText(page, "Is that right?", "onboarding-age-confirmation");
+    await pressControl(page, "Yes, that's right");
+    await captureText(page, "Before you start", "onboarding-disclaimer");
+    await pressControl(page, "Back");
+    await enterDateOfBirth(page, `${new Date().getFullYear() - 16}-01-01`);
+    await pressControl(page, "Yes, that's right");
+    await captureText(page, "for adults only", "onboarding-underage");
+});
+
+test("verification", async () => {
+    const user = await server.createUser({
+        state: "expiredTrial",
+        displayName: "Lena",
+    });
+    const page = await openApp(user);
+    await openTab(page, "Chats");
+    await captureText(
+        page,
+        "Verify your ID to continue",
+        "verification-locked",
+    );
+    await pressControl(page, "Verify ID");
+    await captureText(page, "Show that you're you", "verification-none");
+    await pressControl(page, "Start ID check");
+    await captureText(page, "Your consent", "verification-consent");
+    await page.evaluate("window.fakeServices.links.onOpen = async () => {}");
+    await pressControl(page, "Agree and continue");
+    await captureText(page, "Waiting for your result", "verification-pending");
+
+    const url = await page.evaluate("window.fakeServices.links.openedUrls[0]");
+    const providerPage = await openPage(url);
+    await captureWebPage(providerPage, "id-provider-document");
+    await pressControl(providerPage, "Scan document");
+    await waitForText(providerPage, "selfie video");
+    await captureWebPage(providerPage, "id-provider-selfie");
+    await pressControl(providerPage, "Record and fail");
+    await captureText(page, "We couldn't verify you", "verification-failed");
+    await decideIdCheck(url, { status: "verified" });
+    await page.evaluate("window.fakeServices.lifecycle.emit(true)");
+    await captureText(page, "You're verified", "verification-verified");
+
+    await user.delete("/auth/sessions");
+    await page.evaluate("window.fakeServices.lifecycle.emit(true)");
+    await captureText(
+        page,
+        "You've been signed out",
+        "onboarding-session-expired",
+    );
+});
+
+test("settings", async () => {
+    const page = await openApp(
+        await server.createUser({
+            state: "moderator",
+            displayName: "Lena",
+            email: "lena.hofmann@example.org",
+        }),
+    );
+    await pressControl(page, "Profile and settings");
+    await captureText(page, "Edit profile", "settings");
+    const destinations = [
+        [
+            "Who can see you",
+            "Your choice needs no review",
+            "settings-visibility",
+            "Back",
+        ],
+        [/^Language/, "Same as my phone", "settings-language", "Close"],
+        ["Community rules", "Be yourself", "settings-rules", "Back"],
+        ["Safety notice", "Mona is an AI", "settings-disclaimer", "Back"],
+        ["Privacy", "No ads", "settings-privacy", "Back"],
+        ["Download your data", "Create file", "settings-export", "Close"],
+        [
+            "Sign out everywhere",
+            "Yes, sign out",
+            "settings-sign-out-everywhere",
+            "Close",
+        ],
+    ];
+    for (const [rowLabel, text, stateName, exitLabel] of destinations) {
+        await pressControl(page, rowLabel);
+        await captureText(page, text, stateName);
+        await pressControl(page, exitLabel);
+    }
+    await page.context().setOffline(true);
+    await pressControl(page, "Sign out");
+    await pressControl(page, "Yes, sign out");
+    await captureText(
+        page,
+        "Clear this phone anyway",
+        "settings-sign-out-offline",
+    );
+    await pressControl(page, "Close");
+    await pressControl(page, "Delete account");
+    await captureText(page, "Before you go", "settings-deletion");
+    await pressControl(page, "Delete my account");
+    await captureText(
+        page,
+        "Delete for good?",
+        "settings-deletion-confirmation",
+    );
+});
