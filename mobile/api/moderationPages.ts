@@ -1,3 +1,4 @@
+import { cursorPagination, toCursorParams } from "./cursorPagination";
 import {
     api,
     type AuditEntryPage,
@@ -11,19 +12,7 @@ import {
     type ReportSummaryPage,
 } from "./generated";
 
-type Cursor = string | null;
-
-const infiniteQueryOptions = {
-    initialPageParam: null,
-    getNextPageParam: (page: { nextCursor?: string }) => page.nextCursor,
-};
-
-const buildRequest = (url: string, cursor: Cursor, email?: string) => ({
-    url,
-    params: { cursor: cursor ?? undefined, email },
-});
-
-/** The paged lists of reports, blocks and the console as infinite queries, which the generator cannot emit. */
+/** The paged lists of reports, blocks and the console as infinite queries. */
 const moderationPagesApi = api.injectEndpoints({
     endpoints: (build) => {
         const defineList = <Page extends { nextCursor?: string }>(
@@ -35,9 +24,14 @@ const moderationPagesApi = api.injectEndpoints({
                 | "ReportQueue"
                 | "AuditLog",
         ) =>
-            build.infiniteQuery<Page, void, Cursor>({
-                infiniteQueryOptions,
-                query: ({ pageParam }) => buildRequest(url, pageParam),
+            build.infiniteQuery<Page, void, string>({
+                infiniteQueryOptions: cursorPagination,
+                query: ({ pageParam }) => ({
+                    url,
+                    params: toCursorParams(pageParam),
+                }),
+                // A cached queue would offer decided items again.
+                keepUnusedDataFor: 0,
                 providesTags: [tag],
             });
         return {
@@ -63,23 +57,24 @@ const moderationPagesApi = api.injectEndpoints({
                 "/moderation/audit-log",
                 "AuditLog",
             ),
-            bans: build.infiniteQuery<BanPage, { email?: string }, Cursor>({
-                infiniteQueryOptions,
-                query: ({ pageParam, queryArg }) =>
-                    buildRequest("/moderation/bans", pageParam, queryArg.email),
+            bans: build.infiniteQuery<BanPage, { email?: string }, string>({
+                infiniteQueryOptions: cursorPagination,
+                query: ({ pageParam, queryArg }) => ({
+                    url: "/moderation/bans",
+                    params: { ...toCursorParams(pageParam), ...queryArg },
+                }),
                 providesTags: ["Bans"],
             }),
             evidenceMessages: build.infiniteQuery<
                 EvidenceMessagePage,
                 { reportId: string },
-                Cursor
+                string
             >({
-                infiniteQueryOptions,
-                query: ({ pageParam, queryArg }) =>
-                    buildRequest(
-                        `/moderation/reports/${queryArg.reportId}/messages`,
-                        pageParam,
-                    ),
+                infiniteQueryOptions: cursorPagination,
+                query: ({ pageParam, queryArg }) => ({
+                    url: `/moderation/reports/${queryArg.reportId}/messages`,
+                    params: toCursorParams(pageParam),
+                }),
             }),
         };
     },

@@ -8,7 +8,7 @@ import { Page } from "@/components/Page/Page";
 import { StateView } from "@/components/StateView/StateView";
 import { formatDayAndTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
-import { PagedList } from "./PagedList";
+import { CardList } from "./CardList";
 import { formatReason, reasonGroupsByAction } from "./reasons";
 
 const actionIcons: Record<AuditAction, IconName> = {
@@ -33,7 +33,7 @@ export function AuditLogScreen() {
                 <Header hasBackButton title={t("moderation.audit.title")} />
             }
         >
-            <PagedList
+            <CardList
                 query={query}
                 itemHeight={76}
                 emptyState={

@@ -9,6 +9,7 @@ import { Text } from "@/components/Text/Text";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
+import { SafetyTimerCard } from "@/screens/meetups/SafetyTimerCard";
 import { selectMe } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
 import { formatReason } from "./reasons";
@@ -26,6 +27,7 @@ export function BannedScreen({ navigation }: ScreenProps<"Banned">) {
         <Page header={<Header hasEmergencyButton />} onRefresh={refetch}>
             <Text variant="title">{t("moderation.banned.title")}</Text>
             <Text color="textMuted">{t("moderation.banned.message")}</Text>
+            <SafetyTimerCard />
             <Card>
                 <ListRow
                     icon="gavel"

@@ -10,8 +10,8 @@ import { spacing } from "@/theme";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
+import { CardList } from "./CardList";
 import { MemberRow } from "./MemberRow";
-import { PagedList } from "./PagedList";
 import { formatReason } from "./reasons";
 import { ReasonSheet } from "./ReasonSheet";
 
@@ -37,7 +37,7 @@ export function BansScreen() {
                     onChangeText={setSearchText}
                 />
             </View>
-            <PagedList
+            <CardList
                 query={query}
                 itemHeight={88}
                 emptyState={

@@ -7,8 +7,8 @@ import { StateView } from "@/components/StateView/StateView";
 import { formatDate } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { useState } from "react";
+import { CardList } from "./CardList";
 import { MemberRow } from "./MemberRow";
-import { PagedList } from "./PagedList";
 
 export function BlockedMembersScreen() {
     const { t, locale } = useTranslation();
@@ -24,7 +24,7 @@ export function BlockedMembersScreen() {
                 />
             }
         >
-            <PagedList
+            <CardList
                 query={query}
                 itemHeight={76}
                 intro={t("moderation.blockedMembers.intro")}

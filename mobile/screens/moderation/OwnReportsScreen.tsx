@@ -14,7 +14,7 @@ import { formatDay } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
-import { PagedList } from "./PagedList";
+import { CardList } from "./CardList";
 import { ReportSheet } from "./ReportSheet";
 
 const statusBadges = {
@@ -46,7 +46,7 @@ export function OwnReportsScreen() {
                 />
             }
         >
-            <PagedList
+            <CardList
                 query={query}
                 itemHeight={150}
                 intro={t("moderation.ownReports.intro")}

@@ -5,8 +5,8 @@ import { StateView } from "@/components/StateView/StateView";
 import { useMemberActions } from "@/hooks/useMemberActions";
 import { formatDate } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
+import { CardList } from "./CardList";
 import { MemberRow } from "./MemberRow";
-import { PagedList } from "./PagedList";
 
 export function PastConnectionsScreen() {
     const { t, locale } = useTranslation();
@@ -22,7 +22,7 @@ export function PastConnectionsScreen() {
                 />
             }
         >
-            <PagedList
+            <CardList
                 query={query}
                 itemHeight={88}
                 intro={t("moderation.pastConnections.intro")}

@@ -7,15 +7,15 @@ import { Touchable } from "@/components/Touchable/Touchable";
 import { formatDayAndTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { useNavigation } from "@react-navigation/native";
+import { CardList } from "./CardList";
 import { CaseHeading } from "./CaseHeading";
 import { EmptyQueue } from "./EmptyQueue";
-import { PagedList } from "./PagedList";
 import { ReportReasonBadge } from "./ReportReasonBadge";
 
 export function ReportQueue() {
     const query = useOpenReportsInfiniteQuery();
     return (
-        <PagedList
+        <CardList
             query={query}
             itemHeight={120}
             emptyState={<EmptyQueue />}

@@ -8,8 +8,8 @@ import { useTranslation } from "@/localization/useTranslation";
 import { type ReactNode, useState } from "react";
 import { BanSheet } from "./BanSheet";
 import { ButtonPair } from "./ButtonPair";
+import { CardList, type CardQuery } from "./CardList";
 import { EmptyQueue } from "./EmptyQueue";
-import { PagedList, type PagedQuery } from "./PagedList";
 import {
     formatReason,
     listReasons,
@@ -19,7 +19,7 @@ import {
 import { useReviewDecisions } from "./useReviewDecisions";
 
 interface ReviewQueueProps<Item, Group extends ReasonGroup> {
-    query: PagedQuery<Item>;
+    query: CardQuery<Item>;
     reasonGroup: Group;
     itemHeight: number;
     getMemberName: (item: Item) => string;
@@ -60,7 +60,7 @@ export function ReviewQueue<
 
     return (
         <>
-            <PagedList
+            <CardList
                 query={query}
                 hiddenIds={decidedIds}
                 itemHeight={itemHeight}
