@@ -1,0 +1,94 @@
+import { act, screen } from "@testing-library/react-native";
+import { annaPhone, connectAnna, createUserWithFriends, postAlarm, requestPage, waitForAlertLink } from "../support/alarm";
+import { expectOneAlertPerFriend, launchOnSafetyTab, sendAlarm, sentTitle } from "../support/alarmScreen";
+import { launchApp, openTab, pressControl, server } from "../support/app";
+
+test("the status follows a friend's acknowledgement", async () => {
+    await launchOnSafetyTab();
+    await sendAlarm();
+
+    await requestPage(await waitForAlertLink(server, annaPhone), "POST");
+
+    expect(await screen.findByText("Anna has seen your alert")).toBeOnTheScreen();
+    expect(await screen.findByText("Text sent, no reply yet")).toBeOnTheScreen();
+});
+
+test("without friends, the button warns and the status says that nobody was alerted", async () => {
+    await launchApp({ user: await server.createUser() });
+    await openTab("Safety");
+    await screen.findByText(/an alarm reaches nobody/);
+
+    await sendAlarm();
+
+    expect(await screen.findByText("Nobody was alerted")).toBeOnTheScreen();
+});
+
+test("the header leads back to an open alarm, where it can be ended", async () => {
+    const { user } = await launchOnSafetyTab();
+    await sendAlarm();
+    await screen.findByText(sentTitle);
+    await pressControl("Back");
+
+    await pressControl("Alarm open");
+    await pressControl("End alarm");
+    await pressControl("Yes, end it");
+
+    await screen.findByRole("button", { name: "Emergency" });
+    expect((await user.get("/alarms")).sent).toEqual([]);
+});
+
+test("an alarm stays open when ending it fails", async () => {
+    const { setOnline } = await launchOnSafetyTab();
+    await sendAlarm();
+    await screen.findByText(sentTitle);
+    setOnline(false);
+
+    await pressControl("End alarm");
+    await pressControl("Yes, end it");
+
+    expect(await screen.findByText(/Isara can't be reached/)).toBeOnTheScreen();
+    expect(screen.getByText(sentTitle, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test("a test alarm is sent as a test", async () => {
+    await launchOnSafetyTab();
+
+    await pressControl(/^Test your alarm/);
+    await pressControl("Send test alarm");
+    await pressControl("Send now");
+
+    expect(await requestPage(await waitForAlertLink(server, annaPhone))).toContain("This is a test.");
+});
+
+test("a banned member sends an alarm through the quick action", async () => {
+    const { services } = await launchApp({ user: await createUserWithFriends(server, { state: "banned" }) });
+
+    act(() => services.quickActions.emit());
+    await sendAlarm();
+
+    await expectOneAlertPerFriend();
+});
+
+test("signed out, the quick action offers 112 and no alarm", async () => {
+    const { services } = await launchApp();
+
+    act(() => services.quickActions.emit());
+    await pressControl("Call 112");
+
+    expect(services.links.openedUrls).toEqual(["tel:112"]);
+    expect(screen.queryByRole("button", { name: "Send alarm" })).toBeNull();
+});
+
+test("a member friend's app opens the alert, and her acknowledgement reaches the owner", async () => {
+    const lena = await createUserWithFriends(server);
+    const anna = await server.createUser();
+    await connectAnna(server, lena, anna);
+    await launchApp({ user: anna });
+
+    const { id } = await postAlarm(lena);
+    await screen.findByText("48.13740, 11.57550");
+    await pressControl("I've seen this");
+
+    await screen.findByText(/^You confirmed at/);
+    expect((await lena.get(`/alarms/${id}`)).recipients[0].status).toBe("acknowledged");
+});
