@@ -57,6 +57,17 @@ func TestSentAtCorrectsAWrongDeviceClock(t *testing.T) {
 	assert.Equal(t, 60, created.Location.AgeSeconds)
 }
 
+func TestVeryOldFixIsNotReportedAsFresh(t *testing.T) {
+	t.Parallel()
+	f := startWithoutFriends(t, seed.UserOptions{})
+
+	created := f.postAlarm(JSON{
+		"sentAt": f.Clock.Now(), "location": JSON{"lat": 48.1, "lng": 11.5, "measuredAt": f.Clock.Now().AddDate(0, -2, 0)},
+	})
+
+	assert.WithinDuration(t, f.Clock.Now().AddDate(0, 0, -30), created.Location.MeasuredAt, 0)
+}
+
 func TestRepeatWithinTwoMinutesMerges(t *testing.T) {
 	t.Parallel()
 	f := startWithFriends(t)

@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -38,6 +39,26 @@ func TestPageSaysWhenTheLocationIsUnavailable(t *testing.T) {
 	f.sendAlarm(JSON{"location": nil})
 
 	assert.Contains(t, f.readAlertPage(http.StatusOK), "Location unavailable")
+}
+
+func TestPageShowsTheMeetupAndItsSafeWordUntilTheAlarmEnds(t *testing.T) {
+	t.Parallel()
+	f := startWithFriends(t)
+	venue, err := seed.CreateVenue(t.Context(), f.App, seed.VenueOptions{Name: "Bar Isarlicht", SafeWord: "Ist Luisa hier?"})
+	require.NoError(t, err)
+	f.owner.Post("/meetups", JSON{
+		"id": uuid.New(), "connectionId": f.CreateConnection(f.owner, f.CreateVerifiedUser("Jonas")),
+		"plan": JSON{"startsAt": f.Clock.Now().Add(time.Hour), "venueId": venue.ID},
+	}).RequireSuccess()
+	id := f.sendAlarm(nil).ID
+
+	page := f.readAlertPage(http.StatusOK)
+	f.endAlarm(id)
+
+	assert.Contains(t, page, "Bar Isarlicht")
+	assert.Contains(t, page, "Ist Luisa hier?")
+	assert.NotContains(t, page, "Jonas", "the date's name is opt-in")
+	assert.NotContains(t, f.readAlertPage(http.StatusOK), "Bar Isarlicht")
 }
 
 func TestOnlyAPostAcknowledges(t *testing.T) {

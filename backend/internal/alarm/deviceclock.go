@@ -7,7 +7,7 @@ import (
 	"isara/backend/internal/api"
 )
 
-// maxDeviceTimeAge is the age beyond which a device time is taken for a wrong clock.
+// maxDeviceTimeAge bounds the age of a device time.
 const maxDeviceTimeAge = 30 * 24 * time.Hour
 
 // deviceClock converts the times of one request to the server's clock. It never fails.
@@ -15,11 +15,13 @@ type deviceClock struct {
 	now time.Time
 	// sentAt is the device's reading at now.
 	sentAt time.Time
+	// isCalibrated is false when the request has no sentAt, so a wrong clock cannot be told from an old event.
+	isCalibrated bool
 }
 
 func newDeviceClock(now time.Time, sentAt *string) deviceClock {
 	if parsed, ok := parseTime(sentAt); ok {
-		return deviceClock{now: now, sentAt: parsed}
+		return deviceClock{now: now, sentAt: parsed, isCalibrated: true}
 	}
 	return deviceClock{now: now, sentAt: now}
 }
@@ -28,10 +30,10 @@ func newDeviceClock(now time.Time, sentAt *string) deviceClock {
 func (c deviceClock) correctTime(deviceTime *string, fallback time.Time) time.Time {
 	parsed, ok := parseTime(deviceTime)
 	age := c.sentAt.Sub(parsed)
-	if !ok || age > maxDeviceTimeAge {
+	if !ok || (age > maxDeviceTimeAge && !c.isCalibrated) {
 		return fallback
 	}
-	return c.now.Add(-max(age, 0))
+	return c.now.Add(-min(max(age, 0), maxDeviceTimeAge))
 }
 
 func parseTime(value *string) (time.Time, bool) {

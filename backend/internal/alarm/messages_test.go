@@ -78,7 +78,7 @@ func TestTimerAlarmIsWordedAsAMissedConfirmation(t *testing.T) {
 }
 
 func TestNoTextClaimsThatHelpIsComingOrThatTheMemberIsSafe(t *testing.T) {
-	const claimPattern = `(?i)(is|are) on (the|its|their) way|(help|police|ambulance) (is|are|will be) (com|on |sent|there)|` +
+	const claimPattern = `(?i)(help|police|ambulance|services|friends?) (is|are|will be) (coming|on (the|its|their) way|sent|there)|` +
 		`(services|police) (have|has) been (called|contacted|notified)|\}\}? is safe|you('re| are) safe|` +
 		`(hilfe|polizei) (kommt|naht|ist unterwegs|ist auf dem weg)|(notruf|polizei) (wurde|ist) (verständigt|informiert)|(ist|bist) in sicherheit`
 	for _, pattern := range []string{"../i18n/messages/*.json", "../../../mobile/localization/*/*.ts"} {

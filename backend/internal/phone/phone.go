@@ -16,7 +16,12 @@ const defaultRegion = "DE"
 
 // ParseMobileNumber returns input in E.164 format if it can receive SMS in one of allowedCountries.
 func ParseMobileNumber(input string, allowedCountries []string) (string, error) {
-	number, err := phonenumbers.Parse(strings.Map(normalizeSeparator, input), defaultRegion)
+	input = strings.TrimSpace(strings.Map(normalizeSeparator, input))
+	// Without its plus sign, the library would read a German mobile number as a landline with area code 0491.
+	if strings.HasPrefix(input, "49") {
+		input = "+" + input
+	}
+	number, err := phonenumbers.Parse(input, defaultRegion)
 	if err != nil || !phonenumbers.IsValidNumber(number) {
 		return "", apperror.New(apperror.Invalid, "phone_invalid", "phone is not a valid number")
 	}

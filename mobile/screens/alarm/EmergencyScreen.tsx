@@ -5,7 +5,9 @@ import { Page } from "@/components/Page/Page";
 import { StateView } from "@/components/StateView/StateView";
 import { Text } from "@/components/Text/Text";
 import { useTranslation } from "@/localization/useTranslation";
-import { selectMe } from "@/store/accountSlice";
+import { AlarmMeetupRow } from "@/screens/meetups/AlarmMeetupRow";
+import { TrustedFriendsRow } from "@/screens/friends/TrustedFriendsRow";
+import { selectAccountStage, selectMe } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
 import { spacing } from "@/theme";
 import { StyleSheet, View } from "react-native";
@@ -17,6 +19,8 @@ export function EmergencyScreen() {
     const { t } = useTranslation();
     // The stored account outlives an expired session, and so does the alarm.
     const hasAccount = useAppSelector(selectMe) !== null;
+    const stage = useAppSelector(selectAccountStage);
+    const lacksSafetyTab = stage !== "active" && stage !== "signedOut";
     return (
         <Page
             palette="dark"
@@ -42,9 +46,11 @@ export function EmergencyScreen() {
                     message={t("alarm.signedOut.message")}
                 />
             )}
+            <AlarmMeetupRow />
             <ListCard>
                 <HelplinesRow />
                 <TaxiRow />
+{lacksSafetyTab && <TrustedFriendsRow />}
             </ListCard>
         </Page>
     );

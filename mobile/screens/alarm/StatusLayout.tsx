@@ -9,6 +9,7 @@ import { Page } from "@/components/Page/Page";
 import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
+import { AlarmMeetupRow } from "@/screens/meetups/AlarmMeetupRow";
 import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
@@ -84,6 +85,7 @@ export function StatusLayout({
             )}
             {children}
             {kind !== "timer" && <LocationPermissionBanner />}
+            <AlarmMeetupRow />
             <ListCard>
                 {!isUrgent && (
                     <ListRow

@@ -1,3 +1,5 @@
+import { DiscardGuard } from "@/components/DiscardGuard/DiscardGuard";
+import { useEffect } from "react";
 import { type ErrorCode, getErrorCode } from "@/api/errors";
 import { type TrustedFriendInput, useCreateTrustedFriendMutation } from "@/api/generated";
 import { Banner } from "@/components/Banner/Banner";
@@ -40,18 +42,24 @@ function buildSchema(t: Translate) {
 export function AddFriendScreen({ route, navigation }: ScreenProps<"AddFriend">) {
     const { t } = useTranslation();
     const showToast = useToast();
-    const [createFriend, { isLoading, error }] = useCreateTrustedFriendMutation();
-    const { control, handleSubmit, setError, setFocus } = useForm<TrustedFriendInput>({
+    const [createFriend, { isLoading, isSuccess, error }] = useCreateTrustedFriendMutation();
+    const { control, handleSubmit, setError, setFocus, formState } = useForm<TrustedFriendInput>({
         resolver: zodResolver(buildSchema(t)),
         defaultValues: route.params ?? { name: "", phone: "" },
     });
+
+    // An effect, so that DiscardGuard is disabled before the screen is removed.
+    useEffect(() => {
+        if (isSuccess) {
+            navigation.popTo("TrustedFriends");
+        }
+    }, [navigation, isSuccess]);
 
     const submitForm = handleSubmit(async (trustedFriendInput) => {
         const result = await createFriend({ trustedFriendInput });
         const errorCode = getErrorCode(result.error);
         if (result.data) {
             showToast(t("alarm.addFriend.added", { name: result.data.name }));
-            navigation.popTo("TrustedFriends");
         } else if (phoneErrorCodes.includes(errorCode)) {
             setError("phone", { message: t(`errors.${errorCode}`) });
         }
@@ -101,6 +109,7 @@ export function AddFriendScreen({ route, navigation }: ScreenProps<"AddFriend">)
                 )}
             />
             <Banner icon="sms" message={t("alarm.addFriend.introduction")} />
+            <DiscardGuard isEnabled={formState.isDirty && !isSuccess} />
         </Page>
     );
 }

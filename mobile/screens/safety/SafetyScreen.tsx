@@ -12,6 +12,7 @@ import { TestAlarmRow } from "@/screens/alarm/TestAlarmRow";
 import { useOpenAlarms } from "@/screens/alarm/useOpenAlarms";
 import { TrustedFriendsRow } from "@/screens/friends/TrustedFriendsRow";
 import { useTrustedFriends } from "@/screens/friends/useTrustedFriends";
+import { SafetyTimerCard } from "@/screens/meetups/SafetyTimerCard";
 import { useNavigation } from "@react-navigation/native";
 
 export function SafetyScreen() {
@@ -33,6 +34,7 @@ export function SafetyScreen() {
                     {t("alarm.disclaimer")}
                 </Text>
             </Card>
+            <SafetyTimerCard />
             <ListCard>
                 <TrustedFriendsRow />
                 <HelplinesRow />

@@ -20,6 +20,17 @@ test("a contact found by search becomes a trusted friend", async () => {
     expect(await screen.findByRole("button", { name: /^Ayşe Müller, \+491601234564/ })).toBeOnTheScreen();
 });
 
+test("a typed number in a national spelling becomes a trusted friend", async () => {
+    await openFriends(await server.createUser());
+
+    await pressControl("Type a number");
+    await typeText("Name", "Anna");
+    await typeText("Mobile number", "0151 / 234 567 81");
+    await pressControl("Add friend");
+
+    expect(await screen.findByRole("button", { name: /^Anna, \+4915123456781/ })).toBeOnTheScreen();
+});
+
 test("a refused number is explained, and the input stays", async () => {
     await openFriends(await server.createUser());
 
