@@ -5,8 +5,8 @@ import { Page } from "@/components/Page/Page";
 import { StateView } from "@/components/StateView/StateView";
 import { Text } from "@/components/Text/Text";
 import { useTranslation } from "@/localization/useTranslation";
-import { AlarmMeetupRow } from "@/screens/meetups/AlarmMeetupRow";
 import { TrustedFriendsRow } from "@/screens/friends/TrustedFriendsRow";
+import { AlarmMeetupRow } from "@/screens/meetups/AlarmMeetupRow";
 import { selectAccountStage, selectMe } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
 import { spacing } from "@/theme";
@@ -50,7 +50,7 @@ export function EmergencyScreen() {
             <ListCard>
                 <HelplinesRow />
                 <TaxiRow />
-{lacksSafetyTab && <TrustedFriendsRow />}
+                {lacksSafetyTab && <TrustedFriendsRow />}
             </ListCard>
         </Page>
     );

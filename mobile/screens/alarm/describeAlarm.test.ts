@@ -11,9 +11,25 @@ test.each([
     [["accepted", "failed"], false, "Alert sent, no reply yet", false],
     [["accepted", "accepted"], true, "Nobody has confirmed yet", true],
     [["failed", "acknowledged"], false, "Deniz has seen your alert", false],
-    [["acknowledged", "acknowledged"], false, "Anna and Deniz have seen your alert", false],
-])("%j with isUnanswered %s reads %j", (statuses, isUnanswered, title, isUrgent) => {
-    const recipients = statuses.map((status, index) => ({ name: names[index], status }));
+    [
+        ["acknowledged", "acknowledged"],
+        false,
+        "Anna and Deniz have seen your alert",
+        false,
+    ],
+])(
+    "%j with isUnanswered %s reads %j",
+    (statuses, isUnanswered, title, isUrgent) => {
+        const recipients = statuses.map((status, index) => ({
+            name: names[index],
+            status,
+        }));
 
-    expect(summarizeAlarm({ recipients, isUnanswered }, { t: translators.en, locale: "en" })).toEqual({ title, isUrgent });
-});
+        expect(
+            summarizeAlarm(
+                { recipients, isUnanswered },
+                { t: translators.en, locale: "en" },
+            ),
+        ).toEqual({ title, isUrgent });
+    },
+);

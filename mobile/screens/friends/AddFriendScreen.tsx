@@ -1,9 +1,11 @@
-import { DiscardGuard } from "@/components/DiscardGuard/DiscardGuard";
-import { useEffect } from "react";
 import { type ErrorCode, getErrorCode } from "@/api/errors";
-import { type TrustedFriendInput, useCreateTrustedFriendMutation } from "@/api/generated";
+import {
+    type TrustedFriendInput,
+    useCreateTrustedFriendMutation,
+} from "@/api/generated";
 import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
+import { DiscardGuard } from "@/components/DiscardGuard/DiscardGuard";
 import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
@@ -14,6 +16,7 @@ import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import { countCharacters } from "@/utils/countCharacters";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { z } from "zod";
 
@@ -34,19 +37,27 @@ function buildSchema(t: Translate) {
             .string()
             .trim()
             .min(1, t("errors.friend_name_required"))
-            .refine((name) => countCharacters(name) <= maxNameLength, t("errors.text_too_long")),
+            .refine(
+                (name) => countCharacters(name) <= maxNameLength,
+                t("errors.text_too_long"),
+            ),
         phone: z.string().trim().min(1, t("errors.phone_invalid")),
     });
 }
 
-export function AddFriendScreen({ route, navigation }: ScreenProps<"AddFriend">) {
+export function AddFriendScreen({
+    route,
+    navigation,
+}: ScreenProps<"AddFriend">) {
     const { t } = useTranslation();
     const showToast = useToast();
-    const [createFriend, { isLoading, isSuccess, error }] = useCreateTrustedFriendMutation();
-    const { control, handleSubmit, setError, setFocus, formState } = useForm<TrustedFriendInput>({
-        resolver: zodResolver(buildSchema(t)),
-        defaultValues: route.params ?? { name: "", phone: "" },
-    });
+    const [createFriend, { isLoading, isSuccess, error }] =
+        useCreateTrustedFriendMutation();
+    const { control, handleSubmit, setError, setFocus, formState } =
+        useForm<TrustedFriendInput>({
+            resolver: zodResolver(buildSchema(t)),
+            defaultValues: route.params ?? { name: "", phone: "" },
+        });
 
     // An effect, so that DiscardGuard is disabled before the screen is removed.
     useEffect(() => {
@@ -68,9 +79,17 @@ export function AddFriendScreen({ route, navigation }: ScreenProps<"AddFriend">)
     return (
         <Page
             header={<Header title={t("alarm.addFriend.title")} hasBackButton />}
-            footer={<Button label={t("alarm.addFriend.submit")} isLoading={isLoading} onPress={submitForm} />}
+            footer={
+                <Button
+                    label={t("alarm.addFriend.submit")}
+                    isLoading={isLoading}
+                    onPress={submitForm}
+                />
+            }
         >
-            {!phoneErrorCodes.includes(getErrorCode(error)) && <ErrorBanner error={error} />}
+            {!phoneErrorCodes.includes(getErrorCode(error)) && (
+                <ErrorBanner error={error} />
+            )}
             <Controller
                 control={control}
                 name="name"

@@ -1,7 +1,16 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { annaPhone, denizPhone, requestPage, waitForAlertLink } from "../support/alarm";
+import {
+    annaPhone,
+    denizPhone,
+    requestPage,
+    waitForAlertLink,
+} from "../support/alarm";
+import {
+    findHoldButton,
+    launchOnSafetyTab,
+    sentTitle,
+} from "../support/alarmScreen";
 import { pressControl, server } from "../support/app";
-import { findHoldButton, launchOnSafetyTab, sentTitle } from "../support/alarmScreen";
 
 test("a held and uncancelled alarm reaches both friends with the location, and appears in the timeline", async () => {
     await launchOnSafetyTab();
@@ -16,5 +25,7 @@ test("a held and uncancelled alarm reaches both friends with the location, and a
     }
     await pressControl("Back");
     await pressControl(/^Timeline/);
-    expect(await screen.findByRole("button", { name: /^Alarm,/ })).toBeOnTheScreen();
+    expect(
+        await screen.findByRole("button", { name: /^Alarm,/ }),
+    ).toBeOnTheScreen();
 });

@@ -1,5 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { expectOneAlertPerFriend, findHoldButton, launchOnSafetyTab, queuedTitle, sentTitle } from "../support/alarmScreen";
+import {
+    expectOneAlertPerFriend,
+    findHoldButton,
+    launchOnSafetyTab,
+    queuedTitle,
+    sentTitle,
+} from "../support/alarmScreen";
 
 test("in airplane mode the alarm is queued with the 112 prompt, and is sent after reconnecting", async () => {
     const { user, setOnline } = await launchOnSafetyTab();

@@ -1,6 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { annaPhone, denizPhone, requestPage, waitForAlertLink } from "../support/alarm";
+import {
+    annaPhone,
+    denizPhone,
+    requestPage,
+    waitForAlertLink,
+} from "../support/alarm";
 import {
     expectOneAlertPerFriend,
     launchOnSafetyTab,
@@ -12,12 +17,16 @@ import {
 import { pressControl, relaunchApp, server } from "../support/app";
 import { network } from "../support/network";
 
-const isAlarmRequest = ({ method, url }) => method === "POST" && url.endsWith("/alarms");
+const isAlarmRequest = ({ method, url }) =>
+    method === "POST" && url.endsWith("/alarms");
 
 const waitForStoredAlarms = (pattern) =>
-    waitFor(async () => expect(await AsyncStorage.getItem("persist:alarm")).toMatch(pattern));
+    waitFor(async () =>
+        expect(await AsyncStorage.getItem("persist:alarm")).toMatch(pattern),
+    );
 
-const readAlertPage = async () => requestPage(await waitForAlertLink(server, annaPhone));
+const readAlertPage = async () =>
+    requestPage(await waitForAlertLink(server, annaPhone));
 
 test("Cancel removes the stored alarm, and nothing is sent", async () => {
     const { user } = await launchOnSafetyTab();
@@ -63,7 +72,9 @@ test("calling 112 ends the countdown at once", async () => {
 });
 
 test("with location denied, the alarm is sent without one", async () => {
-    await launchOnSafetyTab({ prepareServices: ({ location }) => (location.permission = "blocked") });
+    await launchOnSafetyTab({
+        prepareServices: ({ location }) => (location.permission = "blocked"),
+    });
 
     await sendAlarm();
 
@@ -72,7 +83,9 @@ test("with location denied, the alarm is sent without one", async () => {
 });
 
 test("a hanging location call does not hold up the alarm", async () => {
-    await launchOnSafetyTab({ prepareServices: ({ location }) => (location.isHanging = true) });
+    await launchOnSafetyTab({
+        prepareServices: ({ location }) => (location.isHanging = true),
+    });
 
     await sendAlarm();
 
@@ -87,7 +100,11 @@ test("a later position reaches the friend's page", async () => {
 
     act(() => services.location.moveTo(48.15, 11.6));
 
-    await waitFor(async () => expect(await readAlertPage()).toContain("48.15000, 11.60000"), { interval: 300 });
+    await waitFor(
+        async () =>
+            expect(await readAlertPage()).toContain("48.15000, 11.60000"),
+        { interval: 300 },
+    );
 });
 
 test("a lost response is retried, and gives one alarm and one message per friend", async () => {
@@ -119,7 +136,9 @@ test("a request without a response shows as queued while it is still open", asyn
             return send();
         }
         signals.push(request.signal);
-        return new Promise((_resolve, reject) => request.signal.addEventListener("abort", reject));
+        return new Promise((_resolve, reject) =>
+            request.signal.addEventListener("abort", reject),
+        );
     };
 
     await sendAlarm();
@@ -140,7 +159,10 @@ test("with an expired session, the alarm stays queued and the screen offers 112 
 
     expect(services.links.openedUrls).toEqual(["tel:112"]);
     expect(services.smsComposer.drafts).toEqual([
-        { phones: [annaPhone, denizPhone], text: expect.stringContaining("48.13740, 11.57550") },
+        {
+            phones: [annaPhone, denizPhone],
+            text: expect.stringContaining("48.13740, 11.57550"),
+        },
     ]);
     await waitForStoredAlarms(/queued/);
 });
@@ -154,7 +176,10 @@ test("the friends are still known after a relaunch without a connection", async 
     const { services } = await relaunchApp();
     await pressControl("Text them from my phone");
 
-    expect(services.smsComposer.drafts[0].phones).toEqual([annaPhone, denizPhone]);
+    expect(services.smsComposer.drafts[0].phones).toEqual([
+        annaPhone,
+        denizPhone,
+    ]);
 });
 
 test("leaving the app with a queued alarm raises a reminder, which sending removes", async () => {
@@ -164,7 +189,9 @@ test("leaving the app with a queued alarm raises a reminder, which sending remov
     await screen.findByText(queuedTitle);
 
     setForeground(false);
-    expect(services.reminders.remindersById.get("alarm:unsent").title).toBe("Alarm not sent");
+    expect(services.reminders.remindersById.get("alarm:unsent").title).toBe(
+        "Alarm not sent",
+    );
     setOnline(true);
 
     await waitFor(() => expect(services.reminders.remindersById.size).toBe(0));
@@ -174,7 +201,9 @@ test("an alarm stopped while queued is ended on the server if it had arrived", a
     const { user } = await launchOnSafetyTab();
     network.interceptor = async (request, send) => {
         const response = await send();
-        return isAlarmRequest(request) ? new Response(null, { status: 504 }) : response;
+        return isAlarmRequest(request)
+            ? new Response(null, { status: 504 })
+            : response;
     };
     await sendAlarm();
     await screen.findByText(queuedTitle);
@@ -183,5 +212,7 @@ test("an alarm stopped while queued is ended on the server if it had arrived", a
     await pressControl("End alarm");
     await pressControl("Stop sending");
 
-    await waitFor(async () => expect((await user.get("/alarms")).sent).toEqual([]));
+    await waitFor(async () =>
+        expect((await user.get("/alarms")).sent).toEqual([]),
+    );
 });

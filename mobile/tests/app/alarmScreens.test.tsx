@@ -1,6 +1,18 @@
 import { act, screen } from "@testing-library/react-native";
-import { annaPhone, connectAnna, createUserWithFriends, postAlarm, requestPage, waitForAlertLink } from "../support/alarm";
-import { expectOneAlertPerFriend, launchOnSafetyTab, sendAlarm, sentTitle } from "../support/alarmScreen";
+import {
+    annaPhone,
+    connectAnna,
+    createUserWithFriends,
+    postAlarm,
+    requestPage,
+    waitForAlertLink,
+} from "../support/alarm";
+import {
+    expectOneAlertPerFriend,
+    launchOnSafetyTab,
+    sendAlarm,
+    sentTitle,
+} from "../support/alarmScreen";
 import { launchApp, openTab, pressControl, server } from "../support/app";
 
 test("the status follows a friend's acknowledgement", async () => {
@@ -9,8 +21,12 @@ test("the status follows a friend's acknowledgement", async () => {
 
     await requestPage(await waitForAlertLink(server, annaPhone), "POST");
 
-    expect(await screen.findByText("Anna has seen your alert")).toBeOnTheScreen();
-    expect(await screen.findByText("Text sent, no reply yet")).toBeOnTheScreen();
+    expect(
+        await screen.findByText("Anna has seen your alert"),
+    ).toBeOnTheScreen();
+    expect(
+        await screen.findByText("Text sent, no reply yet"),
+    ).toBeOnTheScreen();
 });
 
 test("without friends, the button warns and the status says that nobody was alerted", async () => {
@@ -47,7 +63,9 @@ test("an alarm stays open when ending it fails", async () => {
     await pressControl("Yes, end it");
 
     expect(await screen.findByText(/Isara can't be reached/)).toBeOnTheScreen();
-    expect(screen.getByText(sentTitle, { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(
+        screen.getByText(sentTitle, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
 });
 
 test("a test alarm is sent as a test", async () => {
@@ -57,11 +75,15 @@ test("a test alarm is sent as a test", async () => {
     await pressControl("Send test alarm");
     await pressControl("Send now");
 
-    expect(await requestPage(await waitForAlertLink(server, annaPhone))).toContain("This is a test.");
+    expect(
+        await requestPage(await waitForAlertLink(server, annaPhone)),
+    ).toContain("This is a test.");
 });
 
 test("a banned member sends an alarm through the quick action", async () => {
-    const { services } = await launchApp({ user: await createUserWithFriends(server, { state: "banned" }) });
+    const { services } = await launchApp({
+        user: await createUserWithFriends(server, { state: "banned" }),
+    });
 
     act(() => services.quickActions.emit());
     await sendAlarm();
@@ -90,5 +112,7 @@ test("a member friend's app opens the alert, and her acknowledgement reaches the
     await pressControl("I've seen this");
 
     await screen.findByText(/^You confirmed at/);
-    expect((await lena.get(`/alarms/${id}`)).recipients[0].status).toBe("acknowledged");
+    expect((await lena.get(`/alarms/${id}`)).recipients[0].status).toBe(
+        "acknowledged",
+    );
 });

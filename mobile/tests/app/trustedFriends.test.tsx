@@ -1,6 +1,16 @@
 import { screen } from "@testing-library/react-native";
-import { annaPhone, createUserWithFriends, waitForIntroductionToken } from "../support/alarm";
-import { launchApp, openTab, pressControl, server, typeText } from "../support/app";
+import {
+    annaPhone,
+    createUserWithFriends,
+    waitForIntroductionToken,
+} from "../support/alarm";
+import {
+    launchApp,
+    openTab,
+    pressControl,
+    server,
+    typeText,
+} from "../support/app";
 
 async function openFriends(user, prepareServices?) {
     const app = await launchApp({ user, prepareServices });
@@ -17,7 +27,11 @@ test("a contact found by search becomes a trusted friend", async () => {
     await pressControl(/^Ayşe Müller/);
     await pressControl("Add friend");
 
-    expect(await screen.findByRole("button", { name: /^Ayşe Müller, \+491601234564/ })).toBeOnTheScreen();
+    expect(
+        await screen.findByRole("button", {
+            name: /^Ayşe Müller, \+491601234564/,
+        }),
+    ).toBeOnTheScreen();
 });
 
 test("a typed number in a national spelling becomes a trusted friend", async () => {
@@ -28,7 +42,9 @@ test("a typed number in a national spelling becomes a trusted friend", async () 
     await typeText("Mobile number", "0151 / 234 567 81");
     await pressControl("Add friend");
 
-    expect(await screen.findByRole("button", { name: /^Anna, \+4915123456781/ })).toBeOnTheScreen();
+    expect(
+        await screen.findByRole("button", { name: /^Anna, \+4915123456781/ }),
+    ).toBeOnTheScreen();
 });
 
 test("a refused number is explained, and the input stays", async () => {
@@ -40,7 +56,9 @@ test("a refused number is explained, and the input stays", async () => {
     await pressControl("Add friend");
 
     expect(await screen.findByText(/can't receive texts/)).toBeOnTheScreen();
-    expect(screen.getByLabelText("Mobile number")).toHaveDisplayValue("089 1234567");
+    expect(screen.getByLabelText("Mobile number")).toHaveDisplayValue(
+        "089 1234567",
+    );
 });
 
 test("the contact list loads after access is granted in the settings app", async () => {
@@ -72,18 +90,23 @@ test("the deep link that launches the app requests a connection", async () => {
     const token = await waitForIntroductionToken(server, annaPhone);
     await launchApp({
         user: await server.createUser(),
-        prepareServices: ({ links }) => (links.initialUrl = `isara://connect/${token}`),
+        prepareServices: ({ links }) =>
+            (links.initialUrl = `isara://connect/${token}`),
     });
 
     await pressControl("Connect my account");
 
-    expect(await screen.findByText(/^Lena still has to confirm/)).toBeOnTheScreen();
+    expect(
+        await screen.findByText(/^Lena still has to confirm/),
+    ).toBeOnTheScreen();
 });
 
 test("the owner confirms the account that used the link", async () => {
     const lena = await createUserWithFriends(server);
     const anna = await server.createUser({ displayName: "Anni" });
-    await anna.post("/friend-connections", { token: await waitForIntroductionToken(server, annaPhone) });
+    await anna.post("/friend-connections", {
+        token: await waitForIntroductionToken(server, annaPhone),
+    });
     await openFriends(lena);
 
     await screen.findByText(/The account “Anni”/);

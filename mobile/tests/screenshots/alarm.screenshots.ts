@@ -1,4 +1,12 @@
-import { openApp, openPage, openTab, pressControl, server, setUpBrowser, waitForText } from "../browser/support/browser";
+import {
+    openApp,
+    openPage,
+    openTab,
+    pressControl,
+    server,
+    setUpBrowser,
+    waitForText,
+} from "../browser/support/browser";
 import {
     annaPhone,
     connectAnna,
@@ -9,13 +17,9 @@ import {
     waitForAlertLink,
 } from "../support/alarm";
 import { captureScreen, captureWebPage } from "./capture";
+import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
-
-async function captureAfterText(page, text, stateName) {
-    await waitForText(page, text);
-    await captureScreen(page, stateName);
-}
 
 /** Returns during the countdown. */
 async function holdButton(page) {
@@ -26,10 +30,15 @@ async function holdButton(page) {
 }
 
 async function planMeetup(user) {
-    const venue = await server.post("/dev/venues", { safeWord: "Ist Luisa hier?" });
+    const venue = await server.post("/dev/venues", {
+        safeWord: "Ist Luisa hier?",
+    });
     await user.post("/meetups", {
         id: crypto.randomUUID(),
-        connectionId: await server.createConnection(user, await server.createUser({ displayName: "Jonas" })),
+        connectionId: await server.createConnection(
+            user,
+            await server.createUser({ displayName: "Jonas" }),
+        ),
         plan: { startsAt: new Date(Date.now() + 3_600_000), venueId: venue.id },
         precautions: { notifiedFriendIds: [], sharesPartnerName: true },
     });
@@ -42,7 +51,11 @@ test("a sent alarm", async () => {
     await openTab(page, "Safety");
     await captureAfterText(page, "Anna and Deniz", "safety");
     await pressControl(page, /^Test your alarm/);
-    await captureAfterText(page, "clearly marked as a test", "alarm-test-sheet");
+    await captureAfterText(
+        page,
+        "clearly marked as a test",
+        "alarm-test-sheet",
+    );
     await pressControl(page, "Cancel");
     await pressControl(page, "Emergency");
     await captureScreen(page, "emergency");
@@ -50,12 +63,24 @@ test("a sent alarm", async () => {
     await holdButton(page);
     await captureAfterText(page, "Alert sent, no reply yet", "alarm-sent");
     await server.advanceClock(60);
-    await captureAfterText(page, "Nobody has confirmed yet", "alarm-unanswered");
+    await captureAfterText(
+        page,
+        "Nobody has confirmed yet",
+        "alarm-unanswered",
+    );
     await requestPage(await waitForAlertLink(server, annaPhone), "POST");
-    await captureAfterText(page, "Anna has seen your alert", "alarm-acknowledged");
+    await captureAfterText(
+        page,
+        "Anna has seen your alert",
+        "alarm-acknowledged",
+    );
     await pressControl(page, "Back");
     await pressControl(page, "Back");
-    await captureAfterText(page, "Your alarm is still open", "safety-alarm-open");
+    await captureAfterText(
+        page,
+        "Your alarm is still open",
+        "safety-alarm-open",
+    );
 
     await pressControl(page, "Alarm open");
     await pressControl(page, "End alarm");
@@ -68,7 +93,10 @@ test("a sent alarm", async () => {
 
 test("the countdown and an unsent alarm", async () => {
     const lena = await createUserWithFriends(server);
-    await server.post("/dev/gateways", { refusedRecipients: [denizPhone], downChannels: ["sms"] });
+    await server.post("/dev/gateways", {
+        refusedRecipients: [denizPhone],
+        downChannels: ["sms"],
+    });
     const page = await openApp(lena);
     await page.clock.install();
     await openTab(page, "Safety");

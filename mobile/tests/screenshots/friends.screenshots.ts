@@ -1,4 +1,11 @@
-import { openApp, openPage, openTab, pressControl, server, setUpBrowser, waitForText } from "../browser/support/browser";
+import {
+    openApp,
+    openPage,
+    openTab,
+    pressControl,
+    server,
+    setUpBrowser,
+} from "../browser/support/browser";
 import {
     connectAnna,
     createUserWithFriends,
@@ -7,7 +14,8 @@ import {
     waitForIntroductionLink,
     waitForIntroductionToken,
 } from "../support/alarm";
-import { captureAfterText, captureWebPage } from "./capture";
+import { captureWebPage } from "./capture";
+import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
 
@@ -39,7 +47,9 @@ test("adding the first friend", async () => {
 test("a list that has never loaded", async () => {
     const page = await openApp(await server.createUser());
     await page.route("**/trusted-friends", (route) => route.abort());
-    await page.addInitScript("localStorage.removeItem('persist:trustedFriends')");
+    await page.addInitScript(
+        "localStorage.removeItem('persist:trustedFriends')",
+    );
     await page.reload();
     await openFriends(page);
     await captureAfterText(page, "No connection", "friends-offline");
@@ -50,7 +60,10 @@ test("a full list, and the friend's side of connecting", async () => {
     const [kimPhone, mamaPhone] = ["+436641234565", "+491701234563"];
     await lena.post("/trusted-friends", { name: "Kim", phone: kimPhone });
     await lena.post("/trusted-friends", { name: "Mama", phone: mamaPhone });
-    await lena.post("/trusted-friends", { name: "Maximiliane von Hohenberg-Lichtenstein", phone: "01601234564" });
+    await lena.post("/trusted-friends", {
+        name: "Maximiliane von Hohenberg-Lichtenstein",
+        phone: "01601234564",
+    });
     await connectAnna(server, lena, await server.createUser());
     const kimLink = await waitForIntroductionLink(server, kimPhone);
     const webPage = await openPage(kimLink);
@@ -58,13 +71,21 @@ test("a full list, and the friend's side of connecting", async () => {
     await requestPage(kimLink, "POST");
     await captureWebPage(webPage, "web-friend-opted-out");
 
-    const denizPage = await openApp(await server.createUser({ displayName: "Deniz" }));
+    const denizPage = await openApp(
+        await server.createUser({ displayName: "Deniz" }),
+    );
     await openTab(denizPage, "Safety");
     const token = await waitForIntroductionToken(server, denizPhone);
-    await denizPage.evaluate(`window.fakeServices.links.receiveUrl("isara://connect/${token}")`);
+    await denizPage.evaluate(
+        `window.fakeServices.links.receiveUrl("isara://connect/${token}")`,
+    );
     await captureAfterText(denizPage, "Connect my account", "friend-connect");
     await pressControl(denizPage, "Connect my account");
-    await captureAfterText(denizPage, "Almost done", "friend-connect-requested");
+    await captureAfterText(
+        denizPage,
+        "Almost done",
+        "friend-connect-requested",
+    );
 
     const page = await openApp(lena);
     await openFriends(page);

@@ -14,7 +14,8 @@ async function listLinks(server, phone, pattern) {
     return messages.flatMap(({ text }) => pattern.exec(text)?.[0] ?? []);
 }
 
-export const listAlertLinks = (server, phone) => listLinks(server, phone, /http\S+\/a\/\w+/);
+export const listAlertLinks = (server, phone) =>
+    listLinks(server, phone, /http\S+\/a\/\w+/);
 
 /** Polls the outbox, because a background worker may be in the middle of the delivery. The test's timeout bounds it. */
 async function waitForLink(server, phone, pattern) {
@@ -26,9 +27,11 @@ async function waitForLink(server, phone, pattern) {
     return links.at(-1);
 }
 
-export const waitForAlertLink = (server, phone) => waitForLink(server, phone, /http\S+\/a\/\w+/);
+export const waitForAlertLink = (server, phone) =>
+    waitForLink(server, phone, /http\S+\/a\/\w+/);
 
-export const waitForIntroductionLink = (server, phone) => waitForLink(server, phone, /http\S+\/f\/\w+/);
+export const waitForIntroductionLink = (server, phone) =>
+    waitForLink(server, phone, /http\S+\/f\/\w+/);
 
 export async function waitForIntroductionToken(server, phone) {
     return (await waitForIntroductionLink(server, phone)).split("/").at(-1);
@@ -39,7 +42,9 @@ export async function connectAnna(server, owner, member) {
     const token = await waitForIntroductionToken(server, annaPhone);
     await member.post("/friend-connections", { token });
     const [anna] = await owner.get("/trusted-friends");
-    await owner.put(`/trusted-friends/${anna.id}/connection`, { isConfirmed: true });
+    await owner.put(`/trusted-friends/${anna.id}/connection`, {
+        isConfirmed: true,
+    });
 }
 
 /** Sends an alarm from Marienplatz without the app. */
@@ -54,6 +59,9 @@ export function postAlarm(user, overrides = {}) {
 /** Requests a page as the friend's browser does, and returns its HTML. A POST acknowledges an alert or opts out. */
 export async function requestPage(url, method = "GET") {
     const sendRequest = globalThis.nodeNetworkGlobals?.fetch ?? fetch;
-    const response = await sendRequest(url, { method, headers: { "Accept-Language": "en" } });
+    const response = await sendRequest(url, {
+        method,
+        headers: { "Accept-Language": "en" },
+    });
     return response.text();
 }

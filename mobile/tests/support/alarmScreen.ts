@@ -1,12 +1,21 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { annaPhone, createUserWithFriends, denizPhone, listAlertLinks, waitForAlertLink } from "./alarm";
+import {
+    annaPhone,
+    createUserWithFriends,
+    denizPhone,
+    listAlertLinks,
+    waitForAlertLink,
+} from "./alarm";
 import { launchApp, openTab, pressControl, server } from "./app";
 
 export const queuedTitle = "Alarm queued, not sent yet";
 export const sentTitle = "Alert sent, no reply yet";
 
 /** Launches the app on the Safety tab of a member with two friends. */
-export async function launchOnSafetyTab({ userOptions, prepareServices }: { userOptions?; prepareServices? } = {}) {
+export async function launchOnSafetyTab({
+    userOptions,
+    prepareServices,
+}: { userOptions?; prepareServices? } = {}) {
     const user = await createUserWithFriends(server, userOptions);
     const app = await launchApp({ user, prepareServices });
     await openTab("Safety");
@@ -14,11 +23,14 @@ export async function launchOnSafetyTab({ userOptions, prepareServices }: { user
     return { user, ...app };
 }
 
-export const findHoldButton = () => screen.findByRole("button", { name: "Send alarm" });
+export const findHoldButton = () =>
+    screen.findByRole("button", { name: "Send alarm" });
 
 /** Starts the countdown with the screen-reader action, which takes no time. */
 export async function startCountdown() {
-    fireEvent(await findHoldButton(), "accessibilityAction", { nativeEvent: { actionName: "activate" } });
+    fireEvent(await findHoldButton(), "accessibilityAction", {
+        nativeEvent: { actionName: "activate" },
+    });
     await screen.findByText("Sending your alarm in");
 }
 
