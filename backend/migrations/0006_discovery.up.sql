@@ -33,8 +33,9 @@ CREATE TABLE discovery_profiles (
     date_of_birth date,
     is_discoverable boolean NOT NULL DEFAULT false
 );
-CREATE INDEX discovery_profiles_cell_idx ON discovery_profiles (cell_id, user_id)
-    INCLUDE (date_of_birth, gender_bit, shown_gender_bits, min_age, max_age) WHERE is_discoverable;
+-- The age columns are keys, so that the btree discards non-matching entries without returning them.
+CREATE INDEX discovery_profiles_cell_idx ON discovery_profiles (cell_id, user_id, date_of_birth, min_age, max_age)
+    INCLUDE (gender_bit, shown_gender_bits) WHERE is_discoverable;
 
 -- A superset of the cells that hold a discoverable member.
 CREATE TABLE occupied_cells (cell_id integer PRIMARY KEY);

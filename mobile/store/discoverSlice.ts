@@ -1,5 +1,6 @@
 import { api, type DiscoverCard } from "@/api/generated";
 import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
+import type { RootState } from "./createStore";
 import { memberBlocked } from "./moderationSlice";
 import { serverEventReceived } from "./serverEventActions";
 import { accountDataCleared } from "./sessionActions";
@@ -96,3 +97,14 @@ export const {
 } = discoverSlice.actions;
 
 export const discoverReducer = discoverSlice.reducer;
+
+export const selectDeck = (state: RootState) => state.discover.deck;
+
+export function selectPendingConnectionId(
+    state: RootState,
+): string | undefined {
+    const { newConnections } = state.discover;
+    return Object.keys(newConnections).find(
+        (id) => newConnections[id] === "pending",
+    );
+}

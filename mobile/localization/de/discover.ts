@@ -1,5 +1,109 @@
 import type * as en from "../en/discover";
 
-export const discover: typeof en.discover = {};
+export const discover: typeof en.discover = {
+    like: "Gefällt mir",
+    pass: "Weiter",
+    report: "Melden",
+    block: "Blockieren",
+    undoPass: "Letztes Profil zurückholen",
+    filters: "Filter",
+    verifyToLike: "Ausweis prüfen, um „Gefällt mir“ zu senden",
+    idVerified: "Ausweis geprüft",
+    distanceBand: "Unter %{distanceKm} km",
+    previewTitle: "%{age} Jahre",
+    previewNotice: "Mit Ausweis-Check siehst du mehr",
+    openProfile: "%{title}, %{distance}. Profil öffnen",
+    interests: "Interessen",
+    photo: "Foto %{number} von %{total}",
+    previousPhoto: "Vorheriges Foto",
+    nextPhoto: "Nächstes Foto",
+    decrease: "%{label}: verringern",
+    increase: "%{label}: erhöhen",
+    notDiscoverable: "Andere sehen dich gerade nicht beim Entdecken.",
+    ownProfile: "Mein Profil",
+    emptyTitle: "Das waren erst mal alle",
+    emptyMessage:
+        "Im Umkreis von %{distanceKm} km ist gerade niemand Neues. Neue Mitglieder erscheinen nach ihrem Ausweis-Check.",
+    widenDistance: "Umkreis erweitern",
+    changeFilters: "Filter ändern",
+    checkAgain: "Noch mal nachsehen",
+    unavailableTitle: "Dieses Profil ist nicht verfügbar",
+    unavailableMessage: "Es kann im Moment nicht angezeigt werden.",
+    goBack: "Zurückgehen",
+    failed: {
+        like: "Dein „Gefällt mir“ wurde nicht gesendet. %{reason}",
+        pass: "Deine Auswahl wurde nicht gespeichert. %{reason}",
+    },
+    distance: {
+        title: "Entfernung",
+        label: "Maximale Entfernung",
+        value: "%{distanceKm} km",
+        within: "Bis %{distanceKm} km",
+        aroundCity: "%{city} · %{distanceKm} km",
+        apply: "Leute anzeigen",
+    },
+    origin: {
+        title: "Wo sollen wir suchen?",
+        privacy:
+            "Wir runden deinen Standort auf etwa 1 km. Andere sehen nur eine grobe Entfernung wie „Unter 5 km“.",
+        useLocation: "Meinen Standort nutzen",
+        openSettings: "Standort freigeben",
+        chooseCity: "Oder wähle eine Stadt",
+        noFix: "Dein Handy findet seinen Standort nicht. Prüf, ob die Ortung eingeschaltet ist.",
+    },
+    cities: {
+        munich: "München",
+        augsburg: "Augsburg",
+        freising: "Freising",
+        ingolstadt: "Ingolstadt",
+        landshut: "Landshut",
+        nuremberg: "Nürnberg",
+        regensburg: "Regensburg",
+        rosenheim: "Rosenheim",
+    },
+    connected: {
+        title: "Ihr seid verbunden",
+        message: "Du und %{name}, ihr gefallt euch.",
+        messageUnnamed: "Ihr gefallt euch.",
+        advice: "Lass dir Zeit und schreib auf Isara, bis du dir sicher bist.",
+        openChat: "Hallo sagen",
+        later: "Vielleicht später",
+    },
+    preferences: {
+        intro: "Filter gelten in beide Richtungen: Du siehst nur, wer passt, und nur diese Leute sehen dich.",
+        genderTitle: "Ich bin",
+        genderHint:
+            "Ohne Angabe sehen dich nur Leute, die „Alle“ gewählt haben.",
+        genders: {
+            woman: "Eine Frau",
+            man: "Ein Mann",
+            nonbinary: "Nichtbinär",
+            unstated: "Keine Angabe",
+        },
+        shownTitle: "Zeig mir",
+        shown: {
+            woman: "Frauen",
+            man: "Männer",
+            nonbinary: "Nichtbinäre Personen",
+            everyone: "Alle",
+        },
+        ageTitle: "Alter",
+        minAge: "Mindestalter",
+        maxAge: "Höchstalter",
+        consentTitle: "Isara darf das speichern",
+        consentBody:
+            "Es kann deine sexuelle Orientierung zeigen. Es dient nur als Filter, und du kannst jederzeit widerrufen.",
+        withdraw: "Widerrufen und löschen",
+        deleted: "Deine Filter wurden gelöscht.",
+    },
+};
 
-export const discoverErrors: typeof en.discoverErrors = {};
+export const discoverErrors: typeof en.discoverErrors = {
+    location_required: "Teile zuerst deinen Standort oder wähle eine Stadt.",
+    discover_cursor_invalid:
+        "Dein Standort hat sich geändert. Bitte lade die Liste neu.",
+    preferences_consent_required:
+        "Setz das Häkchen, um deine Filter zu speichern.",
+    age_range_invalid:
+        "Das Mindestalter darf nicht über dem Höchstalter liegen.",
+};

@@ -37,7 +37,7 @@ export const venues: typeof en.venues = {
     },
     planMeetup: "Treffen hier planen",
     checkIn: "Einchecken",
-    verifyToPlan: "Ausweis bestätigen und treffen",
+    verifyToPlan: "Zum Planen Ausweis prüfen",
     safeWord: {
         title: "Codewort",
         badge: "Codewort möglich",
@@ -48,7 +48,7 @@ export const venues: typeof en.venues = {
         rowTitle: "Codewort in diesem Lokal",
         show: "Zum Anzeigen tippen",
         hide: "Zum Verbergen tippen",
-        verifyToShow: "Bestätige deinen Ausweis, um es zu sehen",
+        verifyToShow: "Prüfe deinen Ausweis, um es zu sehen",
         usage: "Sag es jemandem vom Personal. Bei Gefahr ruf die 112.",
         unsupported:
             "Dieses Lokal hat kein Codewort. Du kannst das Personal trotzdem jederzeit um Hilfe bitten.",

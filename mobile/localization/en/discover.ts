@@ -1,3 +1,105 @@
-export const discover = {};
+export const discover = {
+    like: "Like",
+    pass: "Pass",
+    report: "Report",
+    block: "Block",
+    undoPass: "Undo last pass",
+    filters: "Filters",
+    verifyToLike: "Verify ID to like",
+    idVerified: "ID verified",
+    distanceBand: "Under %{distanceKm} km",
+    previewTitle: "Age %{age}",
+    previewNotice: "Verify your ID to see and like",
+    openProfile: "%{title}, %{distance}. Open profile",
+    interests: "Interests",
+    photo: "Photo %{number} of %{total}",
+    previousPhoto: "Previous photo",
+    nextPhoto: "Next photo",
+    decrease: "%{label}: decrease",
+    increase: "%{label}: increase",
+    notDiscoverable: "Others can't see you in Discover right now.",
+    ownProfile: "My profile",
+    emptyTitle: "That's everyone for now",
+    emptyMessage:
+        "There's nobody new within %{distanceKm} km. New members appear once they've passed their ID check.",
+    widenDistance: "Look further away",
+    changeFilters: "Change filters",
+    checkAgain: "Check again",
+    unavailableTitle: "This profile isn't available",
+    unavailableMessage: "It can't be shown at the moment.",
+    goBack: "Go back",
+    failed: {
+        like: "Your like wasn't sent. %{reason}",
+        pass: "Your pass wasn't saved. %{reason}",
+    },
+    distance: {
+        title: "Distance",
+        label: "Maximum distance",
+        value: "%{distanceKm} km",
+        within: "Within %{distanceKm} km",
+        aroundCity: "%{city} · %{distanceKm} km",
+        apply: "Show people",
+    },
+    origin: {
+        title: "Where should we look?",
+        privacy:
+            "We round your position to about 1 km. Others only see a rough distance, like “Under 5 km”.",
+        useLocation: "Use my location",
+        openSettings: "Allow location in settings",
+        chooseCity: "Or choose a city",
+        noFix: "Your phone can't find its position. Check that location is switched on.",
+    },
+    cities: {
+        munich: "Munich",
+        augsburg: "Augsburg",
+        freising: "Freising",
+        ingolstadt: "Ingolstadt",
+        landshut: "Landshut",
+        nuremberg: "Nuremberg",
+        regensburg: "Regensburg",
+        rosenheim: "Rosenheim",
+    },
+    connected: {
+        title: "You're connected",
+        message: "You and %{name} like each other.",
+        messageUnnamed: "You like each other.",
+        advice: "Take your time, and keep the chat on Isara until you feel sure.",
+        openChat: "Say hello",
+        later: "Maybe later",
+    },
+    preferences: {
+        intro: "Filters work both ways: you only see people who fit, and only they see you.",
+        genderTitle: "I am",
+        genderHint:
+            "If you don't say, only people who chose “Everyone” see you.",
+        genders: {
+            woman: "A woman",
+            man: "A man",
+            nonbinary: "Non-binary",
+            unstated: "Rather not say",
+        },
+        shownTitle: "Show me",
+        shown: {
+            woman: "Women",
+            man: "Men",
+            nonbinary: "Non-binary people",
+            everyone: "Everyone",
+        },
+        ageTitle: "Age",
+        minAge: "Youngest",
+        maxAge: "Oldest",
+        consentTitle: "I agree that Isara stores this",
+        consentBody:
+            "It can reveal your sexual orientation. It only filters Discover, and you can withdraw at any time.",
+        withdraw: "Withdraw consent and delete",
+        deleted: "Your filters were deleted.",
+    },
+};
 
-export const discoverErrors = {};
+export const discoverErrors = {
+    location_required: "Share your location or choose a city first.",
+    discover_cursor_invalid:
+        "Your location has changed. Please load the list again.",
+    preferences_consent_required: "Tick the box to save your filters.",
+    age_range_invalid: "The youngest age can't be above the oldest.",
+};

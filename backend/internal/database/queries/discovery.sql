@@ -20,9 +20,10 @@ WHERE user_id = $1;
 
 -- name: ListCandidatesInCells :many
 -- Reads the cells in array order and stops at row_limit. after_user_id applies to after_cell_id only.
+-- (SELECT $n) hides a value from the planner, which then reuses one plan; planning costs more than execution.
 -- NOT IN hashes the exclusions once; NOT EXISTS would probe four indexes for every row.
 SELECT candidates.user_id, cells.cell_id::integer AS cell_id
-FROM unnest(@cell_ids::integer[]) WITH ORDINALITY AS cells (cell_id, ordinal)
+FROM unnest((SELECT @cell_ids::integer[])) WITH ORDINALITY AS cells (cell_id, ordinal)
 CROSS JOIN LATERAL (
     SELECT members.user_id
     FROM discovery_profiles members
@@ -30,10 +31,10 @@ CROSS JOIN LATERAL (
         AND members.cell_id = cells.cell_id
         AND members.user_id > CASE WHEN cells.cell_id = @after_cell_id::integer
             THEN @after_user_id::uuid ELSE '00000000-0000-0000-0000-000000000000' END
-        AND members.date_of_birth > @born_after::date AND members.date_of_birth <= @born_by::date
+        AND members.date_of_birth > (SELECT @born_after::date) AND members.date_of_birth <= (SELECT @born_by::date)
         AND members.gender_bit & @shown_gender_bits::integer <> 0
         AND members.shown_gender_bits & @viewer_gender_bit::integer <> 0
-        AND members.min_age <= @viewer_age::integer AND members.max_age >= @viewer_age::integer
+        AND members.min_age <= (SELECT @viewer_age::integer) AND members.max_age >= (SELECT @viewer_age::integer)
         AND members.user_id <> @viewer_id::uuid
         AND members.user_id NOT IN (
             SELECT passes.to_id FROM passes WHERE passes.from_id = @viewer_id::uuid
@@ -41,10 +42,10 @@ CROSS JOIN LATERAL (
             UNION ALL SELECT blocks.blocked_id FROM blocks WHERE blocks.blocker_id = @viewer_id::uuid
             UNION ALL SELECT blocks.blocker_id FROM blocks WHERE blocks.blocked_id = @viewer_id::uuid)
     ORDER BY members.user_id
-    LIMIT @row_limit::integer
+    LIMIT (SELECT @row_limit::integer)
 ) candidates
 ORDER BY cells.ordinal, candidates.user_id
-LIMIT @row_limit::integer;
+LIMIT (SELECT @row_limit::integer);
 
 -- name: ListOccupiedCells :one
 SELECT coalesce(array_agg(occupied_cells.cell_id), '{}')::integer[]

@@ -1,0 +1,105 @@
+import type { DiscoverCard } from "@/api/generated";
+import { Badge } from "@/components/Badge/Badge";
+import { ChipGroup } from "@/components/Chip/Chip";
+import { Icon } from "@/components/Icon/Icon";
+import { Text } from "@/components/Text/Text";
+import { Touchable } from "@/components/Touchable/Touchable";
+import { useTranslation } from "@/localization/useTranslation";
+import { spacing, useColors } from "@/theme";
+import { useNavigation } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet, View } from "react-native";
+import { PhotoPager } from "./PhotoPager";
+
+export function listCardPhotoUrls({
+    profile,
+    preview,
+}: DiscoverCard): string[] {
+    return preview ? [preview.blurredPhotoUrl] : (profile?.photoUrls ?? []);
+}
+
+/** The photos of a card, with the caption that opens the full profile. */
+export function CardPhoto({ card }: { card: DiscoverCard }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { scrim } = useColors();
+    const { id, profile, preview, distanceBandKm } = card;
+    const title = profile
+        ? `${profile.displayName}, ${profile.age}`
+        : t("discover.previewTitle", { age: preview?.age ?? "" });
+    const distance = t("discover.distanceBand", { distanceKm: distanceBandKm });
+    const caption = (
+        <View style={styles.captionText}>
+            <Text variant="title" color="onScrim" numberOfLines={2}>
+                {title}
+            </Text>
+            <ChipGroup>
+                <Badge icon="verified" label={t("discover.idVerified")} />
+                <Text variant="label" color="onScrim">
+                    {distance}
+                </Text>
+            </ChipGroup>
+        </View>
+    );
+    return (
+        <View style={styles.photo}>
+            <PhotoPager photoUrls={listCardPhotoUrls(card)} />
+            {preview && (
+                <View style={styles.previewNotice}>
+                    <Badge
+                        tone="overlay"
+                        icon="lock"
+                        label={t("discover.previewNotice")}
+                    />
+                </View>
+            )}
+            <LinearGradient
+                colors={["transparent", scrim]}
+                style={styles.fade}
+            />
+            <View style={{ backgroundColor: scrim }}>
+                {profile ? (
+                    <Touchable
+                        label={t("discover.openProfile", { title, distance })}
+                        style={styles.caption}
+                        onPress={() =>
+                            navigation.navigate("MemberProfile", {
+                                userId: id,
+                                card,
+                            })
+                        }
+                    >
+                        {caption}
+                        <Icon
+                            name="expand-circle-down"
+                            size={30}
+                            color="onScrim"
+                        />
+                    </Touchable>
+                ) : (
+                    <View style={styles.caption}>{caption}</View>
+                )}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    photo: { flexGrow: 1, minHeight: 200, justifyContent: "flex-end" },
+    previewNotice: {
+        flexGrow: 1,
+        alignSelf: "center",
+        justifyContent: "center",
+        padding: spacing.md,
+        paddingBottom: 0,
+    },
+    fade: { height: 56, pointerEvents: "none" },
+    caption: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingBottom: 14,
+    },
+    captionText: { flex: 1, gap: spacing.xs },
+});

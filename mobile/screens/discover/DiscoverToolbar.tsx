@@ -1,0 +1,62 @@
+import type { DiscoverSettings } from "@/api/generated";
+import { Chip, ChipGroup } from "@/components/Chip/Chip";
+import { IconButton } from "@/components/IconButton/IconButton";
+import { useTranslation } from "@/localization/useTranslation";
+import { selectDeck } from "@/store/discoverSlice";
+import { useAppSelector } from "@/store/hooks";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { useDecisions } from "./useDecisions";
+
+interface DiscoverToolbarProps {
+    settings: DiscoverSettings;
+    onChangeDistance: () => void;
+}
+
+export function DiscoverToolbar({
+    settings: { distanceKm, city, preferences },
+    onChangeDistance,
+}: DiscoverToolbarProps) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { sendUndo } = useDecisions();
+    const { undoableCard } = useAppSelector(selectDeck);
+    return (
+        <View style={styles.toolbar}>
+            <View style={styles.chips}>
+                <ChipGroup>
+                    <Chip
+                        icon={city ? "location-city" : "near-me"}
+                        label={
+                            city
+                                ? t("discover.distance.aroundCity", {
+                                      distanceKm,
+                                      city: t(`discover.cities.${city}`),
+                                  })
+                                : t("discover.distance.within", { distanceKm })
+                        }
+                        onPress={onChangeDistance}
+                    />
+                    <Chip
+                        icon={preferences ? "filter-alt" : "tune"}
+                        label={t("discover.filters")}
+                        onPress={() => navigation.navigate("DiscoverFilters")}
+                    />
+                </ChipGroup>
+            </View>
+            <IconButton
+                icon="undo"
+                color={undoableCard ? "primary" : "textMuted"}
+                fill={undoableCard && "primaryContainer"}
+                label={t("discover.undoPass")}
+                isDisabled={!undoableCard}
+                onPress={() => undoableCard && sendUndo(undoableCard)}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    toolbar: { flexDirection: "row" },
+    chips: { flex: 1 },
+});

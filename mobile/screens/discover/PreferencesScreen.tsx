@@ -1,0 +1,127 @@
+import {
+    type DiscoverPreferences,
+    useDeleteDiscoverPreferencesMutation,
+    useGetDiscoverSettingsQuery,
+    useSetDiscoverPreferencesMutation,
+} from "@/api/generated";
+import { Button } from "@/components/Button/Button";
+import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
+import { Header } from "@/components/Header/Header";
+import { Page } from "@/components/Page/Page";
+import { QueryView } from "@/components/QueryView/QueryView";
+import { Text } from "@/components/Text/Text";
+import { useToast } from "@/components/Toast/ToastProvider";
+import { useTranslation } from "@/localization/useTranslation";
+import { useGoBack } from "@/navigation/useGoBack";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import {
+    AgeRangeField,
+    ConsentField,
+    GenderField,
+    ShownGendersField,
+} from "./PreferenceFields";
+import {
+    ageLimits,
+    preferencesSchema,
+    type PreferenceValues,
+} from "./preferencesSchema";
+
+function convertToValues(
+    preferences: DiscoverPreferences | undefined,
+): PreferenceValues {
+    const {
+        gender = null,
+        shownGenders = [],
+        minAge = ageLimits.min,
+        maxAge = ageLimits.max,
+    } = preferences ?? {};
+    return {
+        gender,
+        shownGenders,
+        ageRange: { minAge, maxAge },
+        hasConsented: preferences !== undefined,
+    };
+}
+
+export function PreferencesScreen() {
+    const { t } = useTranslation();
+    const goBack = useGoBack();
+    const showToast = useToast();
+    const query = useGetDiscoverSettingsQuery();
+    const storedPreferences = query.data?.preferences;
+    const [setPreferences, saveState] = useSetDiscoverPreferencesMutation();
+    const [deletePreferences, deleteState] =
+        useDeleteDiscoverPreferencesMutation();
+    const { control, handleSubmit } = useForm({
+        resolver: zodResolver(preferencesSchema),
+        values: convertToValues(storedPreferences),
+    });
+
+    async function savePreferences({
+        gender,
+        shownGenders,
+        ageRange,
+        hasConsented,
+    }: PreferenceValues) {
+        const preferences = {
+            gender: gender ?? undefined,
+            shownGenders,
+            ...ageRange,
+        };
+        const { error } = await setPreferences({
+            body: { preferences, hasConsented },
+        });
+        if (!error) {
+            goBack();
+        }
+    }
+
+    async function withdrawConsent() {
+        const { error } = await deletePreferences();
+        if (!error) {
+            showToast(t("discover.preferences.deleted"));
+            goBack();
+        }
+    }
+
+    // The consent stays beside Save, so that it is read and its error is seen without scrolling.
+    const footer = (
+        <>
+            {!storedPreferences && <ConsentField control={control} />}
+            <ErrorBanner error={saveState.error ?? deleteState.error} />
+            <Button
+                label={t("common.save")}
+                isLoading={saveState.isLoading}
+                onPress={handleSubmit(savePreferences)}
+            />
+        </>
+    );
+    return (
+        <Page
+            header={<Header title={t("discover.filters")} hasBackButton />}
+            footer={query.data && footer}
+        >
+            <QueryView query={query} skeletonHeights={[60, 110, 110, 170]}>
+                {() => (
+                    <>
+                        <Text color="textMuted">
+                            {t("discover.preferences.intro")}
+                        </Text>
+                        <GenderField control={control} />
+                        <ShownGendersField control={control} />
+                        <AgeRangeField control={control} />
+                        {storedPreferences && (
+                            <Button
+                                variant="dangerOutline"
+                                label={t("discover.preferences.withdraw")}
+                                isLoading={deleteState.isLoading}
+                                onPress={withdrawConsent}
+                            />
+                        )}
+                    </>
+                )}
+            </QueryView>
+        </Page>
+    );
+}

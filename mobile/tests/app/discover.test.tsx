@@ -1,0 +1,181 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import {
+    fireGestureHandler,
+    getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+import { launchApp, openTab, pressControl, server } from "../support/app";
+import { network } from "../support/network";
+
+const offsetNorth = (distanceKm) => ({
+    lat: 48.1374 + distanceKm / 111.2,
+    lng: 11.5755,
+});
+const createMemberAt = (displayName, distanceKm) =>
+    server.createUser({ displayName, location: offsetNorth(distanceKm) });
+const findEmptyState = () => screen.findByText("That's everyone for now");
+
+function waitForResponseContaining(text) {
+    return new Promise((resolve) => {
+        network.interceptor = async (_request, send) => {
+            const response = await send();
+            if ((await response.clone().text()).includes(text)) {
+                resolve();
+            }
+            return response;
+        };
+    });
+}
+
+async function openDiscover(options = {}, prepareServices?) {
+    const user = await server.createUser({ displayName: "Lena", ...options });
+    const app = await launchApp({ user, prepareServices });
+    await openTab("Discover");
+    return { user, ...app };
+}
+
+test("undo brings the passed member back", async () => {
+    await createMemberAt("Jonas", 3);
+    const { user } = await openDiscover();
+    await pressControl("Pass");
+    await findEmptyState();
+
+    await pressControl("Undo last pass");
+
+    expect(await screen.findByText("Jonas, 30")).toBeOnTheScreen();
+    expect((await user.get("/discover")).items).toHaveLength(1);
+});
+
+test("a like that fails brings the card back and says so", async () => {
+    await createMemberAt("Jonas", 3);
+    const { setOnline } = await openDiscover();
+    await screen.findByText("Jonas, 30");
+    setOnline(false);
+
+    await pressControl("Like");
+
+    await screen.findByText(/Your like wasn't sent/);
+    expect(screen.getByText("Jonas, 30")).toBeOnTheScreen();
+});
+
+test("a swipe to the right likes the member", async () => {
+    const jonas = await createMemberAt("Jonas", 3);
+    const { user } = await openDiscover();
+    await screen.findByText("Jonas, 30");
+    await jonas.put(`/likes/${user.id}`);
+
+    act(() =>
+        fireGestureHandler(getByGestureTestId("card-swipe"), [
+            { translationX: 0 },
+            { translationX: 160 },
+        ]),
+    );
+
+    expect(await screen.findByText("You're connected")).toBeOnTheScreen();
+});
+
+test("a refresh that finds a nearer member keeps the shown card", async () => {
+    await createMemberAt("Jonas", 6);
+    const { setForeground } = await openDiscover();
+    await screen.findByText("Jonas, 30");
+    await createMemberAt("Kim", 0);
+    const refresh = waitForResponseContaining("Kim");
+
+    setForeground(false);
+    setForeground(true);
+    await refresh;
+    await pressControl("Pass");
+
+    expect(await screen.findByText("Kim, 30")).toBeOnTheScreen();
+});
+
+test("the first liker sees the Connected sheet once she leaves the Safety tab", async () => {
+    const jonas = await createMemberAt("Jonas", 3);
+    const { user } = await openDiscover();
+    await screen.findByText("Jonas, 30");
+    await user.put(`/likes/${jonas.id}`);
+    await openTab("Safety");
+    // The event makes the app reload its chats, which shows that it has arrived.
+    const chatReload = waitForResponseContaining("connectedAt");
+
+    await jonas.put(`/likes/${user.id}`);
+    await chatReload;
+    expect(screen.queryByText("You're connected")).toBeNull();
+    await openTab("Discover");
+
+    expect(
+        await screen.findByText("You and Jonas like each other."),
+    ).toBeOnTheScreen();
+});
+
+test("a trial member's Like leads to the ID check and stores nothing", async () => {
+    await createMemberAt("Jonas", 3);
+    const { user } = await openDiscover({ state: "trial" });
+    await screen.findByText("Age 30");
+
+    await pressControl("Verify ID to like");
+
+    await waitFor(() => expect(screen.queryByText("Age 30")).toBeNull());
+    expect((await user.get("/discover")).items).toHaveLength(1);
+});
+
+test("a first visit stores the phone's position", async () => {
+    await createMemberAt("Jonas", 3);
+
+    await openDiscover({ hasNoLocation: true });
+
+    expect(await screen.findByText("Under 5 km")).toBeOnTheScreen();
+});
+
+test("without location permission, a chosen city is the origin", async () => {
+    await server.createUser({
+        displayName: "Jonas",
+        location: { lat: 48.37, lng: 10.9 },
+    });
+    await openDiscover({}, ({ location }) => (location.permission = "blocked"));
+
+    await pressControl("Augsburg", "checkbox");
+
+    expect(await screen.findByText("Jonas, 30")).toBeOnTheScreen();
+});
+
+test("a larger distance finds a member who was too far away", async () => {
+    await createMemberAt("Jonas", 10.9);
+    await openDiscover();
+    await pressControl("Look further away");
+
+    await pressControl("Maximum distance: increase");
+    await pressControl("Maximum distance: increase");
+    await pressControl("Show people");
+
+    expect(await screen.findByText("Under 25 km")).toBeOnTheScreen();
+});
+
+test("filters are saved only after consent", async () => {
+    const { user } = await openDiscover();
+    await pressControl("Filters");
+    await pressControl("Men", "checkbox");
+    await pressControl("Save");
+    await screen.findByText("Tick the box to save your filters.");
+
+    await pressControl(/I agree/, "checkbox");
+    await pressControl("Save");
+
+    await screen.findByRole("button", { name: "Change filters" });
+    expect((await user.get("/discover/settings")).preferences).toEqual({
+        shownGenders: ["man"],
+        minAge: 18,
+        maxAge: 80,
+    });
+});
+
+test("blocking from the full profile returns to the next card", async () => {
+    await createMemberAt("Jonas", 3);
+    await createMemberAt("Kim", 6);
+    await openDiscover();
+    await pressControl(/Jonas, 30.*Open profile/);
+    await screen.findByRole("button", { name: "Back" });
+
+    await pressControl("Block");
+
+    expect(await screen.findByText("Kim, 30")).toBeOnTheScreen();
+});

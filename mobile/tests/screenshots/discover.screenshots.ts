@@ -1,0 +1,102 @@
+import {
+    openApp,
+    openTab,
+    pressControl,
+    server,
+    setUpBrowser,
+    waitForText,
+} from "../browser/support/browser";
+import { captureScreen } from "./capture";
+
+setUpBrowser();
+
+function createJonas() {
+    return server.createUser({
+        displayName: "Jonas",
+        age: 31,
+        bio: "Bouldering after work, Isar walks on Sundays. I make a serious Kaiserschmarrn.",
+        interests: ["climbing", "cooking", "concerts", "fleaMarkets"],
+        location: { lat: 48.165, lng: 11.58 },
+        photoStatuses: ["approved", "approved", "approved"],
+    });
+}
+
+async function openDiscover(user) {
+    const page = await openApp(user);
+    await openTab(page, "Discover");
+    return page;
+}
+
+test("card, profile, filters and a new connection", async () => {
+    const jonas = await createJonas();
+    const lena = await server.createUser({ displayName: "Lena" });
+    await jonas.put(`/likes/${lena.id}`);
+    const page = await openDiscover(lena);
+    await waitForText(page, "Jonas, 31");
+    await captureScreen(page, "discover-card");
+    await pressControl(page, "Within 10 km");
+    await waitForText(page, "Show people");
+    await captureScreen(page, "discover-distance");
+    await pressControl(page, "Close");
+    await pressControl(page, "Filters");
+    await pressControl(page, "A woman", "checkbox");
+    await pressControl(page, "Men", "checkbox");
+    await captureScreen(page, "discover-filters");
+    await pressControl(page, "Save");
+    await page.getByText("Oldest", { exact: true }).scrollIntoViewIfNeeded();
+    await captureScreen(page, "discover-filters-consent-missing");
+    await pressControl(page, "Back");
+    await pressControl(page, /Open profile/);
+    await waitForText(page, "Interests");
+    await captureScreen(page, "discover-profile");
+    await pressControl(page, "Like");
+    await waitForText(page, "You and Jonas like each other.");
+    await captureScreen(page, "discover-connected");
+    await pressControl(page, "Maybe later");
+    await captureScreen(page, "discover-empty");
+});
+
+test("trial preview and locked", async () => {
+    await createJonas();
+    const page = await openDiscover(
+        await server.createUser({ state: "trial" }),
+    );
+    await waitForText(page, "Age 31");
+    await captureScreen(page, "discover-trial");
+    await captureScreen(
+        await openDiscover(await server.createUser({ state: "expiredTrial" })),
+        "discover-locked",
+    );
+});
+
+test("location denied, loading, offline and an unavailable profile", async () => {
+    const jonas = await createJonas();
+    const page = await openApp(
+        await server.createUser({ visibility: "hidden" }),
+    );
+    await page.waitForFunction("window.fakeServices");
+    await page.evaluate(`window.fakeServices.location.permission = "denied"`);
+    await openTab(page, "Discover");
+    await waitForText(page, "Or choose a city");
+    await captureScreen(page, "discover-location-denied");
+    await page.route(/\/discover\??$/, () => {});
+    await pressControl(page, "Munich", "checkbox");
+    await waitForText(page, "Munich · 10 km");
+    await captureScreen(page, "discover-loading");
+    await waitForText(page, "Try again");
+    await captureScreen(page, "discover-offline");
+    await page.unrouteAll();
+    await pressControl(page, "Try again");
+    await pressControl(page, "Munich · 10 km");
+    await captureScreen(page, "discover-distance-city");
+    await pressControl(page, "Close");
+    await jonas.put("/me/profile", {
+        displayName: "Jonas",
+        bio: "",
+        interests: [],
+        visibility: "hidden",
+    });
+    await pressControl(page, /Open profile/);
+    await waitForText(page, "This profile isn't available");
+    await captureScreen(page, "discover-profile-unavailable");
+});
