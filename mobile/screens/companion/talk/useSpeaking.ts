@@ -44,11 +44,9 @@ export function useSpeaking({
             ? storedProgress
             : { turnIndex, sentenceIndex: 0 };
     // Trimmed, so that whitespace which arrives later does not restart the sentence.
-    const sentence = findSentence(
-        text,
-        sentenceIndex,
-        isTextComplete,
-    ).trimEnd();
+    const sentence = findSentence(text, sentenceIndex, isTextComplete).trim();
+    const sentenceStart =
+        sentence === "" ? sentenceIndex : text.indexOf(sentence, sentenceIndex);
 
     useEffect(() => {
         if (!isEnabled || sentence === "") {
@@ -69,13 +67,13 @@ export function useSpeaking({
                         sentenceIndex,
                         word: {
                             text: sentence.slice(startIndex, endIndex),
-                            endIndex: sentenceIndex + endIndex,
+                            endIndex: sentenceStart + endIndex,
                         },
                     }),
             })
             .then(() =>
                 updateProgress({
-                    sentenceIndex: sentenceIndex + sentence.length,
+                    sentenceIndex: sentenceStart + sentence.length,
                 }),
             );
         return () => controller.abort();
@@ -84,6 +82,7 @@ export function useSpeaking({
         locale,
         sentence,
         sentenceIndex,
+        sentenceStart,
         speechSynthesis,
         turnIndex,
     ]);
