@@ -4,11 +4,13 @@ import (
 	"context"
 
 	"isara/backend/internal/helpline"
+"isara/backend/internal/timeline"
 )
 
 // SafetyHandlers serves helplines, the taxi link and the timeline.
 type SafetyHandlers struct {
 	Helplines       *helpline.Service
+	Timeline *timeline.Service
 	TaxiURLTemplate string
 }
 
@@ -22,4 +24,9 @@ func (h SafetyHandlers) GetTaxiLink(context.Context, GetTaxiLinkRequestObject) (
 		return GetTaxiLink200JSONResponse{}, nil
 	}
 	return GetTaxiLink200JSONResponse{URLTemplate: &h.TaxiURLTemplate}, nil
+}
+
+func (h SafetyHandlers) ListTimelineEntries(ctx context.Context, request ListTimelineEntriesRequestObject) (ListTimelineEntriesResponseObject, error) {
+	page, err := h.Timeline.ListEntries(ctx, getCaller(ctx), request.Params.Cursor)
+	return ListTimelineEntries200JSONResponse(page), err
 }

@@ -43,7 +43,6 @@ export const safety: typeof en.safety = {
         duration: { one: "1 Minute", other: "%{count} Minuten" },
         noTranscript:
             "Isara speichert nur Zeit und Thema eines Gesprächs, nie den Inhalt.",
-        talkAgain: "Mit Mona sprechen",
     },
 };
 

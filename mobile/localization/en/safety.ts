@@ -41,7 +41,6 @@ export const safety = {
         duration: { one: "1 minute", other: "%{count} minutes" },
         noTranscript:
             "Isara keeps only the time and topic of a talk, never what was said.",
-        talkAgain: "Talk to Mona",
     },
 };
 
