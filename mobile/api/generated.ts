@@ -940,6 +940,18 @@ const injectedRtkApi = api
                     providesTags: [],
                 },
             ),
+            listTimelineEntries: build.query<
+                ListTimelineEntriesApiResponse,
+                ListTimelineEntriesApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/timeline`,
+                    params: {
+                        cursor: queryArg.cursor,
+                    },
+                }),
+                providesTags: ["Timeline"],
+            }),
             listVenues: build.query<ListVenuesApiResponse, ListVenuesApiArg>({
                 query: () => ({ url: `/venues` }),
                 providesTags: ["Venues"],
@@ -1438,6 +1450,12 @@ export type GetTaxiLinkApiResponse =
         urlTemplate?: string;
     };
 export type GetTaxiLinkApiArg = void;
+export type ListTimelineEntriesApiResponse =
+    /** status 200 The caller's entries, latest first. A planned meetup is listed at its start time. */ TimelinePage;
+export type ListTimelineEntriesApiArg = {
+    /** The nextCursor of the previous page. */
+    cursor?: string;
+};
 export type ListVenuesApiResponse =
     /** status 200 The active venues. */ VenueList;
 export type ListVenuesApiArg = void;
@@ -2043,6 +2061,33 @@ export type Helpline = {
     hours: HelplineText;
     dailyHours?: HelplineDailyHours;
 };
+export type TimelineMeetup = {
+    id: string;
+    place: string;
+    partnerName?: string;
+    isCancelled: boolean;
+};
+export type TimelineAlarm = {
+    kind: AlarmKind;
+    state: AlarmState;
+};
+export type TimelineTalk = {
+    topic?: CompanionTopic;
+    durationSeconds: number;
+};
+export type TimelineEntry = {
+    id: string;
+    type: "meetup" | "checkin" | "alarm" | "companion";
+    refId: string;
+    at: string;
+    meetup?: TimelineMeetup;
+    alarm?: TimelineAlarm;
+    companion?: TimelineTalk;
+};
+export type TimelinePage = {
+    items: TimelineEntry[];
+    nextCursor?: string;
+};
 export type VenueCategory = "cafe" | "bar" | "restaurant";
 export type VenueOpeningPeriod = {
     /** Monday is 1. */
@@ -2163,6 +2208,7 @@ export const {
     useListPastConnectionsQuery,
     useListHelplinesQuery,
     useGetTaxiLinkQuery,
+    useListTimelineEntriesQuery,
     useListVenuesQuery,
     useGetVenueQuery,
     useGetVenueSafeWordQuery,

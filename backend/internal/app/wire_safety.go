@@ -4,7 +4,7 @@ import (
 	"context"
 
 	"isara/backend/internal/helpline"
-"isara/backend/internal/timeline"
+	"isara/backend/internal/timeline"
 )
 
 func (a *App) wireSafety() error {

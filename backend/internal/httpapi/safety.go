@@ -4,13 +4,13 @@ import (
 	"context"
 
 	"isara/backend/internal/helpline"
-"isara/backend/internal/timeline"
+	"isara/backend/internal/timeline"
 )
 
 // SafetyHandlers serves helplines, the taxi link and the timeline.
 type SafetyHandlers struct {
 	Helplines       *helpline.Service
-	Timeline *timeline.Service
+	Timeline        *timeline.Service
 	TaxiURLTemplate string
 }
 
