@@ -28,7 +28,15 @@ export function useEventSocket(): void {
             onOpen() {
                 dispatch(eventSocketOpened());
                 // Catches up on the events that were missed.
-                dispatch(api.util.invalidateTags(["Me", "Chats"]));
+                dispatch(
+                    api.util.invalidateTags([
+                        "Me",
+                        "Chats",
+                        "Meetups",
+                        "Alerts",
+                        "Friends",
+                    ]),
+                );
             },
             onEvent: (event) => dispatch(serverEventReceived(event)),
             onClose({ isSessionRevoked }) {

@@ -5,9 +5,11 @@ test.each([
     ["match", "Chat", { connectionId: "id" }],
     ["alarm", "Alert", { alertId: "id" }],
     ["review", "ProfileEdit", undefined],
+    ["report", "OwnReports", undefined],
     ["account", "Verification", undefined],
     ["friend", "TrustedFriends", undefined],
     ["meetup", "MeetupDetail", { meetupId: "id" }],
+    ["sharedMeetup", "SharedMeetup", { shareId: "id" }],
 ])("a push of type %s opens %s", (type, name, params) => {
     expect(
         getNotificationRoute({

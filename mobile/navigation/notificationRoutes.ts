@@ -17,9 +17,11 @@ const pushRoutes: RouteBuilders = {
     match: (connectionId) => ({ name: "Chat", params: { connectionId } }),
     alarm: (alertId) => ({ name: "Alert", params: { alertId } }),
     review: () => ({ name: "ProfileEdit" }),
+    report: () => ({ name: "OwnReports" }),
     account: () => ({ name: "Verification" }),
     friend: () => ({ name: "TrustedFriends" }),
     meetup: (meetupId) => ({ name: "MeetupDetail", params: { meetupId } }),
+    sharedMeetup: (shareId) => ({ name: "SharedMeetup", params: { shareId } }),
 };
 
 /** By the prefix of a reminder's ID, `<prefix>:<argument>`. */

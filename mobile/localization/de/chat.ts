@@ -13,7 +13,6 @@ export const chat: typeof en.chat = {
         ownMessage: "Du: %{text}",
         draft: "Entwurf: %{text}",
         unsent: "Noch nicht gesendet: %{text}",
-        outdated: "Deine Chats sind vielleicht nicht aktuell.",
     },
     thread: {
         openProfile: "%{name}, Ausweis geprüft. Profil öffnen",

@@ -11,7 +11,6 @@ export const chat = {
         ownMessage: "You: %{text}",
         draft: "Draft: %{text}",
         unsent: "Not sent yet: %{text}",
-        outdated: "Your chats may be out of date.",
     },
     thread: {
         openProfile: "%{name}, ID verified. Open profile",

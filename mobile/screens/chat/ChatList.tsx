@@ -1,81 +1,89 @@
+import { chatPagesApi } from "@/api/chatPages";
 import type { ChatSummary } from "@/api/generated";
-import { Banner } from "@/components/Banner/Banner";
+import { Button } from "@/components/Button/Button";
 import { NotificationPrompt } from "@/components/NotificationPrompt/NotificationPrompt";
+import { PagedList } from "@/components/PagedList/PagedList";
+import { CoupleIllustration } from "@/components/Portrait/CoupleIllustration";
+import { StateView } from "@/components/StateView/StateView";
 import { Text } from "@/components/Text/Text";
-import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useTranslation } from "@/localization/useTranslation";
+import { selectFirstChatPage } from "@/store/chat/listSlice";
+import { useAppSelector } from "@/store/hooks";
 import { spacing } from "@/theme";
-import { FlashList } from "@shopify/flash-list";
-import { RefreshControl, StyleSheet, View } from "react-native";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 import { ChatRow, type StartedChat } from "./ChatRow";
 import { NewConnections } from "./NewConnections";
 
-interface ChatListProps {
-    chats: ChatSummary[];
-    isOutdated: boolean;
-    onRefresh: () => unknown;
-    onEndReached: () => void;
-}
+/** The only row while every connection is new. */
+const hintRow = { id: "hint" };
 
 const isStarted = (chat: ChatSummary): chat is StartedChat =>
     chat.lastMessage !== undefined;
-const renderChat = ({ item }: { item: StartedChat }) => <ChatRow chat={item} />;
 
-export function ChatList({
-    chats,
-    isOutdated,
-    onRefresh,
-    onEndReached,
-}: ChatListProps) {
+/** Shows the stored first page until the server answers. */
+export function ChatList() {
     const { t } = useTranslation();
-    const refreshControlProps = useRefreshControl(onRefresh);
+    const storedPage = useAppSelector(selectFirstChatPage);
+    const query = chatPagesApi.useListChatPagesInfiniteQuery();
+    const chats =
+        query.data?.pages.flatMap(({ items }) => items) ??
+        storedPage?.items ??
+        [];
     const newChats = chats.filter((chat) => !isStarted(chat));
+    const startedChats = chats.filter(isStarted);
+    const hasOnlyNewChats = newChats.length > 0 && startedChats.length === 0;
     return (
-        <FlashList
-            data={chats.filter(isStarted)}
-            renderItem={renderChat}
+        <PagedList<StartedChat | typeof hintRow>
+            query={query}
+            items={hasOnlyNewChats ? [hintRow] : startedChats}
             keyExtractor={({ id }) => id}
-            onEndReached={onEndReached}
-            // A chat that moves to the top must come into view.
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={<RefreshControl {...refreshControlProps} />}
-            contentContainerStyle={styles.content}
+            renderItem={({ item }) =>
+                "partner" in item ? (
+                    <ChatRow chat={item} />
+                ) : (
+                    <Text color="textMuted">{t("chat.list.noMessages")}</Text>
+                )
+            }
+            skeletonHeights={[96, 72, 72, 72]}
+            emptyState={<NoConnections />}
             ListHeaderComponent={
                 <View style={styles.header}>
-                    {isOutdated ? (
-                        <Banner
-                            tone="warning"
-                            icon="cloud-off"
-                            message={t("chat.list.outdated")}
-                            action={{
-                                label: t("common.retry"),
-                                onPress: onRefresh,
-                            }}
-                        />
-                    ) : (
-                        <NotificationPrompt message={t("chat.push.prompt")} />
-                    )}
+                    <NotificationPrompt message={t("chat.push.prompt")} />
                     {newChats.length > 0 && (
                         <NewConnections
                             chats={newChats}
-                            onEndReached={onEndReached}
+                            onEndReached={() =>
+                                query.hasNextPage && query.fetchNextPage()
+                            }
                         />
                     )}
                     <Text variant="section">{t("chat.list.messages")}</Text>
                 </View>
             }
-            ListEmptyComponent={
-                <Text color="textMuted">{t("chat.list.noMessages")}</Text>
-            }
         />
     );
 }
 
+function NoConnections() {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <StateView
+            illustration={<CoupleIllustration />}
+            title={t("chat.list.emptyTitle")}
+            message={t("chat.list.emptyMessage")}
+        >
+            <Button
+                label={t("chat.list.discover")}
+                onPress={() =>
+                    navigation.navigate("Tabs", { screen: "Discover" })
+                }
+            />
+        </StateView>
+    );
+}
+
 const styles = StyleSheet.create({
-    content: { paddingHorizontal: spacing.page, paddingBottom: spacing.xl },
-    header: {
-        gap: spacing.lg,
-        paddingTop: spacing.xs,
-        paddingBottom: spacing.xs,
-    },
+    header: { gap: spacing.lg, paddingBottom: spacing.xs },
 });

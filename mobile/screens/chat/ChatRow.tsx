@@ -12,6 +12,7 @@ import { useNavigation } from "@react-navigation/native";
 import { isToday } from "date-fns/isToday";
 import { memo } from "react";
 import { View } from "react-native";
+import { hasSameChat } from "./hasSameChat";
 
 export type StartedChat = ChatSummary & { lastMessage: ChatMessage };
 
@@ -105,7 +106,7 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: StartedChat }) {
             </View>
         </Touchable>
     );
-});
+}, hasSameChat);
 
 const useStyles = createThemedStyles((colors) => ({
     row: { flexDirection: "row", alignItems: "center", gap: spacing.md },

@@ -3,10 +3,11 @@ import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { IconButton } from "@/components/IconButton/IconButton";
 import { Skeleton } from "@/components/Skeleton/Skeleton";
 import { useTranslation } from "@/localization/useTranslation";
+import { ChatMeetupCards } from "@/screens/meetups/ChatMeetupCards";
 import { selectChatOutbox } from "@/store/chat/outboxSlice";
 import { useAppSelector } from "@/store/hooks";
 import { spacing } from "@/theme";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { ChatIntro } from "./ChatIntro";
 import { DeliveryNote, MessageBubble, TimeSeparator } from "./MessageRows";
@@ -20,6 +21,8 @@ const positionOptions = {
     minIndexForVisible: 0,
     autoscrollToTopThreshold: followDistance,
 };
+
+const MeetupCards = memo(ChatMeetupCards);
 
 interface MessageListProps {
     chatId: string;
@@ -72,7 +75,7 @@ export function MessageList({ chatId, partner, messages }: MessageListProps) {
                 case "delivery":
                     return <DeliveryNote {...row} />;
                 case "meetups":
-                    return null;
+                    return <MeetupCards connectionId={chatId} />;
             }
         },
         [chatId, partner.displayName],

@@ -8,6 +8,7 @@ import { createThemedStyles, radii, spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { FlatList, View } from "react-native";
+import { hasSameChat } from "./hasSameChat";
 
 interface NewConnectionsProps {
     chats: ChatSummary[];
@@ -61,7 +62,7 @@ const NewConnection = memo(function NewConnection({
             </Text>
         </Touchable>
     );
-});
+}, hasSameChat);
 
 const useStyles = createThemedStyles((colors) => ({
     list: { marginHorizontal: -spacing.page },

@@ -83,7 +83,7 @@ test("full list", async () => {
 
     await page.context().setOffline(true);
     await page.evaluate("fakeServices.network.emit(true)");
-    await waitForText(page, "out of date");
+    await waitForText(page, "can't be reached");
     await captureScreen(page, "chats-offline");
 });
 
@@ -114,6 +114,16 @@ test("thread states", async () => {
     await chat.sendMessage(chat.lena, "Yes! I know a nice spot in Haidhausen.");
     await chat.sendMessage(chat.jonas, "Perfect. Friday works for me.");
     await page.getByLabel(/^Jonas, .*: Perfect/).waitFor();
+
+    await chat.lena.post("/meetups", {
+        id: crypto.randomUUID(),
+        connectionId: chat.chatId,
+        plan: {
+            startsAt: new Date(Date.now() + 3 * 86_400_000).toISOString(),
+            placeText: "Café Lindenblatt",
+        },
+    });
+    await waitForText(page, "Café Lindenblatt");
     await submitMessage(page, "See you there!");
     await waitForText(page, /^Sent /);
     await captureScreen(page, "chat-full");
