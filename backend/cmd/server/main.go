@@ -12,6 +12,7 @@ import (
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
 	"isara/backend/internal/app"
@@ -21,6 +22,7 @@ import (
 
 func main() {
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
+	redis.SetLogger(redisLogger{logger: logger})
 	if err := runServer(logger, env.ToMap(os.Environ())); err != nil {
 		logger.Error("server stopped", "error", err)
 		os.Exit(1)

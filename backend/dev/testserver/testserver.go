@@ -15,6 +15,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9/logging"
 	"github.com/stretchr/testify/require"
 
 	"isara/backend/dev/devdatabase"
@@ -24,6 +25,11 @@ import (
 
 // StartTime is the initial time of every test clock: a Friday, 19:00 in Munich.
 var StartTime = time.Date(2027, time.January, 15, 18, 0, 0, 0, time.UTC)
+
+func init() {
+	// go-redis would print every failed dial of the tests that run without Redis.
+	logging.Disable()
+}
 
 // Server is a running server. It delivers nothing until RunDueWork, AdvanceClock or StartBackgroundWork.
 type Server struct {

@@ -61,7 +61,7 @@ var accessMatrix = []struct {
 			"decideFriendConnection", "requestFriendConnection",
 			"listOpenMeetups", "getMeetup", "previewMeetupCancellation", "cancelMeetup", "setMeetupOutcome",
 			"armSafetyTimer", "disarmSafetyTimer", "getSharedMeetup", "acknowledgeSharedMeetup",
-"endCompanionSession",
+			"endCompanionSession",
 		},
 	},
 	{
@@ -69,7 +69,7 @@ var accessMatrix = []struct {
 		accessOutcomes{unauthenticated, admitted, admitted, admitted, banned, admitted},
 		[]string{
 			"startCompanionSession", "streamCompanionReply",
-"startVerification", "getDiscoverSettings", "deleteDiscoverPreferences",
+			"startVerification", "getDiscoverSettings", "deleteDiscoverPreferences",
 			"getOwnProfile", "saveOwnProfile", "saveProfileVisibility", "uploadPhoto", "deletePhoto", "reorderPhotos",
 			"createReport", "listOwnReports", "updateReport", "markReportOutcomesRead",
 			"listBlockedMembers", "blockMember", "unblockMember", "listPastConnections",
