@@ -24,6 +24,8 @@ const (
 var (
 	errUnsupportedFormat = apperror.New(apperror.Invalid, "photo_unsupported_format", "photo content is neither JPEG nor PNG")
 	errDamaged           = apperror.New(apperror.Invalid, "photo_damaged", "photo data is truncated or malformed")
+	// errDecodeTimeout is retryable, since an overloaded server also causes it.
+	errDecodeTimeout = apperror.New(apperror.Unavailable, "unavailable", "decode exceeded decodeTimeout %s", decodeTimeout)
 
 	// supportedFormats is narrower than what image.Decode reads: imaging also registers GIF, TIFF and BMP.
 	supportedFormats = map[string]imagemeta.ImageFormat{"jpeg": imagemeta.JPEG, "png": imagemeta.PNG}
@@ -82,6 +84,9 @@ func decodeUpright(ctx context.Context, file *os.File, format imagemeta.ImageFor
 
 	orientation := readOrientation(file, format)
 	decoded, _, err := image.Decode(readFromStart(file))
+	if ctx.Err() != nil {
+		return nil, errDecodeTimeout
+	}
 	if err != nil {
 		return nil, errDamaged
 	}

@@ -64,14 +64,14 @@ func computeExpectedView(s scenario) string {
 }
 
 func createEncounter(server *testserver.Server, s scenario, location api.Coordinates) encounter {
-	place := seed.DiscoveryOptions{Location: &location}
+	discoveryOptions := seed.DiscoveryOptions{Location: &location}
 	viewerState := seed.StateVerified
 	if s.Viewer == "trial" {
 		viewerState = seed.StateTrial
 	}
 	e := encounter{
-		viewer: server.CreateUser(seed.UserOptions{State: viewerState, DiscoveryOptions: place}),
-		member: server.CreateUser(seed.UserOptions{DiscoveryOptions: place, ProfileOptions: seed.ProfileOptions{
+		viewer: server.CreateUser(seed.UserOptions{State: viewerState, DiscoveryOptions: discoveryOptions}),
+		member: server.CreateUser(seed.UserOptions{DiscoveryOptions: discoveryOptions, ProfileOptions: seed.ProfileOptions{
 			DisplayName: approvedName, Bio: approvedBio, Interests: []string{approvedTopic}, PhotoStatuses: s.PhotoStatuses,
 		}}),
 	}
