@@ -20,8 +20,13 @@ const (
 	editedName    = "EditedName"
 )
 
-// nameOnlyPaths list members whom the viewer blocked or was connected to, by first name, so that she can report them.
-var nameOnlyPaths = []string{"/blocks", "/past-connections", "/reports", "/me/export"}
+// isNameKept reports whether a route shows the viewer's own records, which keep a first name for Report and for alarms.
+func isNameKept(s scenario, path string) bool {
+	if s.Viewer == "connection" {
+		return slices.Contains([]string{"/blocks", "/past-connections", "/meetups", "/meetups/{id}", "/timeline", "/me/export"}, path)
+	}
+	return s.Viewer == "verified" && s.Blocker == "viewer" && slices.Contains([]string{"/blocks", "/me/export"}, path)
+}
 
 type scenario struct {
 	Viewer, Account, Visibility, Edit, Blocker string
@@ -136,7 +141,7 @@ func TestVisibilityTableHoldsOnEveryRoute(t *testing.T) {
 
 		for path, body := range bodies {
 			for _, marker := range markers {
-				isAllowed := slices.Contains(allowedMarkers, marker) || (marker == approvedName && slices.Contains(nameOnlyPaths, path))
+				isAllowed := slices.Contains(allowedMarkers, marker) || (marker == approvedName && isNameKept(s, path))
 				require.False(rt, !isAllowed && strings.Contains(body, marker), "%s reveals %s, expected view %s", path, marker, expectedView)
 			}
 		}
