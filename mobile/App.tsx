@@ -4,6 +4,7 @@ import { AppNavigation } from "@/navigation/AppNavigation";
 import type { Services } from "@/services/Services";
 import { ServicesContext } from "@/services/ServicesContext";
 import { StoreProvider } from "@/store/StoreProvider";
+import { SystemThemeScope } from "@/theme/ThemeScope";
 import { useAppFonts } from "@/theme/useAppFonts";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -17,18 +18,20 @@ export function App({ services }: { services: Services }) {
             <GestureHandlerRootView>
                 <SafeAreaProvider>
                     <KeyboardProvider>
-                        <StoreProvider>
-                            <ToastProvider>
-                                <ErrorBoundary
-                                    FallbackComponent={CrashScreen}
-                                    onError={() =>
-                                        services.display.hideSplashScreen()
-                                    }
-                                >
-                                    {areFontsReady && <AppNavigation />}
-                                </ErrorBoundary>
-                            </ToastProvider>
-                        </StoreProvider>
+                        <SystemThemeScope>
+                            <StoreProvider>
+                                <ToastProvider>
+                                    <ErrorBoundary
+                                        FallbackComponent={CrashScreen}
+                                        onError={() =>
+                                            services.display.hideSplashScreen()
+                                        }
+                                    >
+                                        {areFontsReady && <AppNavigation />}
+                                    </ErrorBoundary>
+                                </ToastProvider>
+                            </StoreProvider>
+                        </SystemThemeScope>
                     </KeyboardProvider>
                 </SafeAreaProvider>
             </GestureHandlerRootView>

@@ -7,9 +7,15 @@ import {
 } from "react-native";
 import { type Colors, type PaletteName, palettes } from "./colors";
 
-const PaletteContext = createContext<PaletteName | undefined>(undefined);
+const PaletteContext = createContext<PaletteName>("light");
 
-/** Fixes the palette of a subtree. Without `palette`, it follows the system's colour scheme. */
+/** The root scope, and the app's only subscription to the system's colour scheme. */
+export function SystemThemeScope({ children }: { children: ReactNode }) {
+    const palette = useColorScheme() === "dark" ? "dark" : "light";
+    return <PaletteContext value={palette}>{children}</PaletteContext>;
+}
+
+/** Fixes the palette of a subtree. Without `palette`, it keeps the surrounding one. */
 export function ThemeScope({
     palette,
     children,
@@ -17,12 +23,16 @@ export function ThemeScope({
     palette?: PaletteName;
     children: ReactNode;
 }) {
-    return <PaletteContext value={palette}>{children}</PaletteContext>;
+    const surroundingPalette = usePaletteName();
+    return (
+        <PaletteContext value={palette ?? surroundingPalette}>
+            {children}
+        </PaletteContext>
+    );
 }
 
 export function usePaletteName(): PaletteName {
-    const systemPalette = useColorScheme() === "dark" ? "dark" : "light";
-    return useContext(PaletteContext) ?? systemPalette;
+    return useContext(PaletteContext);
 }
 
 export function useColors(): Colors {

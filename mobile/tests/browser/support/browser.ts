@@ -56,7 +56,6 @@ export function setUpBrowser({ isSeeded = false } = {}) {
 export async function openPage(url, options = {}) {
     const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
-        deviceScaleFactor: 2,
         locale: "en-GB",
         timezoneId: "Europe/Berlin",
         ...options,
