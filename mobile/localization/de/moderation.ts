@@ -17,8 +17,7 @@ export const moderation: typeof en.moderation = {
         noteLabel: "Was ist passiert? (optional)",
         noteTooLong: "Bitte schreib höchstens %{count} Zeichen.",
         saved: "Danke. Das Ergebnis findest du in den Einstellungen.",
-        discardWarning:
-            "Deine Angaben sind noch nicht gesendet. Die Meldung bleibt in jedem Fall.",
+        discardWarning: "Deine Ergänzung ist noch nicht gesendet.",
         discard: "Verwerfen",
         send: "Angaben senden",
     },

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     },
     member: {
         flexGrow: 1,
-        flexBasis: 180,
+        flexBasis: 140,
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.md,

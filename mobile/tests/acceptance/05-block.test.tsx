@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { openTab, pressControl, server } from "../support/app";
+import { pressControl, server } from "../support/app";
 import { createChat } from "../support/chat";
 import { launchIntoChat } from "../support/chatScreen";
 
@@ -10,7 +10,7 @@ test("one tap on Block removes each member from the other's list and closes the 
     await pressControl("Block");
 
     await screen.findByText("Jonas is blocked and won't be told.");
-    await openTab("Chats");
+    await pressControl("Back to chats");
     await screen.findByText("No connections yet");
     expect((await jonas.get("/chats")).items).toEqual([]);
     await expect(sendMessage(jonas, "Hello?")).rejects.toThrow("404");
