@@ -3,9 +3,16 @@ import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { createThemedStyles, fontFamilies, spacing, useColors } from "@/theme";
 import type { ComponentProps } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import {
+    TextInput,
+    type TextInputProps,
+    useWindowDimensions,
+    View,
+} from "react-native";
 
 const inputHeight = 48;
+const lineHeight = 20;
+const maxFontScale = 2;
 
 interface MessageFieldProps extends TextInputProps {
     label: string;
@@ -28,6 +35,9 @@ export function MessageField({
 }: MessageFieldProps) {
     const styles = useStyles();
     const colors = useColors();
+    // The emptied field returns to one line, whatever height the platform last measured.
+    const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+    const singleLineHeight = inputHeight + lineHeight * (fontScale - 1);
     useAnnouncement(isRefused ? note : undefined);
     return (
         <View style={styles.field}>
@@ -46,8 +56,12 @@ export function MessageField({
                     placeholder={label}
                     placeholderTextColor={colors.textMuted}
                     cursorColor={colors.primary}
-                    maxFontSizeMultiplier={2}
-                    style={[styles.input, isRefused && styles.invalidInput]}
+                    maxFontSizeMultiplier={maxFontScale}
+                    style={[
+                        styles.input,
+                        props.value === "" && { height: singleLineHeight },
+                        isRefused && styles.invalidInput,
+                    ]}
                     {...props}
                 />
                 <IconButton

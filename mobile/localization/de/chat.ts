@@ -16,18 +16,17 @@ export const chat: typeof en.chat = {
     },
     thread: {
         openProfile: "%{name}, Ausweis geprüft. Profil öffnen",
-        introTitle: "Du und %{name} seid verbunden",
+        introTitle: "Du bist mit %{name} verbunden",
         introMessage:
             "Ihr habt beide die Ausweisprüfung bestanden. Lass dir Zeit und behalte Adresse und Geld für dich.",
         ownMessageLabel: "Du, %{time}: %{text}",
         partnerMessageLabel: "%{name}, %{time}: %{text}",
         sending: "Wird gesendet …",
         sent: "Gesendet %{time}",
-        waiting: "Noch nicht gesendet. Wir versuchen es weiter.",
-        refused: "Diese Nachricht konnte nicht gesendet werden.",
+        waiting: "Noch nicht gesendet. Wir bleiben dran.",
+        refused: "Senden fehlgeschlagen.",
         discard: "Löschen",
-        offline:
-            "Keine Verbindung. Nachrichten gehen raus, sobald du wieder online bist.",
+        offline: "Keine Verbindung. Wir senden, sobald du online bist.",
         showLatest: "Neueste Nachrichten anzeigen",
         closedTitle: "Dieser Chat ist beendet",
         closedMessage:
@@ -41,16 +40,16 @@ export const chat: typeof en.chat = {
         planMeetup: "Treffen planen",
         report: "Melden",
         block: "Blockieren",
-        tooLong: "Zu lang zum Senden: %{length} von %{limit} Zeichen",
+        tooLong: "Zu lang: %{length} von %{limit} Zeichen",
         length: "%{length} von %{limit} Zeichen",
         outboxFull:
             "Zu viele Nachrichten warten noch. Sobald sie gesendet sind, geht es weiter.",
     },
     push: {
-        prompt: "Erfahre, wenn dir jemand schreibt. Namen und Texte erscheinen nie auf dem Sperrbildschirm.",
+        prompt: "Erfahre diskret, wenn dir jemand schreibt.",
         enable: "Aktivieren",
         defaultChannel: "Nachrichten und Neuigkeiten",
-        alarmChannel: "Alarme von Freund*innen",
+        alarmChannel: "Alarme von Vertrauten",
     },
 };
 

@@ -28,7 +28,7 @@ export const chat = {
         showLatest: "Show latest messages",
         closedTitle: "This chat has ended",
         closedMessage:
-            "You can no longer write to each other. If something happened, you can still report it.",
+            "You can't write to each other any more. If something happened, you can still report it to us.",
         backToChats: "Back to chats",
         pastConnections: "Past connections",
     },
@@ -44,7 +44,7 @@ export const chat = {
             "Too many messages are waiting. You can send again once they're through.",
     },
     push: {
-        prompt: "Know when someone writes. Names and texts never show on your lock screen.",
+        prompt: "Get a discreet notification when someone writes.",
         enable: "Turn on",
         defaultChannel: "Messages and updates",
         alarmChannel: "Alerts from friends",

@@ -10,7 +10,7 @@ import { spacing } from "@/theme";
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { ChatIntro } from "./ChatIntro";
-import { DeliveryNote, MessageBubble, TimeSeparator } from "./MessageRows";
+import { DeliveryNote, MessageRow, TimeSeparator } from "./MessageRows";
 import { buildThreadRows, type ThreadRow } from "./threadRows";
 import { useEarlierMessages } from "./useEarlierMessages";
 import { useMeetupsSequence } from "./useMeetupsSequence";
@@ -67,7 +67,7 @@ export function MessageList({ chatId, partner, messages }: MessageListProps) {
                     return <TimeSeparator {...row} />;
                 case "message":
                     return (
-                        <MessageBubble
+                        <MessageRow
                             {...row}
                             partnerName={partner.displayName}
                         />
@@ -103,6 +103,8 @@ export function MessageList({ chatId, partner, messages }: MessageListProps) {
                     )
                 }
                 maintainVisibleContentPosition={positionOptions}
+                // Android cannot select text in a list that clips its subviews.
+                removeClippedSubviews={false}
                 keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}

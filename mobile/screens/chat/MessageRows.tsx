@@ -1,13 +1,14 @@
 import { Button } from "@/components/Button/Button";
+import { MessageBubble } from "@/components/MessageBubble/MessageBubble";
 import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { formatDayAndTime, formatTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { messageDiscarded, messageRetried } from "@/store/chat/outboxSlice";
 import { useAppDispatch } from "@/store/hooks";
-import { createThemedStyles, spacing } from "@/theme";
+import { spacing } from "@/theme";
 import { memo } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { DeliveryStatus } from "./threadRows";
 
 export const TimeSeparator = memo(function TimeSeparator({
@@ -23,14 +24,14 @@ export const TimeSeparator = memo(function TimeSeparator({
             variant="caption"
             color="textMuted"
             isCentered
-            style={useStyles().separator}
+            style={styles.separator}
         >
             {isNewDay ? formatDayAndTime(time, locale) : formatTime(time)}
         </Text>
     );
 });
 
-interface MessageBubbleProps {
+interface MessageRowProps {
     text: string;
     time: number;
     isOwn: boolean;
@@ -38,15 +39,14 @@ interface MessageBubbleProps {
     partnerName: string;
 }
 
-export const MessageBubble = memo(function MessageBubble({
+export const MessageRow = memo(function MessageRow({
     text,
     time,
     isOwn,
     isUnsent,
     partnerName,
-}: MessageBubbleProps) {
+}: MessageRowProps) {
     const { t } = useTranslation();
-    const styles = useStyles();
     const label = t(
         isOwn
             ? "chat.thread.ownMessageLabel"
@@ -58,21 +58,12 @@ export const MessageBubble = memo(function MessageBubble({
         },
     );
     return (
-        <View
-            style={[
-                styles.bubble,
-                isOwn ? styles.ownBubble : styles.partnerBubble,
-                isUnsent && styles.unsentBubble,
-            ]}
-        >
-            <Text
-                selectable
-                aria-label={label}
-                color={isOwn && !isUnsent ? "onPrimary" : "text"}
-            >
-                {text}
-            </Text>
-        </View>
+        <MessageBubble
+            text={text}
+            label={label}
+            isOwn={isOwn}
+            isUnsent={isUnsent}
+        />
     );
 });
 
@@ -88,7 +79,6 @@ export const DeliveryNote = memo(function DeliveryNote({
     status,
 }: DeliveryNoteProps) {
     const { t } = useTranslation();
-    const styles = useStyles();
     const dispatch = useAppDispatch();
     const note = t(`chat.thread.${status}`, { time: formatTime(time) });
     const isUnsent = status === "waiting" || status === "refused";
@@ -123,35 +113,8 @@ export const DeliveryNote = memo(function DeliveryNote({
     );
 });
 
-const bubbleRadius = 20;
-const tailRadius = 6;
-
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
     separator: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
-    bubble: {
-        maxWidth: "80%",
-        marginTop: 6,
-        paddingHorizontal: 14,
-        paddingVertical: 9,
-        borderWidth: 1,
-        borderRadius: bubbleRadius,
-    },
-    partnerBubble: {
-        alignSelf: "flex-start",
-        borderBottomLeftRadius: tailRadius,
-        borderColor: colors.divider,
-        backgroundColor: colors.surface,
-    },
-    ownBubble: {
-        alignSelf: "flex-end",
-        borderBottomRightRadius: tailRadius,
-        borderColor: colors.primary,
-        backgroundColor: colors.primary,
-    },
-    unsentBubble: {
-        borderColor: colors.inputBorder,
-        backgroundColor: colors.primaryContainer,
-    },
     note: { paddingTop: spacing.xs, textAlign: "right" },
     actions: {
         flexDirection: "row",
@@ -159,4 +122,4 @@ const useStyles = createThemedStyles((colors) => ({
         justifyContent: "flex-end",
         marginRight: -14,
     },
-}));
+});
