@@ -68,7 +68,7 @@ func createHistory(t *testing.T) history {
 		h.useDiscover(p)
 		h.useSafetyTools(p, plan)
 		p.Post("/check-ins", testserver.JSON{"meetupId": h.meetupID, "code": venue.Payload}).RequireSuccess()
-		h.ExecSQL("INSERT INTO companion_sessions (id, user_id, started_at, last_active_at) VALUES ($1, $2, $3, $3)", uuid.New(), p.ID, h.Clock.Now())
+		p.Post("/companion/session", testserver.JSON{"id": uuid.New()}).RequireSuccess()
 		h.reportAndBlockThirdMember(p)
 	}
 	return h

@@ -8,14 +8,14 @@ export const account: typeof en.account = {
         wordmark: "isara",
         tagline: "Echte Menschen treffen,\nmit mehr Sicherheit.",
         idCheck: "Jedes Match ist mit Ausweis geprüft",
-        venues: "Sichere Orte in ganz München",
+        venues: "Sichere Lokale in ganz München",
         friends: "Deine Vertrauten auf Knopfdruck",
         continueWithEmail: "Weiter mit E-Mail",
         sessionExpired:
             "Du wurdest abgemeldet. Melde dich wieder an, um weiterzumachen.",
     },
     email: {
-        title: "Wie lautet deine E-Mail-Adresse?",
+        title: "Deine E-Mail",
         description:
             "Ob neu oder wieder da: Wir schicken dir einen Code zum Anmelden. Ganz ohne Passwort.",
         label: "E-Mail-Adresse",
@@ -24,7 +24,7 @@ export const account: typeof en.account = {
         privacyLink: "So schützen wir deine Daten",
     },
     code: {
-        title: "Gib deinen Code ein",
+        title: "Dein Code",
         description:
             "Wir haben sechs Ziffern an %{email} geschickt. Sie gelten 10 Minuten.",
         label: "Sechsstelliger Code",
@@ -46,7 +46,7 @@ export const account: typeof en.account = {
     },
     disclaimerStep: {
         title: "Bevor du loslegst",
-        accept: "Verstanden und einverstanden",
+        accept: "Ich stimme zu",
         rulesApply: "Auch ihnen stimmst du zu.",
     },
     underage: {
@@ -107,6 +107,7 @@ export const account: typeof en.account = {
         visibility: "Wer dich sehen kann",
         visibilityDescription:
             "Deine Wahl braucht keine Freigabe. Solange dein Ausweis nicht bestätigt ist, sieht niemand dein Profil.",
+        preferences: "Wen du siehst",
         membersSection: "Andere Mitglieder",
         aboutSection: "Über Isara",
         accountSection: "Konto und Daten",
@@ -244,7 +245,7 @@ export const account: typeof en.account = {
             text: "Ein externer Anbieter prüft ihn. Wir speichern weder Bilder noch deinen vollen Namen.",
         },
         companionPrivacy: {
-            title: "Gespräche mit Mona bleiben flüchtig",
+            title: "Kein Protokoll mit Mona",
             text: "Stimme und Kamera bleiben auf deinem Handy. Deine Worte gehen als Text an die KI; wir speichern nur Thema und Zeit.",
         },
         friendsPrivacy: {

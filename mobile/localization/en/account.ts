@@ -62,7 +62,7 @@ export const account = {
         },
         introductionTitle: "Show that you're you",
         introductionMessage:
-            "Once you're verified, you can be seen, like others and chat.",
+            "Once you're verified, others can see your profile, and you can like and chat.",
         start: {
             none: "Start ID check",
             pending: "Didn't finish? Start again",
@@ -105,6 +105,7 @@ export const account = {
         visibility: "Who can see you",
         visibilityDescription:
             "Your choice needs no review. Until your ID is verified, nobody sees your profile.",
+        preferences: "Who you see",
         membersSection: "Other members",
         aboutSection: "About Isara",
         accountSection: "Account and data",
@@ -291,7 +292,7 @@ export const account = {
 };
 
 export const accountErrors = {
-    email_invalid: "That doesn't look like an email address. Please check it.",
+    email_invalid: "That doesn't look like an email address.",
     mail_failed: "We couldn't send the email. Check the address and try again.",
     code_incorrect:
         "That code isn't right. Check the latest email and try again.",

@@ -60,6 +60,13 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
                         onPress={() => navigation.navigate("Visibility")}
                     />
                 )}
+                {isActive && (
+                    <ListRow
+                        icon="tune"
+                        title={t("account.settings.preferences")}
+                        onPress={() => navigation.navigate("DiscoverFilters")}
+                    />
+                )}
                 <LanguageRow />
             </ListCard>
             {isActive && (

@@ -29,3 +29,21 @@ test("a trial that ends on the server while the app is open locks the next tab",
 
     expect(await screen.findByText(lockedTitle)).toBeOnTheScreen();
 });
+
+test("the trial also ends by the device's clock while it is offline", async () => {
+    const user = await server.createUser({ state: "trial" });
+    const { setOnline, setForeground } = await launchApp({ user });
+    await screen.findByText("7 days left to look around");
+    setOnline(false);
+    setForeground(false);
+    const readTime = Date.now;
+    const nowSpy = jest
+        .spyOn(Date, "now")
+        .mockImplementation(() => readTime() + 7 * 24 * 3_600_000);
+
+    setForeground(true);
+    nowSpy.mockRestore();
+
+    await openTab("Discover");
+    expect(await screen.findByText(lockedTitle)).toBeOnTheScreen();
+});

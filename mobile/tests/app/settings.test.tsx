@@ -1,6 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
-import { launchApp, pressControl, server } from "../support/app";
+import {
+    launchOnSafetyTab,
+    queuedTitle,
+    sendAlarm,
+} from "../support/alarmScreen";
+import { launchApp, openTab, pressControl, server } from "../support/app";
+import { armSafetyTimer } from "../support/safetyTimer";
 
 const welcomeLabel = "Continue with email";
 
@@ -86,18 +92,7 @@ test("an offline sign-out says that it failed and offers to clear the device", a
 
 test("sign-out waits until an armed timer is confirmed", async () => {
     const user = await server.createUser();
-    const connectionId = await server.createConnection(
-        user,
-        await server.createUser(),
-    );
-    const addHours = (hourCount) =>
-        new Date(Date.now() + hourCount * 3_600_000).toISOString();
-    const meetup = await user.post("/meetups", {
-        id: crypto.randomUUID(),
-        connectionId,
-        plan: { startsAt: addHours(1), placeText: "Westpark" },
-    });
-    await user.put(`/meetups/${meetup.id}/timer`, { deadline: addHours(3) });
+    await armSafetyTimer(server, user);
     await openSettings(user);
 
     await pressControl("Sign out");
@@ -108,10 +103,28 @@ test("sign-out waits until an armed timer is confirmed", async () => {
     expect(await screen.findByText("Yes, sign out")).toBeOnTheScreen();
 });
 
+test("deletion leads to a queued alarm instead of discarding it", async () => {
+    const { setOnline } = await launchOnSafetyTab();
+    setOnline(false);
+    await sendAlarm();
+    await screen.findByText(queuedTitle);
+    await pressControl("Back");
+    await openTab("Companion");
+    await pressControl("Profile and settings");
+    await pressControl("Delete account");
+
+    await pressControl("Delete my account");
+
+    await screen.findByText("Your alarm hasn't been sent yet");
+    expect(screen.queryByText("Delete for good")).toBeNull();
+    await pressControl("Go to alarm");
+    expect(await screen.findByText(queuedTitle)).toBeOnTheScreen();
+});
+
 test("a banned member can delete her account", async () => {
     const user = await server.createUser({ state: "banned" });
     await launchApp({ user });
-    await pressControl(/^Settings/);
+    await pressControl(/^Account and data/);
     await pressControl("Delete account");
     await pressControl("Delete my account");
 

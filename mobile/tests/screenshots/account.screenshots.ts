@@ -8,6 +8,7 @@ import {
     waitForText,
 } from "../browser/support/browser";
 import { decideIdCheck } from "../support/idCheck";
+import { armSafetyTimer } from "../support/safetyTimer";
 import { captureScreen, captureWebPage } from "./capture";
 
 setUpBrowser();
@@ -153,5 +154,18 @@ test("settings", async () => {
         page,
         "Delete for good?",
         "settings-deletion-confirmation",
+    );
+});
+
+test("sign-out with an armed timer", async () => {
+    const user = await server.createUser({ displayName: "Lena" });
+    await armSafetyTimer(server, user);
+    const page = await openApp(user);
+    await pressControl(page, "Profile and settings");
+    await pressControl(page, "Sign out");
+    await captureText(
+        page,
+        "Your safety timer is running",
+        "settings-sign-out-timer",
     );
 });
