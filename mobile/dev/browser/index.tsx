@@ -1,6 +1,7 @@
 import { App } from "@/App";
 import { createFakeServices } from "@/dev/fakes/createFakeServices";
 import { registerRootComponent } from "expo";
+import { TextInput } from "react-native";
 
 declare global {
     interface Window {
@@ -25,5 +26,8 @@ document.addEventListener("visibilitychange", () =>
     services.lifecycle.emit(!document.hidden),
 );
 window.fakeServices = services;
+
+// A sheet's text input calls this on blur to track the keyboard, and react-native-web lacks it.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
 registerRootComponent(() => <App services={services} />);
