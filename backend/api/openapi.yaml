@@ -880,7 +880,7 @@ paths:
           $ref: "#/components/responses/Problem"
     post:
       operationId: createMeetup
-      summary: Plans a meetup. Repeating an ID returns the stored meetup.
+      summary: Plans a meetup. Repeating an ID updates that meetup instead of adding one.
       tags:
         - Meetups
         - Timeline

@@ -38,6 +38,8 @@ export function MeetupTasks() {
         dispatch(api.util.invalidateTags(["Meetups", "Timeline"]));
     useServerEvent("meetup", refetchMeetups);
     useServerEvent("checkin.scan", refetchMeetups);
+    // The end of an alarm removes the timer that fired it.
+    useServerEvent("alarm", refetchMeetups);
     useTimerReminders(meetups);
     return null;
 }

@@ -13,7 +13,7 @@ paths:
               schema: { type: array, items: { $ref: "#/components/schemas/Meetup" } }
     post:
       operationId: createMeetup
-      summary: Plans a meetup. Repeating an ID returns the stored meetup.
+      summary: Plans a meetup. Repeating an ID updates that meetup instead of adding one.
       tags: [Meetups, Timeline]
       x-access: verified
       requestBody:

@@ -11,16 +11,22 @@ import (
 	"isara/backend/internal/database"
 )
 
-const maxUpcomingCount = 5
+const (
+	firstVersion     = 1
+	maxUpcomingCount = 5
+)
 
-// CreateMeetup plans a meetup and confirms it for the caller. Repeating an ID changes nothing.
+// CreateMeetup plans a meetup and confirms it for the caller. Repeating an ID updates that meetup,
+// because the member may have edited her input after a lost response.
 func (s *Service) CreateMeetup(ctx context.Context, caller auth.Caller, input api.NewMeetup) (api.Meetup, error) {
 	requested, err := parsePlan(input.Plan)
 	if err != nil {
 		return api.Meetup{}, err
 	}
-	err = s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
-		isInserted, err := s.insertMeetup(ctx, tx, caller, input, requested)
+	precautions := getValue(input.Precautions)
+	var isInserted bool
+	err = s.DB.RunInTransaction(ctx, func(tx *database.Tx) (err error) {
+		isInserted, err = s.insertMeetup(ctx, tx, caller, input, requested)
 		if err != nil || !isInserted {
 			return err
 		}
@@ -31,10 +37,13 @@ func (s *Service) CreateMeetup(ctx context.Context, caller auth.Caller, input ap
 		if err := s.announcePlan(ctx, tx, input.ID, requested.startsAt, caller.ID); err != nil {
 			return err
 		}
-		return s.confirmPlan(ctx, tx, caller, row.MeetupParticipant, requested, getValue(input.Precautions))
+		return s.confirmPlan(ctx, tx, caller, row.MeetupParticipant, requested, precautions)
 	})
 	if err != nil {
 		return api.Meetup{}, err
+	}
+	if !isInserted {
+		return s.UpdateMeetup(ctx, caller, input.ID, api.MeetupUpdate{Version: firstVersion, Plan: input.Plan, Precautions: precautions})
 	}
 	return s.GetMeetup(ctx, caller, input.ID)
 }

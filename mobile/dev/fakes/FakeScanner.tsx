@@ -37,6 +37,8 @@ function FakeCamera({
     return (
         <Svg
             testID="camera"
+            width="100%"
+            height="100%"
             style={StyleSheet.absoluteFill}
             viewBox="0 0 100 100"
             preserveAspectRatio="xMidYMid slice"

@@ -1,7 +1,7 @@
 import type * as en from "../en/meetups";
 
 export const meetups: typeof en.meetups = {
-    safeVenue: "Sicherer Ort",
+    safeVenue: "Sicheres Lokal",
     privateTitle: "Nur für dich sichtbar",
     review: "Prüfen und bestätigen",
     state: {
@@ -46,7 +46,7 @@ export const meetups: typeof en.meetups = {
         checkedIn: "Ihr habt um %{time} gemeinsam eingecheckt.",
         tellFriends: "Jemandem Bescheid geben",
         editFriends: "Ändern, wer Bescheid weiß",
-        openVenue: "Mehr zu diesem Ort",
+        openVenue: "Mehr zu diesem Lokal",
         change: "Zeit oder Ort ändern",
     },
     planner: {
@@ -58,7 +58,6 @@ export const meetups: typeof en.meetups = {
         confirmAction: "Plan bestätigen",
         saved: "Dein Plan ist gespeichert.",
         who: "Mit wem triffst du dich?",
-        showMore: "Mehr anzeigen",
         noConnectionsTitle: "Noch niemand zum Treffen",
         noConnectionsMessage:
             "Wenn ihr euch gegenseitig gefallt, könnt ihr hier ein Treffen planen.",
@@ -68,10 +67,10 @@ export const meetups: typeof en.meetups = {
         when: "Wann",
         where: "Wo",
         otherPlace: "Woanders",
-        chooseVenue: "Ort auswählen",
+        chooseVenue: "Lokal auswählen",
         venueBenefit:
             "Partner-Cafés und -Bars, in denen ihr gemeinsam eincheckt",
-        venueRequired: "Wähle einen Ort oder tippe auf „Woanders“.",
+        venueRequired: "Wähle ein Lokal oder tippe auf „Woanders“.",
         place: "Ort",
         placeHint:
             "Wähle für ein erstes Treffen einen öffentlichen, belebten Ort.",
@@ -231,7 +230,7 @@ export const meetupsErrors: typeof en.meetupsErrors = {
     timer_fired:
         "Der Timer war schon abgelaufen und hat einen Alarm ausgelöst. Öffne den Alarm, um ihn zu beenden.",
     checkin_no_meetup:
-        "Du hast hier kein Treffen geplant. Plane zuerst eines an diesem Ort, dann scannt ihr beide.",
+        "Du hast hier kein Treffen geplant. Plane zuerst eines in diesem Lokal, dann scannt ihr beide.",
     checkin_no_connection:
         "Du checkst gemeinsam mit einem Kontakt ein, hast aber noch keinen.",
     checkin_rate_limited:

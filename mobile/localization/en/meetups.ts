@@ -55,7 +55,6 @@ export const meetups = {
         confirmAction: "Confirm plan",
         saved: "Your plan is saved.",
         who: "Who are you meeting?",
-        showMore: "Show more",
         noConnectionsTitle: "No one to meet yet",
         noConnectionsMessage:
             "When you and someone like each other, you can plan a meetup here.",

@@ -1,28 +1,29 @@
-import { type ChatPage, useListChatsQuery } from "@/api/generated";
+import { chatPagesApi } from "@/api/chatPages";
 import { Avatar } from "@/components/Avatar/Avatar";
 import { Button } from "@/components/Button/Button";
-import { ListCard } from "@/components/Card/Card";
 import { Header } from "@/components/Header/Header";
 import { ListRow } from "@/components/ListRow/ListRow";
 import { Page } from "@/components/Page/Page";
+import { PagedList } from "@/components/PagedList/PagedList";
 import { CoupleIllustration } from "@/components/Portrait/CoupleIllustration";
-import { QueryView } from "@/components/QueryView/QueryView";
 import { StateView } from "@/components/StateView/StateView";
 import { Text } from "@/components/Text/Text";
 import { useTranslation } from "@/localization/useTranslation";
+import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { StyleSheet } from "react-native";
 
-interface ConnectionPickerProps {
+export function ConnectionPickerPage({
+    onSelect,
+}: {
     onSelect: (connectionId: string) => void;
-}
-
-export function ConnectionPickerPage({ onSelect }: ConnectionPickerProps) {
+}) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const query = useListChatsQuery({});
+    const query = chatPagesApi.useListChatPagesInfiniteQuery();
     return (
         <Page
+            isScrollable={false}
             header={
                 <Header
                     hasBackButton
@@ -30,87 +31,50 @@ export function ConnectionPickerPage({ onSelect }: ConnectionPickerProps) {
                 />
             }
         >
-            <QueryView query={query} skeletonHeights={[72, 72, 72]}>
-                {(page) =>
-                    page.items.length > 0 ? (
-                        <>
-                            <Text variant="heading">
-                                {t("meetups.planner.who")}
-                            </Text>
-                            <ConnectionList page={page} onSelect={onSelect} />
-                        </>
-                    ) : (
-                        <StateView
-                            illustration={<CoupleIllustration />}
-                            title={t("meetups.planner.noConnectionsTitle")}
-                            message={t("meetups.planner.noConnectionsMessage")}
-                        >
-                            <Button
-                                label={t("meetups.planner.discover")}
-                                onPress={() =>
-                                    navigation.navigate(
-                                        "Tabs",
-                                        { screen: "Discover" },
-                                        { pop: true },
-                                    )
-                                }
-                            />
-                        </StateView>
-                    )
+            <PagedList
+                query={query}
+                items={query.data?.pages.flatMap(({ items }) => items) ?? []}
+                keyExtractor={({ id }) => id}
+                skeletonHeights={[72, 72, 72]}
+                ListHeaderComponent={
+                    <Text variant="heading" style={styles.heading}>
+                        {t("meetups.planner.who")}
+                    </Text>
                 }
-            </QueryView>
-        </Page>
-    );
-}
-
-function ConnectionList({
-    page,
-    onSelect,
-}: ConnectionPickerProps & { page: ChatPage }) {
-    return (
-        <>
-            <ListCard>
-                {page.items.map(({ id, partner }) => (
+                renderItem={({ item: { id, partner } }) => (
                     <ListRow
-                        key={id}
                         leading={
                             <Avatar
                                 name={partner.displayName}
                                 photoUrl={partner.photoUrl}
-                                size={48}
+                                size={56}
                             />
                         }
                         title={partner.displayName}
                         onPress={() => onSelect(id)}
                     />
-                ))}
-            </ListCard>
-            {page.nextCursor && (
-                <NextPage cursor={page.nextCursor} onSelect={onSelect} />
-            )}
-        </>
+                )}
+                emptyState={
+                    <StateView
+                        illustration={<CoupleIllustration />}
+                        title={t("meetups.planner.noConnectionsTitle")}
+                        message={t("meetups.planner.noConnectionsMessage")}
+                    >
+                        <Button
+                            label={t("meetups.planner.discover")}
+                            onPress={() =>
+                                navigation.navigate(
+                                    "Tabs",
+                                    { screen: "Discover" },
+                                    { pop: true },
+                                )
+                            }
+                        />
+                    </StateView>
+                }
+            />
+        </Page>
     );
 }
 
-function NextPage({
-    cursor,
-    onSelect,
-}: ConnectionPickerProps & { cursor: string }) {
-    const { t } = useTranslation();
-    const [isRequested, setIsRequested] = useState(false);
-    const query = useListChatsQuery({ cursor }, { skip: !isRequested });
-    if (!isRequested) {
-        return (
-            <Button
-                variant="text"
-                label={t("meetups.planner.showMore")}
-                onPress={() => setIsRequested(true)}
-            />
-        );
-    }
-    return (
-        <QueryView query={query} skeletonHeights={[72, 72]}>
-            {(page) => <ConnectionList page={page} onSelect={onSelect} />}
-        </QueryView>
-    );
-}
+const styles = StyleSheet.create({ heading: { paddingBottom: spacing.md } });

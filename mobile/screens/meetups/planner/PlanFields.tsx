@@ -18,6 +18,7 @@ import {
     maxPlaceCharacterCount,
     type PlannerValues,
     shiftDeadline,
+    translateFieldError,
 } from "./plannerForm";
 
 /** The time and place, which both members see. */
@@ -52,7 +53,7 @@ export function PlanFields() {
                 mode="dateTime"
                 value={startsAt.field.value}
                 onChange={handleStartChange}
-                error={startsAt.fieldState.error?.message}
+                error={translateFieldError(startsAt.fieldState.error, t)}
                 {...startRange}
             />
             <View style={styles.place}>
@@ -65,7 +66,6 @@ export function PlanFields() {
                         onPress={() => selectPlaceKind("venue")}
                     />
                     <Chip
-                        icon="place"
                         label={t("meetups.planner.otherPlace")}
                         isSelected={placeKind.value === "text"}
                         onPress={() => selectPlaceKind("text")}
@@ -108,7 +108,7 @@ function VenueField() {
             </ListCard>
             {fieldState.error && (
                 <Text variant="caption" color="dangerText">
-                    {fieldState.error.message}
+                    {translateFieldError(fieldState.error, t)}
                 </Text>
             )}
             {isPickerOpen && (
@@ -141,7 +141,7 @@ function PlaceTextField() {
             hint={t("meetups.planner.placeHint")}
             value={field.value}
             onChangeText={field.onChange}
-            error={fieldState.error?.message}
+            error={translateFieldError(fieldState.error, t)}
             maxCharacterCount={maxPlaceCharacterCount}
             returnKeyType="done"
         />

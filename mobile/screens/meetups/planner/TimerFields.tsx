@@ -8,7 +8,11 @@ import { useTranslation } from "@/localization/useTranslation";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { NoFriendsBanner } from "../timer/NoFriendsBanner";
 import { ReminderPermissionBanner } from "../timer/ReminderPermissionBanner";
-import { getDeadlineRange, type PlannerValues } from "./plannerForm";
+import {
+    getDeadlineRange,
+    type PlannerValues,
+    translateFieldError,
+} from "./plannerForm";
 
 /** An armed timer can only be moved here. "I'm okay" is the one control that disarms it. */
 export function TimerFields({ isArmed }: { isArmed: boolean }) {
@@ -54,7 +58,10 @@ export function TimerFields({ isArmed }: { isArmed: boolean }) {
                         mode="dateTime"
                         value={deadline.field.value}
                         onChange={deadline.field.onChange}
-                        error={deadline.fieldState.error?.message}
+                        error={translateFieldError(
+                            deadline.fieldState.error,
+                            t,
+                        )}
                         {...deadlineRange}
                     />
                     <NoFriendsBanner />

@@ -1,5 +1,5 @@
 import type { Meetup, MeetupPlan, MeetupPrecautions } from "@/api/generated";
-import type { Translate } from "@/localization/translator";
+import type { MessageKey, Translate } from "@/localization/translator";
 import { countCharacters } from "@/utils/countCharacters";
 import { addDays } from "date-fns/addDays";
 import { addHours } from "date-fns/addHours";
@@ -42,15 +42,12 @@ export function getDeadlineRange(startsAt: Date, now: number) {
 }
 
 /** `storedStartsAt` stays valid after it has passed, so a meetup under way can still be edited. */
-export function createPlannerSchema(
-    t: Translate,
-    storedStartsAt: string | undefined,
-) {
+export function createPlannerSchema(storedStartsAt: string | undefined) {
     return valuesSchema.superRefine((values, context) => {
         const refuseIf = (
             isInvalid: boolean,
             field: keyof PlannerValues,
-            message: string,
+            message: MessageKey,
         ) =>
             isInvalid &&
             context.addIssue({ code: "custom", path: [field], message });
@@ -61,28 +58,28 @@ export function createPlannerSchema(
         refuseIf(
             isStartChanged && startsAt < startRange.minimumDate,
             "startsAt",
-            t("errors.meetup_time_past"),
+            "errors.meetup_time_past",
         );
         refuseIf(
             startsAt > startRange.maximumDate,
             "startsAt",
-            t("errors.meetup_time_far"),
+            "errors.meetup_time_far",
         );
         refuseIf(
             placeKind === "venue" && !values.venueId,
             "venueId",
-            t("meetups.planner.venueRequired"),
+            "meetups.planner.venueRequired",
         );
         if (placeKind === "text") {
             refuseIf(
                 !values.placeText.trim(),
                 "placeText",
-                t("errors.meetup_place_required"),
+                "errors.meetup_place_required",
             );
             refuseIf(
                 countCharacters(values.placeText) > maxPlaceCharacterCount,
                 "placeText",
-                t("errors.text_too_long"),
+                "errors.text_too_long",
             );
         }
         if (values.hasTimer) {
@@ -90,20 +87,28 @@ export function createPlannerSchema(
             refuseIf(
                 timerDeadline <= startsAt,
                 "timerDeadline",
-                t("errors.timer_before_start"),
+                "errors.timer_before_start",
             );
             refuseIf(
                 timerDeadline <= deadlineRange.minimumDate,
                 "timerDeadline",
-                t("errors.timer_deadline_past"),
+                "errors.timer_deadline_past",
             );
             refuseIf(
                 timerDeadline > deadlineRange.maximumDate,
                 "timerDeadline",
-                t("errors.timer_deadline_far"),
+                "errors.timer_deadline_far",
             );
         }
     });
+}
+
+/** The messages of the planner's schema are catalogue keys. */
+export function translateFieldError(
+    error: { message?: string } | undefined,
+    t: Translate,
+): string | undefined {
+    return error && t(error.message as MessageKey);
 }
 
 export function getInitialValues(

@@ -3,7 +3,6 @@ import {
     useCreateMeetupMutation,
     useUpdateMeetupMutation,
 } from "@/api/generated";
-import { useTranslation } from "@/localization/useTranslation";
 import { useTrustedFriends } from "@/screens/friends/useTrustedFriends";
 import { useServices } from "@/services/ServicesContext";
 import { zodResolver } from "@hookform/resolvers/zod";
@@ -29,7 +28,6 @@ export function usePlannerForm({
     meetup,
     initialVenueId,
 }: PlannerOptions) {
-    const { t } = useTranslation();
     const { generateId } = useServices();
     const { reachableFriends } = useTrustedFriends();
     const [newMeetupId] = useState(generateId);
@@ -41,7 +39,7 @@ export function usePlannerForm({
     const [updateMeetup, update] = useUpdateMeetupMutation();
     const form = useForm<PlannerValues>({
         defaultValues,
-        resolver: zodResolver(createPlannerSchema(t, meetup?.startsAt)),
+        resolver: zodResolver(createPlannerSchema(meetup?.startsAt)),
     });
 
     async function saveValues(values: PlannerValues) {

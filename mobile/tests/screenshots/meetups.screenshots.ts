@@ -1,0 +1,204 @@
+import {
+    openApp,
+    openTab,
+    pressControl,
+    server,
+    setUpBrowser,
+    waitForText,
+} from "../browser/support/browser";
+import {
+    createMeetupFixture,
+    friendPhone,
+    getTimeInMinutes,
+} from "../support/meetup";
+import { captureScreen } from "./capture";
+
+setUpBrowser();
+
+async function openChat(user) {
+    const page = await openApp(user);
+    await openTab(page, "Chats");
+    await pressControl(page, /^Jonas, /);
+    return page;
+}
+
+async function captureWithText(page, text, stateName) {
+    await waitForText(page, text);
+    await captureScreen(page, stateName);
+}
+
+/** Scrolls the text to the top, where it stays visible at every width. */
+async function captureFromText(page, text, stateName) {
+    await page
+        .getByText(text, { exact: true })
+        .last()
+        .evaluate((element) => element.scrollIntoView());
+    await captureScreen(page, stateName);
+}
+
+function emitPayload(page, payload) {
+    return page.evaluate(
+        (code) => window.fakeServices.scanner.payloads.emit(code),
+        payload,
+    );
+}
+
+function tapPush(page, data) {
+    return page.evaluate((tap) => window.fakeServices.push.taps.emit(tap), {
+        id: crypto.randomUUID(),
+        data,
+    });
+}
+
+test("planner", async () => {
+    const { lena } = await createMeetupFixture(server);
+    await lena.post("/trusted-friends", {
+        name: "Deniz",
+        phone: "+4915187654321",
+    });
+    await server.post("/dev/venues/fictional");
+    const page = await openChat(lena);
+    await pressControl(page, "Plan meetup");
+    await captureWithText(page, "Deniz", "planner-empty");
+    await pressControl(page, "Somewhere else", "checkbox");
+    await pressControl(page, "Save meetup");
+    await captureWithText(page, "Say where you're meeting.", "planner-invalid");
+    await pressControl(page, "Safe venue", "checkbox");
+    await pressControl(page, /^Choose a venue/);
+    await captureWithText(page, "Café Lindenblatt", "planner-venues");
+    await pressControl(page, /^Café Lindenblatt/, "radio");
+    await pressControl(page, "Anna", "checkbox");
+    await pressControl(page, "Deniz", "checkbox");
+    await pressControl(page, /^Include the name/, "checkbox");
+    await pressControl(page, /^Alert my friends/, "checkbox");
+    await waitForText(page, "With: Jonas");
+    await captureFromText(page, "Tell your friends", "planner-preview");
+    await page.route("**/meetups", (route) => route.abort());
+    await pressControl(page, "Save meetup");
+    await waitForText(page, "The timer isn't confirmed");
+    await captureFromText(page, "Safety timer", "planner-offline");
+    await page.unroute("**/meetups");
+    await pressControl(page, "Save meetup");
+    await captureWithText(page, "2 friends have your plan", "meetup-card");
+});
+
+test("planner from a venue", async () => {
+    const { lena } = await createMeetupFixture(server);
+    const members = [
+        [lena, "Who are you meeting?", "planner-connections"],
+        [
+            await server.createUser(),
+            "No one to meet yet",
+            "planner-no-connections",
+        ],
+    ];
+    for (const [member, text, stateName] of members) {
+        const page = await openApp(member);
+        await openTab(page, "Venues");
+        await pressControl(page, /^Café Lindenblatt, /);
+        await pressControl(page, "Plan meetup here");
+        await captureWithText(page, text, stateName);
+    }
+});
+
+test("detail and timer", async () => {
+    const { lena, jonas, friend, planMeetup, moveMeetup } =
+        await createMeetupFixture(server);
+    const meetup = await planMeetup(
+        { notifiedFriendIds: [friend.id] },
+        { startsAt: getTimeInMinutes(-10) },
+    );
+    const page = await openChat(lena);
+    await pressControl(page, /^Meetup planned, /);
+    await captureWithText(page, "Plan sent", "meetup-detail");
+    await pressControl(page, "Cancel meetup");
+    await captureWithText(page, "this plan is cancelled", "meetup-cancel");
+    await pressControl(page, "Keep meetup");
+    await pressControl(page, /^Set a safety timer/);
+    await captureWithText(page, "Set timer for", "timer-arm");
+    await pressControl(page, /^Set timer for/);
+    await waitForText(page, "Confirm by");
+    await moveMeetup(meetup, "Picnic in the Englischer Garten");
+    await waitForText(page, "The plan has changed");
+    await captureFromText(page, /^Safety timer · /, "meetup-changed");
+    await page.route("**/timer", (route) => route.abort());
+    await pressControl(page, "I'm okay");
+    await captureWithText(page, "Not confirmed", "timer-offline");
+    await jonas.put(`/blocks/${lena.id}`);
+    await server.advanceClock(5 * 3600);
+    await waitForText(page, "Ran out at");
+    await captureWithText(page, "Confirm cancellation", "timer-fired");
+});
+
+test("check-in and outcome", async () => {
+    const { lena, jonas, planMeetup, getVenueCode, scanCode } =
+        await createMeetupFixture(server);
+    await planMeetup();
+    const page = await openChat(lena);
+    await page.evaluate("fakeServices.scanner.permission = 'blocked'");
+    await pressControl(page, "Check in");
+    await captureWithText(page, "The camera is off", "checkin-denied");
+    await pressControl(page, "Type the code");
+    await page.getByLabel("Six-digit code").fill("482913");
+    await pressControl(page, "Send code");
+    await page.getByText("changes every minute").waitFor({ state: "detached" });
+    await captureScreen(page, "checkin-typed");
+    await pressControl(page, "Close");
+    await page.evaluate(
+        "fakeServices.scanner.permission = 'granted'; fakeServices.lifecycle.emit(true)",
+    );
+    await captureWithText(page, "Scan the venue's code", "checkin-scanner");
+    await emitPayload(
+        page,
+        (await server.post("/dev/venues", { name: "Other Bar" })).payload,
+    );
+    await page
+        .getByText("You'll find it at the bar")
+        .waitFor({ state: "detached" });
+    await captureScreen(page, "checkin-refused");
+    await emitPayload(page, (await getVenueCode()).payload);
+    await waitForText(page, "Waiting for Jonas");
+    await server.advanceClock(150);
+    await captureWithText(page, "8 minutes left", "checkin-waiting");
+    await server.advanceClock(600);
+    await captureWithText(page, "The check-in expired", "checkin-expired");
+    await pressControl(page, "Scan again");
+    await scanCode(jonas);
+    await waitForText(page, "has already scanned");
+    await emitPayload(page, (await getVenueCode()).payload);
+    await captureWithText(page, "You're both checked in", "checkin-complete");
+    await pressControl(page, "Done");
+    await pressControl(page, "How did it go?");
+    await captureWithText(page, "Anything on your mind?", "outcome-question");
+    await pressControl(page, "I felt uncomfortable", "radio");
+    await captureWithText(page, "not your fault", "outcome-uncomfortable");
+});
+
+test("opened from a push", async () => {
+    const { lena, friend, planMeetup } = await createMeetupFixture(server);
+    const anna = await server.createUser({ displayName: "Anna" });
+    await server.advanceClock(0);
+    const [introduction] = await server.listMessagesTo(friendPhone);
+    await anna.post("/friend-connections", {
+        token: /http\S+\/(\S+)/.exec(introduction.text)[1],
+    });
+    await lena.put(`/trusted-friends/${friend.id}/connection`, {
+        isConfirmed: true,
+    });
+    await anna.put("/me/push-token", { platform: "ios", token: "anna-device" });
+    const meetup = await planMeetup({
+        notifiedFriendIds: [friend.id],
+        sharesPartnerName: true,
+    });
+    await server.advanceClock(0);
+    const { data } = (await server.listMessagesTo("anna-device")).at(-1);
+    const page = await openApp(anna);
+    await openTab(page, "Safety");
+    await tapPush(page, data);
+    await captureWithText(page, "shared a plan with you", "meetup-shared");
+
+    await page.route("**/meetups/*", () => {});
+    await tapPush(page, { type: "meetup", resourceId: meetup.id });
+    await captureScreen(page, "meetup-loading");
+    await captureWithText(page, "No connection", "meetup-error");
+});
