@@ -1,13 +1,13 @@
 import type * as en from "../en/discover";
 
 export const discover: typeof en.discover = {
-    like: "Gefällt mir",
+    like: "Liken",
     pass: "Weiter",
     report: "Melden",
     block: "Blockieren",
     undoPass: "Letztes Profil zurückholen",
     filters: "Filter",
-    verifyToLike: "Ausweis prüfen, um „Gefällt mir“ zu senden",
+    verifyToLike: "Ausweis prüfen, um zu liken",
     idVerified: "Ausweis geprüft",
     distanceBand: "Unter %{distanceKm} km",
     previewTitle: "%{age} Jahre",
@@ -31,7 +31,7 @@ export const discover: typeof en.discover = {
     unavailableMessage: "Es kann im Moment nicht angezeigt werden.",
     goBack: "Zurückgehen",
     failed: {
-        like: "Dein „Gefällt mir“ wurde nicht gesendet. %{reason}",
+        like: "Dein Like wurde nicht gesendet. %{reason}",
         pass: "Deine Auswahl wurde nicht gespeichert. %{reason}",
     },
     distance: {

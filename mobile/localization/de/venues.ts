@@ -37,7 +37,7 @@ export const venues: typeof en.venues = {
     },
     planMeetup: "Treffen hier planen",
     checkIn: "Einchecken",
-    verifyToPlan: "Zum Planen Ausweis prüfen",
+    verifyToPlan: "Erst Ausweis prüfen",
     safeWord: {
         title: "Codewort",
         badge: "Codewort möglich",

@@ -29,17 +29,27 @@ export function CardPhoto({ card }: { card: DiscoverCard }) {
         : t("discover.previewTitle", { age: preview?.age ?? "" });
     const distance = t("discover.distanceBand", { distanceKm: distanceBandKm });
     const caption = (
-        <View style={styles.captionText}>
-            <Text variant="title" color="onScrim" numberOfLines={2}>
-                {title}
-            </Text>
+        <>
+            <View style={styles.titleRow}>
+                <Text
+                    variant="title"
+                    color="onScrim"
+                    numberOfLines={2}
+                    style={styles.title}
+                >
+                    {title}
+                </Text>
+                {profile && (
+                    <Icon name="expand-circle-down" size={28} color="onScrim" />
+                )}
+            </View>
             <ChipGroup>
                 <Badge icon="verified" label={t("discover.idVerified")} />
                 <Text variant="label" color="onScrim">
                     {distance}
                 </Text>
             </ChipGroup>
-        </View>
+        </>
     );
     return (
         <View style={styles.photo}>
@@ -70,11 +80,6 @@ export function CardPhoto({ card }: { card: DiscoverCard }) {
                         }
                     >
                         {caption}
-                        <Icon
-                            name="expand-circle-down"
-                            size={30}
-                            color="onScrim"
-                        />
                     </Touchable>
                 ) : (
                     <View style={styles.caption}>{caption}</View>
@@ -93,13 +98,12 @@ const styles = StyleSheet.create({
         padding: spacing.md,
         paddingBottom: 0,
     },
-    fade: { height: 56, pointerEvents: "none" },
+    fade: { height: 40, pointerEvents: "none" },
     caption: {
-        flexDirection: "row",
-        alignItems: "center",
-        gap: spacing.sm,
+        gap: spacing.xs,
         paddingHorizontal: spacing.lg,
         paddingBottom: 14,
     },
-    captionText: { flex: 1, gap: spacing.xs },
+    titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+    title: { flex: 1 },
 });

@@ -58,7 +58,6 @@ const useStyles = createThemedStyles((colors) => ({
     field: {
         flexDirection: "row",
         alignItems: "center",
-        gap: spacing.sm,
         paddingLeft: 14,
         borderRadius: radii.pill,
         borderWidth: 1,
@@ -68,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     input: {
         flex: 1,
         minWidth: 0,
+        paddingHorizontal: spacing.sm,
         minHeight: sizes.touchTarget,
         color: colors.text,
         fontFamily: fontFamilies.regular,

@@ -35,12 +35,12 @@ CROSS JOIN LATERAL (
         AND members.gender_bit & @shown_gender_bits::integer <> 0
         AND members.shown_gender_bits & @viewer_gender_bit::integer <> 0
         AND members.min_age <= (SELECT @viewer_age::integer) AND members.max_age >= (SELECT @viewer_age::integer)
-        AND members.user_id <> @viewer_id::uuid
+        AND members.user_id <> (SELECT @viewer_id::uuid)
         AND members.user_id NOT IN (
-            SELECT passes.to_id FROM passes WHERE passes.from_id = @viewer_id::uuid
-            UNION ALL SELECT likes.to_id FROM likes WHERE likes.from_id = @viewer_id::uuid
-            UNION ALL SELECT blocks.blocked_id FROM blocks WHERE blocks.blocker_id = @viewer_id::uuid
-            UNION ALL SELECT blocks.blocker_id FROM blocks WHERE blocks.blocked_id = @viewer_id::uuid)
+            SELECT passes.to_id FROM passes WHERE passes.from_id = (SELECT @viewer_id::uuid)
+            UNION ALL SELECT likes.to_id FROM likes WHERE likes.from_id = (SELECT @viewer_id::uuid)
+            UNION ALL SELECT blocks.blocked_id FROM blocks WHERE blocks.blocker_id = (SELECT @viewer_id::uuid)
+            UNION ALL SELECT blocks.blocker_id FROM blocks WHERE blocks.blocked_id = (SELECT @viewer_id::uuid))
     ORDER BY members.user_id
     LIMIT (SELECT @row_limit::integer)
 ) candidates
