@@ -216,6 +216,7 @@ paths:
       tags:
         - Alarms
         - Timeline
+        - Meetups
       x-access: session
       x-alarm-path: true
       parameters:

@@ -5,9 +5,9 @@ export const addTagTypes = [
     "Alerts",
     "Timeline",
     "AlarmLocation",
+    "Meetups",
     "Chats",
     "ChatList",
-    "Meetups",
     "Discover",
     "Profile",
     "Friends",
@@ -123,7 +123,7 @@ const injectedRtkApi = api
                     url: `/alarms/${encodeURIComponent(String(queryArg.id))}/end`,
                     method: "POST",
                 }),
-                invalidatesTags: ["Alarms", "Timeline"],
+                invalidatesTags: ["Alarms", "Timeline", "Meetups"],
             }),
             getAlert: build.query<GetAlertApiResponse, GetAlertApiArg>({
                 query: (queryArg) => ({

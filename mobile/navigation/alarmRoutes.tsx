@@ -26,16 +26,40 @@ export function renderAlarmScreens(stage: AccountStage) {
         <>
             <Stack.Group screenOptions={{ animation: "fade" }}>
                 <Stack.Screen name="Emergency" component={EmergencyScreen} />
-                <Stack.Screen name="AlarmStatus" component={AlarmStatusScreen} options={{ gestureEnabled: false }} />
+                <Stack.Screen
+                    name="AlarmStatus"
+                    component={AlarmStatusScreen}
+                    options={{ gestureEnabled: false }}
+                />
             </Stack.Group>
-            <Stack.Screen name="Alert" component={AlertScreen} getId={({ params }) => params.alertId} />
-            <Stack.Screen name="ConnectFriend" component={ConnectFriendScreen} getId={({ params }) => params.token} />
+            <Stack.Screen
+                name="Alert"
+                component={AlertScreen}
+                getId={({ params }) => params.alertId}
+            />
+            <Stack.Screen
+                name="ConnectFriend"
+                component={ConnectFriendScreen}
+                getId={({ params }) => params.token}
+            />
             {stage !== "signedOut" && (
                 <>
-                    <Stack.Screen name="AlarmDetail" component={AlarmDetailScreen} />
-                    <Stack.Screen name="TrustedFriends" component={TrustedFriendsScreen} />
-                    <Stack.Screen name="ContactList" component={ContactListScreen} />
-                    <Stack.Screen name="AddFriend" component={AddFriendScreen} />
+                    <Stack.Screen
+                        name="AlarmDetail"
+                        component={AlarmDetailScreen}
+                    />
+                    <Stack.Screen
+                        name="TrustedFriends"
+                        component={TrustedFriendsScreen}
+                    />
+                    <Stack.Screen
+                        name="ContactList"
+                        component={ContactListScreen}
+                    />
+                    <Stack.Screen
+                        name="AddFriend"
+                        component={AddFriendScreen}
+                    />
                 </>
             )}
         </>

@@ -1,6 +1,6 @@
+import { api, type TrustedFriend } from "@/api/generated";
 import type { Position } from "@/services/location/LocationService";
 import type { PermissionResult } from "@/services/types";
-import { api, type TrustedFriend } from "@/api/generated";
 import {
     combineReducers,
     createSlice,
@@ -44,7 +44,11 @@ interface QueueState extends z.infer<typeof queueSchema> {
 }
 
 const maxStoredCount = 10;
-const emptyQueue: QueueState = { alarms: [], withdrawnIds: [], locationPermission: null };
+const emptyQueue: QueueState = {
+    alarms: [],
+    withdrawnIds: [],
+    locationPermission: null,
+};
 
 function removeAlarm(state: QueueState, id: string): void {
     state.alarms = state.alarms.filter((alarm) => alarm.id !== id);
@@ -57,9 +61,17 @@ const queueSlice = createSlice({
     reducers: {
         alarmTriggered(
             state,
-            { payload }: PayloadAction<Pick<DeviceAlarm, "id" | "isTest" | "triggeredAt">>,
+            {
+                payload,
+            }: PayloadAction<
+                Pick<DeviceAlarm, "id" | "isTest" | "triggeredAt">
+            >,
         ) {
-            state.alarms.unshift({ ...payload, phase: "countdown", position: null });
+            state.alarms.unshift({
+                ...payload,
+                phase: "countdown",
+                position: null,
+            });
             state.alarms.splice(maxStoredCount);
             // The new alarm can merge into a withdrawn one, and a late end request would then end both.
             state.withdrawnIds = [];
@@ -87,32 +99,49 @@ const queueSlice = createSlice({
             if (alarm?.id === payload.requestId) {
                 state.alarms.shift();
                 removeAlarm(state, payload.alarmId);
-                state.alarms.unshift({ ...alarm, id: payload.alarmId, phase: "sent" });
+                state.alarms.unshift({
+                    ...alarm,
+                    id: payload.alarmId,
+                    phase: "sent",
+                });
             }
         },
         positionMeasured({ alarms: [alarm] }, action: PayloadAction<Position>) {
-            if (alarm && action.payload.measuredAt >= (alarm.position?.measuredAt ?? 0)) {
+            if (
+                alarm &&
+                action.payload.measuredAt >= (alarm.position?.measuredAt ?? 0)
+            ) {
                 alarm.position = action.payload;
             }
         },
         alarmWithdrawn(state, { payload: id }: PayloadAction<string>) {
             removeAlarm(state, id);
-            state.withdrawnIds = [id, ...state.withdrawnIds].slice(0, maxStoredCount);
+            state.withdrawnIds = [id, ...state.withdrawnIds].slice(
+                0,
+                maxStoredCount,
+            );
         },
         /** The server has confirmed that the alarm is not open. */
-        alarmClosed: (state, action: PayloadAction<string>) => removeAlarm(state, action.payload),
-        locationPermissionChecked(state, action: PayloadAction<PermissionResult>) {
+        alarmClosed: (state, action: PayloadAction<string>) =>
+            removeAlarm(state, action.payload),
+        locationPermissionChecked(
+            state,
+            action: PayloadAction<PermissionResult>,
+        ) {
             state.locationPermission = action.payload;
         },
     },
     extraReducers: (builder) =>
         builder
             .addCase(accountDataCleared, () => emptyQueue)
-            .addMatcher(api.endpoints.getAlarm.matchFulfilled, (state, { payload }) => {
-                if (payload.state === "resolved" || payload.isExpired) {
-                    removeAlarm(state, payload.id);
-                }
-            }),
+            .addMatcher(
+                api.endpoints.getAlarm.matchFulfilled,
+                (state, { payload }) => {
+                    if (payload.state === "resolved" || payload.isExpired) {
+                        removeAlarm(state, payload.id);
+                    }
+                },
+            ),
 });
 
 const friendSchema = z.object({

@@ -30,7 +30,13 @@ export const triggerAlarm =
             }
             dispatch(alarmWithdrawn(previous.id));
         }
-        dispatch(alarmTriggered({ id: generateId(), isTest, triggeredAt: Date.now() }));
+        dispatch(
+            alarmTriggered({
+                id: generateId(),
+                isTest,
+                triggeredAt: Date.now(),
+            }),
+        );
     };
 
 /** Makes one attempt with the best position known so far. No error removes the alarm from the queue. */
@@ -68,7 +74,10 @@ export const uploadAlarmPosition =
     (uploadedMeasuredAt: number): AppThunk<Promise<number>> =>
     async (dispatch, getState) => {
         const alarm = selectDeviceAlarm(getState());
-        if (!alarm?.position || alarm.position.measuredAt <= uploadedMeasuredAt) {
+        if (
+            !alarm?.position ||
+            alarm.position.measuredAt <= uploadedMeasuredAt
+        ) {
             return uploadedMeasuredAt;
         }
         const alarmLocationUpdate = {
@@ -76,7 +85,10 @@ export const uploadAlarmPosition =
             location: toLocationInput(alarm.position),
         };
         const { error } = await dispatch(
-            api.endpoints.updateAlarmLocation.initiate({ id: alarm.id, alarmLocationUpdate }, untracked),
+            api.endpoints.updateAlarmLocation.initiate(
+                { id: alarm.id, alarmLocationUpdate },
+                untracked,
+            ),
         );
         if (isPermanentError(error)) {
             // Reading the alarm closes it on this device if it has ended.
@@ -89,7 +101,9 @@ export const uploadAlarmPosition =
 export const endWithdrawnAlarm =
     (id: string): AppThunk<Promise<void>> =>
     async (dispatch) => {
-        const { error } = await dispatch(api.endpoints.endAlarm.initiate({ id }, untracked));
+        const { error } = await dispatch(
+            api.endpoints.endAlarm.initiate({ id }, untracked),
+        );
         if (!error || isPermanentError(error)) {
             dispatch(alarmClosed(id));
         }

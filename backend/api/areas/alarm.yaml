@@ -60,7 +60,7 @@ paths:
     post:
       operationId: endAlarm
       summary: Cancels the unsent alerts, and tells the friends who were alerted. id may be the ID of a merged request.
-      tags: [Alarms, Timeline]
+      tags: [Alarms, Timeline, Meetups]
       x-access: session
       x-alarm-path: true
       parameters: [{ $ref: "#/components/parameters/ID" }]

@@ -1,4 +1,7 @@
-import type { ContactNumber, ContactService } from "@/services/contacts/ContactService";
+import type {
+    ContactNumber,
+    ContactService,
+} from "@/services/contacts/ContactService";
 import type { PermissionResult } from "@/services/types";
 
 export class FakeContacts implements ContactService {

@@ -17,28 +17,56 @@ export function AlarmDetailScreen({ route }: ScreenProps<"AlarmDetail">) {
     const query = useGetAlarmQuery({ id: route.params.alarmId });
     return (
         <Page
-            header={<Header title={t(`alarm.kinds.${query.data?.kind ?? "manual"}`)} hasBackButton />}
-            footer={query.data?.state === "sent" && <EndAlarmButton alarmId={query.data.id} />}
+            header={
+                <Header
+                    title={t(`alarm.kinds.${query.data?.kind ?? "manual"}`)}
+                    hasBackButton
+                />
+            }
+            footer={
+                query.data?.state === "sent" && (
+                    <EndAlarmButton alarmId={query.data.id} />
+                )
+            }
             onRefresh={query.refetch}
         >
             <QueryView query={query} skeletonHeights={[72, 136, 160]}>
                 {({ triggeredAt, resolvedAt, recipients, location }) => (
                     <>
-                        <Text variant="title">{formatDayAndTime(triggeredAt, locale)}</Text>
+                        <Text variant="title">
+                            {formatDayAndTime(triggeredAt, locale)}
+                        </Text>
                         {resolvedAt ? (
-                            <Badge icon="check" label={t("alarm.detail.ended", { time: formatDayAndTime(resolvedAt, locale) })} />
+                            <Badge
+                                icon="check"
+                                label={t("alarm.detail.ended", {
+                                    time: formatDayAndTime(resolvedAt, locale),
+                                })}
+                            />
                         ) : (
-                            <Badge tone="danger" icon="notifications-active" label={t("alarm.detail.open")} />
+                            <Badge
+                                tone="danger"
+                                icon="notifications-active"
+                                label={t("alarm.detail.open")}
+                            />
                         )}
                         <Section
                             title={t("alarm.friends.title")}
-                            description={recipients.length === 0 ? t("alarm.status.nobodyAlerted") : undefined}
+                            description={
+                                recipients.length === 0
+                                    ? t("alarm.status.nobodyAlerted")
+                                    : undefined
+                            }
                         >
                             <RecipientList recipients={recipients} />
                         </Section>
                         <LocationCard
                             location={location}
-                            caption={t(location ? "alarm.detail.retention" : "alarm.detail.noLocation")}
+                            caption={t(
+                                location
+                                    ? "alarm.detail.retention"
+                                    : "alarm.detail.noLocation",
+                            )}
                         />
                     </>
                 )}

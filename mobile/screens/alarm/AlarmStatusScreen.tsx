@@ -28,8 +28,16 @@ export function AlarmStatusScreen() {
         return <SentAlarmPage key={ownAlarm.id} {...ownAlarm} />;
     }
     return (
-        <Page palette="dark" header={<Header hasBackButton />} footer={<Call112Button />}>
-            <StateView icon="notifications-off" title={t("alarm.none.title")} message={t("alarm.none.message")} />
+        <Page
+            palette="dark"
+            header={<Header hasBackButton />}
+            footer={<Call112Button />}
+        >
+            <StateView
+                icon="notifications-off"
+                title={t("alarm.none.title")}
+                message={t("alarm.none.message")}
+            />
         </Page>
     );
 }

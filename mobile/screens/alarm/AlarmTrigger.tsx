@@ -4,6 +4,7 @@ import { formatList } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { useTrustedFriends } from "@/screens/friends/useTrustedFriends";
 import { selectIsSignedIn } from "@/store/accountSlice";
+import { selectLocationPermission } from "@/store/alarmSlice";
 import { useAppSelector } from "@/store/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { HoldButton } from "./HoldButton";
@@ -17,8 +18,19 @@ export function AlarmTrigger() {
     const triggerAlarm = useTriggerAlarm();
     const isSignedIn = useAppSelector(selectIsSignedIn);
     const { reachableFriends, isLoaded } = useTrustedFriends();
-    const names = formatList(reachableFriends.map(({ name }) => name), locale);
-    const addAction = { label: t("alarm.hold.addFriend"), onPress: () => navigation.navigate("TrustedFriends") };
+    const names = formatList(
+        reachableFriends.map(({ name }) => name),
+        locale,
+    );
+    const permission = useAppSelector(selectLocationPermission) ?? "granted";
+    const recipientsKey =
+        permission === "granted"
+            ? "alarm.hold.recipients"
+            : "alarm.hold.recipientsWithoutLocation";
+    const addAction = {
+        label: t("alarm.hold.addFriend"),
+        onPress: () => navigation.navigate("TrustedFriends"),
+    };
     return (
         <>
             <HoldButton onComplete={() => triggerAlarm({ isTest: false })} />
@@ -31,7 +43,9 @@ export function AlarmTrigger() {
                 />
             ) : (
                 <Text variant="label" isCentered>
-                    {isLoaded ? t("alarm.hold.recipients", { names }) : t("alarm.hold.unknownRecipients")}
+                    {isLoaded
+                        ? t(recipientsKey, { names })
+                        : t("alarm.hold.unknownRecipients")}
                 </Text>
             )}
             <LocationPermissionBanner />

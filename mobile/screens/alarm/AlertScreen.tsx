@@ -21,16 +21,28 @@ export function AlertScreen({ route }: ScreenProps<"Alert">) {
     const { t, locale } = useTranslation();
     const query = useGetAlertQuery(
         { id: route.params.alertId },
-        { pollingInterval: useIsFocused() ? pollingIntervalMs : 0, skipPollingIfUnfocused: true },
+        {
+            pollingInterval: useIsFocused() ? pollingIntervalMs : 0,
+            skipPollingIfUnfocused: true,
+        },
     );
-    const isExpired = ["alert_expired", "not_found"].includes(getErrorCode(query.error));
+    const isExpired = ["alert_expired", "not_found"].includes(
+        getErrorCode(query.error),
+    );
     return (
         <Page
             palette="dark"
             header={
                 <Header
                     hasBackButton
-                    leading={query.data?.kind === "test" && <Badge tone="warning" label={t("alarm.kinds.test")} />}
+                    leading={
+                        query.data?.kind === "test" && (
+                            <Badge
+                                tone="warning"
+                                label={t("alarm.kinds.test")}
+                            />
+                        )
+                    }
                 />
             }
             footer={
@@ -43,22 +55,37 @@ export function AlertScreen({ route }: ScreenProps<"Alert">) {
             }
         >
             {isExpired ? (
-                <StateView icon="link-off" title={t("alarm.alert.expiredTitle")} message={t("errors.alert_expired")} />
+                <StateView
+                    icon="link-off"
+                    title={t("alarm.alert.expiredTitle")}
+                    message={t("errors.alert_expired")}
+                />
             ) : (
                 <QueryView query={query} skeletonHeights={[88, 52, 168]}>
                     {(alert) =>
                         alert.resolvedAt ? (
                             <StateView
                                 icon="notifications-off"
-                                title={t("alarm.alert.endedTitle", { name: alert.senderName })}
+                                title={t("alarm.alert.endedTitle", {
+                                    name: alert.senderName,
+                                })}
                                 message={t("alarm.alert.endedMessage", {
                                     name: alert.senderName,
-                                    time: formatDayAndTime(alert.resolvedAt, locale),
+                                    time: formatDayAndTime(
+                                        alert.resolvedAt,
+                                        locale,
+                                    ),
                                 })}
                             />
                         ) : (
                             <>
-                                {query.error && <Banner tone="warning" icon="cloud-off" message={t("alarm.status.outdated")} />}
+                                {query.error && (
+                                    <Banner
+                                        tone="warning"
+                                        icon="cloud-off"
+                                        message={t("alarm.status.outdated")}
+                                    />
+                                )}
                                 <OpenAlertView alert={alert} />
                             </>
                         )

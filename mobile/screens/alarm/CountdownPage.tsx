@@ -10,7 +10,11 @@ import { useTranslation } from "@/localization/useTranslation";
 import { useGoBack } from "@/navigation/useGoBack";
 import { useTrustedFriends } from "@/screens/friends/useTrustedFriends";
 import { useServices } from "@/services/ServicesContext";
-import { countdownCancelled, countdownFinished, type DeviceAlarm } from "@/store/alarmSlice";
+import {
+    countdownCancelled,
+    countdownFinished,
+    type DeviceAlarm,
+} from "@/store/alarmSlice";
 import { useAppDispatch } from "@/store/hooks";
 import { spacing } from "@/theme";
 import { useEffect } from "react";
@@ -27,16 +31,32 @@ export function CountdownPage({ alarm }: { alarm: DeviceAlarm }) {
     const goBack = useGoBack();
     const { haptics } = useServices();
     const { reachableFriends, isLoaded } = useTrustedFriends();
-    const remainingMs = getRemainingCountdownMs(alarm.triggeredAt, useNow(tickIntervalMs));
+    const remainingMs = getRemainingCountdownMs(
+        alarm.triggeredAt,
+        useNow(tickIntervalMs),
+    );
     const remainingSeconds = Math.max(Math.ceil(remainingMs / 1000), 1);
     const progress = useSharedValue(remainingMs / countdownDurationMs);
-    const names = formatList(reachableFriends.map(({ name }) => name), locale);
-    const messageWithoutNames = isLoaded ? "alarm.hold.noFriends" : "alarm.hold.unknownRecipients";
+    const names = formatList(
+        reachableFriends.map(({ name }) => name),
+        locale,
+    );
+    const messageWithoutNames = isLoaded
+        ? "alarm.hold.noFriends"
+        : "alarm.hold.unknownRecipients";
 
     useAnnouncement(t("alarm.countdown.announcement"));
-    useEffect(() => haptics.playFeedback("impact"), [haptics, remainingSeconds]);
+    useEffect(
+        () => haptics.playFeedback("impact"),
+        [haptics, remainingSeconds],
+    );
     useEffect(() => {
-        progress.set(withTiming(remainingMs / countdownDurationMs, { duration: tickIntervalMs, easing: Easing.linear }));
+        progress.set(
+            withTiming(remainingMs / countdownDurationMs, {
+                duration: tickIntervalMs,
+                easing: Easing.linear,
+            }),
+        );
     }, [progress, remainingMs]);
 
     function handleCancel() {
@@ -50,7 +70,11 @@ export function CountdownPage({ alarm }: { alarm: DeviceAlarm }) {
             palette="dark"
             footer={
                 <>
-                    <Button label={t("alarm.countdown.cancel")} icon="close" onPress={handleCancel} />
+                    <Button
+                        label={t("alarm.countdown.cancel")}
+                        icon="close"
+                        onPress={handleCancel}
+                    />
                     <Call112Button onPress={sendNow} />
                 </>
             }
@@ -65,20 +89,37 @@ export function CountdownPage({ alarm }: { alarm: DeviceAlarm }) {
                     {t("alarm.countdown.title")}
                 </Text>
                 <ProgressRing size={184} progress={progress}>
-                    <Text variant="display" role="timer" style={styles.seconds} allowFontScaling={false}>
+                    <Text
+                        variant="display"
+                        role="timer"
+                        style={styles.seconds}
+                        allowFontScaling={false}
+                    >
                         {remainingSeconds}
                     </Text>
                 </ProgressRing>
                 <Text color="textMuted" isCentered>
-                    {names ? t("alarm.countdown.recipients", { names }) : t(messageWithoutNames)}
+                    {names
+                        ? t("alarm.countdown.recipients", { names })
+                        : t(messageWithoutNames)}
                 </Text>
-                <Button variant="text" label={t("alarm.countdown.sendNow")} onPress={sendNow} />
+                <Button
+                    variant="text"
+                    label={t("alarm.countdown.sendNow")}
+                    onPress={sendNow}
+                />
             </View>
         </Page>
     );
 }
 
 const styles = StyleSheet.create({
-    content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.xl, paddingTop: spacing.lg },
+    content: {
+        flexGrow: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        gap: spacing.xl,
+        paddingTop: spacing.lg,
+    },
     seconds: { fontSize: 88, lineHeight: 104 },
 });

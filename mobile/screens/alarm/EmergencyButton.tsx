@@ -16,7 +16,9 @@ export function EmergencyButton() {
             isCompact
             icon={isAlarmOpen ? "notifications-active" : "emergency"}
             label={t(isAlarmOpen ? openLabel : "common.emergency")}
-            onPress={() => navigation.navigate(isAlarmOpen ? "AlarmStatus" : "Emergency")}
+            onPress={() =>
+                navigation.navigate(isAlarmOpen ? "AlarmStatus" : "Emergency")
+            }
         />
     );
 }

@@ -37,7 +37,11 @@ export function EndAlarmButton({ alarmId, onEnded }: EndAlarmButtonProps) {
 
     return (
         <>
-            <Button variant="secondary" label={t("alarm.end.label")} onPress={() => setIsConfirming(true)} />
+            <Button
+                variant="secondary"
+                label={t("alarm.end.label")}
+                onPress={() => setIsConfirming(true)}
+            />
             {isConfirming && (
                 <ConfirmSheet
                     title={t("alarm.end.title")}

@@ -5,7 +5,12 @@ import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
 import { createThemedStyles, spacing } from "@/theme";
 import { useEffect, useEffectEvent, useState } from "react";
-import { Easing, ReduceMotion, useSharedValue, withTiming } from "react-native-reanimated";
+import {
+    Easing,
+    ReduceMotion,
+    useSharedValue,
+    withTiming,
+} from "react-native-reanimated";
 import { ProgressRing } from "./ProgressRing";
 
 const holdDurationMs = 2000;
@@ -31,10 +36,17 @@ export function HoldButton({ onComplete }: { onComplete: () => void }) {
             return;
         }
         progress.set(
-            withTiming(1, { duration: holdDurationMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+            withTiming(1, {
+                duration: holdDurationMs,
+                easing: Easing.linear,
+                reduceMotion: ReduceMotion.Never,
+            }),
         );
         haptics.playFeedback("impact");
-        const hapticTimer = setInterval(() => haptics.playFeedback("selection"), hapticIntervalMs);
+        const hapticTimer = setInterval(
+            () => haptics.playFeedback("selection"),
+            hapticIntervalMs,
+        );
         const holdTimer = setTimeout(() => completeHold(), holdDurationMs);
         return () => {
             clearInterval(hapticTimer);
@@ -48,7 +60,9 @@ export function HoldButton({ onComplete }: { onComplete: () => void }) {
             <Touchable
                 label={t("alarm.hold.label")}
                 accessibilityHint={t("alarm.hold.hint")}
-                accessibilityActions={[{ name: "activate", label: t("alarm.hold.label") }]}
+                accessibilityActions={[
+                    { name: "activate", label: t("alarm.hold.label") },
+                ]}
                 onAccessibilityAction={onComplete}
                 onAccessibilityTap={onComplete}
                 onPressIn={() => setIsHeld(true)}
@@ -58,7 +72,13 @@ export function HoldButton({ onComplete }: { onComplete: () => void }) {
                 style={styles.button}
             >
                 <Icon name="notifications-active" size={40} color="onDanger" />
-                <Text variant="button" color="onDanger" isCentered maxFontSizeMultiplier={1.2} selectable={false}>
+                <Text
+                    variant="button"
+                    color="onDanger"
+                    isCentered
+                    maxFontSizeMultiplier={1.2}
+                    selectable={false}
+                >
                     {t(isHeld ? "alarm.hold.holding" : "alarm.hold.idle")}
                 </Text>
             </Touchable>

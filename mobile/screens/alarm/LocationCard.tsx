@@ -28,7 +28,12 @@ export function LocationCard({ location, caption }: LocationCardProps) {
                 <Text color="textMuted">{caption}</Text>
             </View>
             {location && (
-                <Button variant="tonal" icon="map" label={t("alarm.location.openMap")} onPress={() => openUrl(buildMapUrl(location))} />
+                <Button
+                    variant="tonal"
+                    icon="map"
+                    label={t("alarm.location.openMap")}
+                    onPress={() => openUrl(buildMapUrl(location))}
+                />
             )}
         </Card>
     );

@@ -1,7 +1,10 @@
 import { Banner } from "@/components/Banner/Banner";
 import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
-import { locationPermissionChecked, selectLocationPermission } from "@/store/alarmSlice";
+import {
+    locationPermissionChecked,
+    selectLocationPermission,
+} from "@/store/alarmSlice";
 import { selectIsForeground } from "@/store/deviceSelectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useIsFocused } from "@react-navigation/native";
@@ -18,7 +21,9 @@ export function LocationPermissionBanner() {
 
     useEffect(() => {
         if (isFocused && isForeground) {
-            void location.getPermission().then((result) => dispatch(locationPermissionChecked(result)));
+            void location
+                .getPermission()
+                .then((result) => dispatch(locationPermissionChecked(result)));
         }
     }, [dispatch, location, isFocused, isForeground]);
 
@@ -27,10 +32,25 @@ export function LocationPermissionBanner() {
     }
     const action =
         permission === "blocked"
-            ? { label: t("common.openSettings"), onPress: () => links.openSettings() }
+            ? {
+                  label: t("common.openSettings"),
+                  onPress: () => links.openSettings(),
+              }
             : {
                   label: t("alarm.location.allow"),
-                  onPress: async () => dispatch(locationPermissionChecked(await location.requestPermission())),
+                  onPress: async () =>
+                      dispatch(
+                          locationPermissionChecked(
+                              await location.requestPermission(),
+                          ),
+                      ),
               };
-    return <Banner tone="warning" icon="location-off" message={t("alarm.location.denied")} action={action} />;
+    return (
+        <Banner
+            tone="warning"
+            icon="location-off"
+            message={t("alarm.location.denied")}
+            action={action}
+        />
+    );
 }

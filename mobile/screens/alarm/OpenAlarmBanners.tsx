@@ -15,8 +15,16 @@ export function OpenAlarmBanners() {
                 <Banner
                     tone={ownAlarm.kind === "test" ? "warning" : "danger"}
                     icon="notifications-active"
-                    message={t(`alarm.banner.${isUnsent ? "unsent" : ownAlarm.kind}`)}
-                    action={{ label, onPress: () => navigation.navigate("AlarmStatus", undefined, { pop: true }) }}
+                    message={t(
+                        `alarm.banner.${isUnsent ? "unsent" : ownAlarm.kind}`,
+                    )}
+                    action={{
+                        label,
+                        onPress: () =>
+                            navigation.navigate("AlarmStatus", undefined, {
+                                pop: true,
+                            }),
+                    }}
                 />
             )}
             {receivedAlerts.map(({ id, kind }) => (
@@ -24,8 +32,16 @@ export function OpenAlarmBanners() {
                     key={id}
                     tone={kind === "test" ? "warning" : "danger"}
                     icon="people"
-                    message={t(kind === "test" ? "alarm.banner.receivedTest" : "alarm.banner.received")}
-                    action={{ label, onPress: () => navigation.navigate("Alert", { alertId: id }) }}
+                    message={t(
+                        kind === "test"
+                            ? "alarm.banner.receivedTest"
+                            : "alarm.banner.received",
+                    )}
+                    action={{
+                        label,
+                        onPress: () =>
+                            navigation.navigate("Alert", { alertId: id }),
+                    }}
                 />
             ))}
         </>

@@ -1,4 +1,8 @@
-import { type Alert, type AlertMeetup, useAcknowledgeAlertMutation } from "@/api/generated";
+import {
+    type Alert,
+    type AlertMeetup,
+    useAcknowledgeAlertMutation,
+} from "@/api/generated";
 import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
 import { Card } from "@/components/Card/Card";
@@ -14,7 +18,8 @@ import { LocationCard } from "./LocationCard";
 export function OpenAlertView({ alert }: { alert: Alert }) {
     const translation = useTranslation();
     const { t, locale } = translation;
-    const [acknowledgeAlert, { isLoading, error }] = useAcknowledgeAlertMutation();
+    const [acknowledgeAlert, { isLoading, error }] =
+        useAcknowledgeAlertMutation();
     const { kind, location, senderName: name } = alert;
     const title = t(`alarm.alert.titles.${kind}`, { name });
     useAnnouncement(title);
@@ -22,12 +27,19 @@ export function OpenAlertView({ alert }: { alert: Alert }) {
         <>
             <Text variant="title">{title}</Text>
             <Text color="textMuted">
-                {t(`alarm.alert.summaries.${kind}`, { time: formatDayAndTime(alert.triggeredAt, locale) })}
+                {t(`alarm.alert.summaries.${kind}`, {
+                    time: formatDayAndTime(alert.triggeredAt, locale),
+                })}
                 {alert.isDelayed && ` ${t("alarm.alert.delayed")}`}
             </Text>
             <ErrorBanner error={error} />
             {alert.acknowledgedAt ? (
-                <Banner icon="done-all" message={t("alarm.alert.acknowledged", { time: formatTime(alert.acknowledgedAt) })} />
+                <Banner
+                    icon="done-all"
+                    message={t("alarm.alert.acknowledged", {
+                        time: formatTime(alert.acknowledgedAt),
+                    })}
+                />
             ) : (
                 <Button
                     icon="done-all"
@@ -40,7 +52,9 @@ export function OpenAlertView({ alert }: { alert: Alert }) {
                 location={location}
                 caption={
                     location
-                        ? t("alarm.alert.location", { details: describeLocation(location, translation) })
+                        ? t("alarm.alert.location", {
+                              details: describeLocation(location, translation),
+                          })
                         : t("alarm.alert.noLocation")
                 }
             />
@@ -53,7 +67,13 @@ export function OpenAlertView({ alert }: { alert: Alert }) {
     );
 }
 
-function MeetupCard({ place, address, startsAt, partnerName, safeWord }: AlertMeetup) {
+function MeetupCard({
+    place,
+    address,
+    startsAt,
+    partnerName,
+    safeWord,
+}: AlertMeetup) {
     const { t, locale } = useTranslation();
     const time = formatDayAndTime(startsAt, locale);
     return (
@@ -63,10 +83,20 @@ function MeetupCard({ place, address, startsAt, partnerName, safeWord }: AlertMe
                 <Text variant="bodyStrong">{place}</Text>
                 {address !== "" && <Text selectable>{address}</Text>}
                 <Text color="textMuted">
-                    {partnerName ? t("alarm.alert.meetupPartner", { time, name: partnerName }) : time}
+                    {partnerName
+                        ? t("alarm.alert.meetupPartner", {
+                              time,
+                              name: partnerName,
+                          })
+                        : time}
                 </Text>
             </View>
-            {safeWord !== "" && <Banner icon="storefront" message={t("alarm.alert.safeWord", { safeWord })} />}
+            {safeWord !== "" && (
+                <Banner
+                    icon="storefront"
+                    message={t("alarm.alert.safeWord", { safeWord })}
+                />
+            )}
         </Card>
     );
 }

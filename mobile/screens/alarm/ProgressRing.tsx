@@ -1,7 +1,10 @@
 import { useColors } from "@/theme";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { type SharedValue, useAnimatedProps } from "react-native-reanimated";
+import Animated, {
+    type SharedValue,
+    useAnimatedProps,
+} from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -18,7 +21,13 @@ export function ProgressRing({ size, progress, children }: ProgressRingProps) {
     const colors = useColors();
     const radius = (size - strokeWidth) / 2;
     const circumference = 2 * Math.PI * radius;
-    const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: "none" };
+    const circle = {
+        cx: size / 2,
+        cy: size / 2,
+        r: radius,
+        strokeWidth,
+        fill: "none",
+    };
     const animatedProps = useAnimatedProps(() => ({
         strokeDashoffset: circumference * (1 - progress.get()),
     }));
@@ -26,7 +35,11 @@ export function ProgressRing({ size, progress, children }: ProgressRingProps) {
         <View style={[styles.container, { width: size, height: size }]}>
             <View aria-hidden style={styles.ring}>
                 <Svg width={size} height={size}>
-                    <Circle {...circle} stroke={colors.dangerText} opacity={0.18} />
+                    <Circle
+                        {...circle}
+                        stroke={colors.dangerText}
+                        opacity={0.18}
+                    />
                     <AnimatedCircle
                         {...circle}
                         stroke={colors.dangerText}
@@ -41,6 +54,10 @@ export function ProgressRing({ size, progress, children }: ProgressRingProps) {
 }
 
 const styles = StyleSheet.create({
-    container: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
+    container: {
+        alignSelf: "center",
+        alignItems: "center",
+        justifyContent: "center",
+    },
     ring: { position: "absolute", transform: [{ rotate: "-90deg" }] },
 });

@@ -13,14 +13,26 @@ const statusIcons = {
     acknowledged: { name: "done-all", color: "primary" },
 } as const;
 
-export function RecipientList({ recipients }: { recipients: AlarmRecipient[] }) {
+export function RecipientList({
+    recipients,
+}: {
+    recipients: AlarmRecipient[];
+}) {
     const { t } = useTranslation();
 
-    function describeDelivery({ status, acceptedChannel, acknowledgedAt }: AlarmRecipient): string {
+    function describeDelivery({
+        status,
+        acceptedChannel,
+        acknowledgedAt,
+    }: AlarmRecipient): string {
         if (acknowledgedAt) {
-            return t("alarm.delivery.acknowledged", { time: formatTime(acknowledgedAt) });
+            return t("alarm.delivery.acknowledged", {
+                time: formatTime(acknowledgedAt),
+            });
         }
-        return t(`alarm.delivery.${acceptedChannel ?? (status === "failed" ? "failed" : "pending")}`);
+        return t(
+            `alarm.delivery.${acceptedChannel ?? (status === "failed" ? "failed" : "pending")}`,
+        );
     }
 
     return (

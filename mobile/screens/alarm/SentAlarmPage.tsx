@@ -21,26 +21,50 @@ export function SentAlarmPage({ id, kind }: OpenAlarm) {
     const { t } = translation;
     const goBack = useGoBack();
     const isSignedIn = useAppSelector(selectIsSignedIn);
-    const isOwnDevice = useAppSelector((state) => selectDeviceAlarm(state)?.id === id);
+    const isOwnDevice = useAppSelector(
+        (state) => selectDeviceAlarm(state)?.id === id,
+    );
     const isFocused = useIsFocused();
     const { data: alarm, error } = useGetAlarmQuery(
         { id },
-        { skip: !isSignedIn, pollingInterval: isFocused ? pollingIntervalMs : 0, skipPollingIfUnfocused: true },
+        {
+            skip: !isSignedIn,
+            pollingInterval: isFocused ? pollingIntervalMs : 0,
+            skipPollingIfUnfocused: true,
+        },
     );
     const isOutdated = error !== undefined || !isSignedIn;
-    const summary = alarm ? summarizeAlarm(alarm, translation) : { title: t("alarm.status.unknown"), isUrgent: false };
-    const isAcknowledged = alarm?.recipients.some(({ acknowledgedAt }) => acknowledgedAt);
+    const summary = alarm
+        ? summarizeAlarm(alarm, translation)
+        : { title: t("alarm.status.unknown"), isUrgent: false };
+    const isAcknowledged = alarm?.recipients.some(
+        ({ acknowledgedAt }) => acknowledgedAt,
+    );
 
-    function describeSending({ recipients, receivedAt, location }: Alarm): string {
+    function describeSending({
+        recipients,
+        receivedAt,
+        location,
+    }: Alarm): string {
         if (recipients.length === 0) {
             return t("alarm.status.noFriends");
         }
         const sentences = [
-            t(kind === "timer" ? "alarm.status.timerStarted" : "alarm.status.started", { time: formatTime(receivedAt) }),
+            t(
+                kind === "timer"
+                    ? "alarm.status.timerStarted"
+                    : "alarm.status.started",
+                { time: formatTime(receivedAt) },
+            ),
             location
-                ? t("alarm.status.withLocation", { details: describeLocation(location, translation) })
+                ? t("alarm.status.withLocation", {
+                      details: describeLocation(location, translation),
+                  })
                 : t("alarm.status.withoutLocation"),
-            location && isOwnDevice && t("alarm.status.keepsUpdating"),
+            location &&
+                isOwnDevice &&
+                !isOutdated &&
+                t("alarm.status.keepsUpdating"),
         ];
         return sentences.filter(Boolean).join(" ");
     }
@@ -49,13 +73,25 @@ export function SentAlarmPage({ id, kind }: OpenAlarm) {
         <StatusLayout
             kind={kind}
             title={summary.title}
-            message={alarm ? describeSending(alarm) : t("alarm.status.unknownMessage")}
+            message={
+                alarm
+                    ? describeSending(alarm)
+                    : t("alarm.status.unknownMessage")
+            }
             isUrgent={summary.isUrgent || (isOutdated && !isAcknowledged)}
             canRepeat
             endButton={<EndAlarmButton alarmId={id} onEnded={goBack} />}
         >
-            {!isSignedIn && <SignInBanner message={t("alarm.status.signedOut")} />}
-            {isSignedIn && isOutdated && <Banner tone="warning" icon="cloud-off" message={t("alarm.status.outdated")} />}
+            {!isSignedIn && (
+                <SignInBanner message={t("alarm.status.signedOut")} />
+            )}
+            {isSignedIn && isOutdated && (
+                <Banner
+                    tone="warning"
+                    icon="cloud-off"
+                    message={t("alarm.status.outdated")}
+                />
+            )}
             {alarm && <RecipientList recipients={alarm.recipients} />}
             {!alarm && !isOutdated && <Skeleton heights={[128]} />}
         </StatusLayout>

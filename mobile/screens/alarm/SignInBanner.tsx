@@ -11,7 +11,10 @@ export function SignInBanner({ message }: { message: string }) {
             tone="warning"
             icon="lock-outline"
             message={message}
-            action={{ label: t("alarm.signIn"), onPress: () => navigation.navigate("Welcome") }}
+            action={{
+                label: t("alarm.signIn"),
+                onPress: () => navigation.navigate("Welcome"),
+            }}
         />
     );
 }

@@ -18,13 +18,23 @@ export function UnsentAlarmPage({ alarm }: { alarm: DeviceAlarm }) {
         <StatusLayout
             kind={alarm.isTest ? "test" : "manual"}
             title={t(isQueued ? "alarm.queued.title" : "alarm.sending.title")}
-            message={t(isQueued ? "alarm.queued.message" : "alarm.sending.message")}
+            message={t(
+                isQueued ? "alarm.queued.message" : "alarm.sending.message",
+            )}
             isUrgent={isQueued}
             canRepeat={alarm.isTest}
             endButton={<WithdrawButton alarmId={alarm.id} />}
         >
-            {!isSignedIn && <SignInBanner message={t("alarm.queued.signedOut")} />}
-            {isSignedIn && isQueued && <Banner tone="warning" icon="sync" message={t("alarm.queued.keepOpen")} />}
+            {!isSignedIn && (
+                <SignInBanner message={t("alarm.queued.signedOut")} />
+            )}
+            {isSignedIn && isQueued && (
+                <Banner
+                    tone="warning"
+                    icon="sync"
+                    message={t("alarm.queued.keepOpen")}
+                />
+            )}
         </StatusLayout>
     );
 }
@@ -42,7 +52,11 @@ function WithdrawButton({ alarmId }: { alarmId: string }) {
 
     return (
         <>
-            <Button variant="secondary" label={t("alarm.end.label")} onPress={() => setIsConfirming(true)} />
+            <Button
+                variant="secondary"
+                label={t("alarm.end.label")}
+                onPress={() => setIsConfirming(true)}
+            />
             {isConfirming && (
                 <ConfirmSheet
                     title={t("alarm.end.title")}

@@ -1,4 +1,8 @@
-import type { Alarm, AlarmDeliveryStatus, AlarmLocation } from "@/api/generated";
+import type {
+    Alarm,
+    AlarmDeliveryStatus,
+    AlarmLocation,
+} from "@/api/generated";
 import { formatList, formatTime } from "@/localization/format";
 import type { useTranslation } from "@/localization/useTranslation";
 
@@ -16,11 +20,19 @@ export function summarizeAlarm(
     { t, locale }: Translation,
 ): AlarmSummary {
     const listNames = (status: AlarmDeliveryStatus) =>
-        recipients.filter((recipient) => recipient.status === status).map(({ name }) => name);
+        recipients
+            .filter((recipient) => recipient.status === status)
+            .map(({ name }) => name);
     const acknowledgedNames = listNames("acknowledged");
     if (acknowledgedNames.length > 0) {
-        const values = { count: acknowledgedNames.length, names: formatList(acknowledgedNames, locale) };
-        return { title: t("alarm.status.acknowledged", values), isUrgent: false };
+        const values = {
+            count: acknowledgedNames.length,
+            names: formatList(acknowledgedNames, locale),
+        };
+        return {
+            title: t("alarm.status.acknowledged", values),
+            isUrgent: false,
+        };
     }
     if (listNames("failed").length === recipients.length) {
         return { title: t("alarm.status.nobodyAlerted"), isUrgent: true };
@@ -29,16 +41,25 @@ export function summarizeAlarm(
         return { title: t("alarm.status.unanswered"), isUrgent: true };
     }
     const isAccepted = listNames("accepted").length > 0;
-    return { title: t(isAccepted ? "alarm.status.accepted" : "alarm.status.pending"), isUrgent: false };
+    return {
+        title: t(isAccepted ? "alarm.status.accepted" : "alarm.status.pending"),
+        isUrgent: false,
+    };
 }
 
 /** "From 21:02, 3 min ago, within 25 m" */
-export function describeLocation(location: AlarmLocation, { t }: Translation): string {
+export function describeLocation(
+    location: AlarmLocation,
+    { t }: Translation,
+): string {
     const minutes = Math.floor(location.ageSeconds / 60);
     return [
-        t("alarm.location.measuredAt", { time: formatTime(location.measuredAt) }),
+        t("alarm.location.measuredAt", {
+            time: formatTime(location.measuredAt),
+        }),
         minutes > 0 && t("alarm.location.age", { minutes }),
-        location.accuracyMeters && t("alarm.location.accuracy", { meters: location.accuracyMeters }),
+        location.accuracyMeters &&
+            t("alarm.location.accuracy", { meters: location.accuracyMeters }),
     ]
         .filter(Boolean)
         .join(", ");

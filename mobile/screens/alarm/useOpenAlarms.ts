@@ -16,11 +16,15 @@ export function useOpenAlarms(): OpenAlarms {
     const isUnsent = useAppSelector(selectHasUnsentAlarm);
     const deviceAlarm = useAppSelector((state): OpenAlarm | undefined => {
         const alarm = selectDeviceAlarm(state);
-        return alarm && { id: alarm.id, kind: alarm.isTest ? "test" : "manual" };
+        return (
+            alarm && { id: alarm.id, kind: alarm.isTest ? "test" : "manual" }
+        );
     }, shallowEqual);
     const isDeviceAlarmFirst = isUnsent || deviceAlarm?.kind === "manual";
     return {
-        ownAlarm: isDeviceAlarmFirst ? deviceAlarm : (currentData?.sent[0] ?? deviceAlarm),
+        ownAlarm: isDeviceAlarmFirst
+            ? deviceAlarm
+            : (currentData?.sent[0] ?? deviceAlarm),
         isUnsent,
         receivedAlerts: currentData?.received ?? [],
     };

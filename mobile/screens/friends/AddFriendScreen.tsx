@@ -11,13 +11,12 @@ import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
 import { TextField } from "@/components/TextField/TextField";
 import { useToast } from "@/components/Toast/ToastProvider";
-import type { Translate } from "@/localization/translator";
 import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import { countCharacters } from "@/utils/countCharacters";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller, type FieldError, useForm } from "react-hook-form";
 import { z } from "zod";
 
 const maxNameLength = 40;
@@ -31,19 +30,20 @@ const phoneErrorCodes: ErrorCode[] = [
     "friend_opted_out",
 ];
 
-function buildSchema(t: Translate) {
-    return z.object({
-        name: z
-            .string()
-            .trim()
-            .min(1, t("errors.friend_name_required"))
-            .refine(
-                (name) => countCharacters(name) <= maxNameLength,
-                t("errors.text_too_long"),
-            ),
-        phone: z.string().trim().min(1, t("errors.phone_invalid")),
-    });
-}
+const formSchema = z.object({
+    name: z
+        .string()
+        .trim()
+        .min(1, "friend_name_required" satisfies ErrorCode)
+        .refine(
+            (name) => countCharacters(name) <= maxNameLength,
+            "text_too_long" satisfies ErrorCode,
+        ),
+    phone: z
+        .string()
+        .trim()
+        .min(1, "phone_invalid" satisfies ErrorCode),
+});
 
 export function AddFriendScreen({
     route,
@@ -55,9 +55,12 @@ export function AddFriendScreen({
         useCreateTrustedFriendMutation();
     const { control, handleSubmit, setError, setFocus, formState } =
         useForm<TrustedFriendInput>({
-            resolver: zodResolver(buildSchema(t)),
+            resolver: zodResolver(formSchema),
             defaultValues: route.params ?? { name: "", phone: "" },
         });
+
+    const translateError = (fieldError?: FieldError) =>
+        fieldError && t(`errors.${fieldError.message as ErrorCode}`);
 
     // An effect, so that DiscardGuard is disabled before the screen is removed.
     useEffect(() => {
@@ -72,7 +75,7 @@ export function AddFriendScreen({
         if (result.data) {
             showToast(t("alarm.addFriend.added", { name: result.data.name }));
         } else if (phoneErrorCodes.includes(errorCode)) {
-            setError("phone", { message: t(`errors.${errorCode}`) });
+            setError("phone", { message: errorCode });
         }
     });
 
@@ -99,7 +102,7 @@ export function AddFriendScreen({
                         label={t("alarm.addFriend.name")}
                         value={field.value}
                         onChangeText={field.onChange}
-                        error={fieldState.error?.message}
+                        error={translateError(fieldState.error)}
                         maxCharacterCount={maxNameLength}
                         autoCapitalize="words"
                         autoComplete="off"
@@ -120,7 +123,7 @@ export function AddFriendScreen({
                         hint={t("alarm.addFriend.phoneHint")}
                         value={field.value}
                         onChangeText={field.onChange}
-                        error={fieldState.error?.message}
+                        error={translateError(fieldState.error)}
                         keyboardType="phone-pad"
                         autoComplete="off"
                         onSubmitEditing={submitForm}

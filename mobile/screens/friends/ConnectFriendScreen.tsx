@@ -17,18 +17,26 @@ export function ConnectFriendScreen({ route }: ScreenProps<"ConnectFriend">) {
     const { t } = useTranslation();
     const goBack = useGoBack();
     const isSignedIn = useAppSelector(selectIsSignedIn);
-    const [requestConnection, { data, isLoading, error }] = useRequestFriendConnectionMutation();
+    const [requestConnection, { data, isLoading, error }] =
+        useRequestFriendConnectionMutation();
     const header = <Header hasBackButton />;
 
     if (data) {
         return (
-            <Page header={header} footer={<Button label={t("common.done")} onPress={goBack} />}>
+            <Page
+                header={header}
+                footer={<Button label={t("common.done")} onPress={goBack} />}
+            >
                 <StateView
                     icon="how-to-reg"
                     title={t("alarm.connect.requestedTitle")}
-                    message={t("alarm.connect.requestedMessage", { name: data.ownerName })}
+                    message={t("alarm.connect.requestedMessage", {
+                        name: data.ownerName,
+                    })}
                 />
-                <NotificationPrompt message={t("alarm.connect.notifications")} />
+                <NotificationPrompt
+                    message={t("alarm.connect.notifications")}
+                />
             </Page>
         );
     }
@@ -42,7 +50,11 @@ export function ConnectFriendScreen({ route }: ScreenProps<"ConnectFriend">) {
                         <Button
                             label={t("alarm.connect.submit")}
                             isLoading={isLoading}
-                            onPress={() => requestConnection({ body: { token: route.params.token } })}
+                            onPress={() =>
+                                requestConnection({
+                                    body: { token: route.params.token },
+                                })
+                            }
                         />
                     </>
                 ) : (
@@ -50,7 +62,11 @@ export function ConnectFriendScreen({ route }: ScreenProps<"ConnectFriend">) {
                 )
             }
         >
-            <StateView icon="people" title={t("alarm.connect.title")} message={t("alarm.connect.message")} />
+            <StateView
+                icon="people"
+                title={t("alarm.connect.title")}
+                message={t("alarm.connect.message")}
+            />
         </Page>
     );
 }

@@ -23,13 +23,23 @@ export function ContactListScreen() {
     const { state, requestAccess } = useContacts();
     const actions = {
         denied: { label: t("common.continue"), onPress: requestAccess },
-        blocked: { label: t("common.openSettings"), onPress: () => links.openSettings() },
+        blocked: {
+            label: t("common.openSettings"),
+            onPress: () => links.openSettings(),
+        },
         failed: { label: t("common.retry"), onPress: requestAccess },
     };
     return (
-        <Page header={<Header title={t("alarm.contacts.title")} hasBackButton />} isScrollable={state.status !== "loaded"}>
-            {state.status === "loading" && <Skeleton heights={[52, 56, 56, 56]} />}
-            {state.status === "loaded" && <ContactSearch numbers={state.numbers} />}
+        <Page
+            header={<Header title={t("alarm.contacts.title")} hasBackButton />}
+            isScrollable={state.status !== "loaded"}
+        >
+            {state.status === "loading" && (
+                <Skeleton heights={[52, 56, 56, 56]} />
+            )}
+            {state.status === "loaded" && (
+                <ContactSearch numbers={state.numbers} />
+            )}
             {state.status !== "loading" && state.status !== "loaded" && (
                 <StateView
                     icon="contacts"
@@ -73,11 +83,17 @@ function ContactSearch({ numbers }: { numbers: ContactNumber[] }) {
                         leading={<Avatar name={name} />}
                         title={name || phone}
                         subtitle={name && phone}
-                        onPress={() => navigation.navigate("AddFriend", { name, phone })}
+                        onPress={() =>
+                            navigation.navigate("AddFriend", { name, phone })
+                        }
                     />
                 )}
                 ListEmptyComponent={
-                    <StateView icon="person-search" title={t("alarm.contacts.emptyTitle")} message={t("alarm.contacts.emptyMessage")}>
+                    <StateView
+                        icon="person-search"
+                        title={t("alarm.contacts.emptyTitle")}
+                        message={t("alarm.contacts.emptyMessage")}
+                    >
                         <TypeNumberButton />
                     </StateView>
                 }
@@ -89,7 +105,13 @@ function ContactSearch({ numbers }: { numbers: ContactNumber[] }) {
 function TypeNumberButton() {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    return <Button variant="secondary" label={t("alarm.friends.typeNumber")} onPress={() => navigation.navigate("AddFriend")} />;
+    return (
+        <Button
+            variant="secondary"
+            label={t("alarm.friends.typeNumber")}
+            onPress={() => navigation.navigate("AddFriend")}
+        />
+    );
 }
 
 const styles = StyleSheet.create({

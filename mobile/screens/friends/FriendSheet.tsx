@@ -1,4 +1,8 @@
-import { type TrustedFriend, useDeleteTrustedFriendMutation, useResendFriendIntroductionMutation } from "@/api/generated";
+import {
+    type TrustedFriend,
+    useDeleteTrustedFriendMutation,
+    useResendFriendIntroductionMutation,
+} from "@/api/generated";
 import { Button } from "@/components/Button/Button";
 import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { Sheet } from "@/components/Sheet/Sheet";
@@ -11,13 +15,20 @@ interface FriendSheetProps {
     onClose: () => void;
 }
 
-export function FriendSheet({ friend: { id, name, status }, onClose }: FriendSheetProps) {
+export function FriendSheet({
+    friend: { id, name, status },
+    onClose,
+}: FriendSheetProps) {
     const { t } = useTranslation();
     const showToast = useToast();
-    const [resendIntroduction, resending] = useResendFriendIntroductionMutation();
+    const [resendIntroduction, resending] =
+        useResendFriendIntroductionMutation();
     const [deleteFriend, deletion] = useDeleteTrustedFriendMutation();
 
-    async function closeOnSuccess(request: Promise<{ error?: unknown }>, message: string) {
+    async function closeOnSuccess(
+        request: Promise<{ error?: unknown }>,
+        message: string,
+    ) {
         if (!(await request).error) {
             onClose();
             showToast(message);
@@ -26,7 +37,9 @@ export function FriendSheet({ friend: { id, name, status }, onClose }: FriendShe
 
     return (
         <Sheet title={name} onClose={onClose}>
-            <Text color="textMuted">{t(`alarm.friends.explanations.${status}`, { name })}</Text>
+            <Text color="textMuted">
+                {t(`alarm.friends.explanations.${status}`, { name })}
+            </Text>
             <ErrorBanner error={deletion.error ?? resending.error} />
             {status === "sms" && (
                 <Button
@@ -34,7 +47,12 @@ export function FriendSheet({ friend: { id, name, status }, onClose }: FriendShe
                     icon="sms"
                     label={t("alarm.friends.resend")}
                     isLoading={resending.isLoading}
-                    onPress={() => closeOnSuccess(resendIntroduction({ id }), t("alarm.friends.resent", { name }))}
+                    onPress={() =>
+                        closeOnSuccess(
+                            resendIntroduction({ id }),
+                            t("alarm.friends.resent", { name }),
+                        )
+                    }
                 />
             )}
             <Button
@@ -42,7 +60,12 @@ export function FriendSheet({ friend: { id, name, status }, onClose }: FriendShe
                 icon="person-remove"
                 label={t("alarm.friends.remove")}
                 isLoading={deletion.isLoading}
-                onPress={() => closeOnSuccess(deleteFriend({ id }), t("alarm.friends.removed", { name }))}
+                onPress={() =>
+                    closeOnSuccess(
+                        deleteFriend({ id }),
+                        t("alarm.friends.removed", { name }),
+                    )
+                }
             />
         </Sheet>
     );

@@ -7,12 +7,22 @@ export function TrustedFriendsRow() {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { friends, isLoaded } = useTrustedFriends();
-    const changedFriend = friends.find(({ status }) => status === "optedOut" || status === "connectionPending");
+    const changedFriend = friends.find(
+        ({ status }) => status === "optedOut" || status === "connectionPending",
+    );
     const subtitle = changedFriend
-        ? t(changedFriend.status === "optedOut" ? "alarm.rows.friendOptedOut" : "alarm.rows.friendPending", {
-              name: changedFriend.name,
-          })
-        : t("alarm.friends.count", { friendCount: friends.length, maxFriendCount });
+        ? t(
+              changedFriend.status === "optedOut"
+                  ? "alarm.rows.friendOptedOut"
+                  : "alarm.rows.friendPending",
+              {
+                  name: changedFriend.name,
+              },
+          )
+        : t("alarm.friends.count", {
+              friendCount: friends.length,
+              maxFriendCount,
+          });
     return (
         <ListRow
             icon="people"

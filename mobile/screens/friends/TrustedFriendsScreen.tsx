@@ -24,43 +24,73 @@ export function TrustedFriendsScreen() {
     return (
         <Page
             header={<Header title={t("alarm.friends.title")} hasBackButton />}
-            footer={isLoaded && <AddFriendActions isFull={friends.length >= maxFriendCount} />}
+            footer={
+                isLoaded && (
+                    <AddFriendActions
+                        isFull={friends.length >= maxFriendCount}
+                    />
+                )
+            }
             onRefresh={query.refetch}
         >
             <QueryView query={query} skeletonHeights={[56, 200]}>
                 {() =>
                     friends.length === 0 ? (
-                        <StateView icon="people" title={t("alarm.friends.emptyTitle")} message={t("alarm.friends.emptyMessage")} />
+                        <StateView
+                            icon="people"
+                            title={t("alarm.friends.emptyTitle")}
+                            message={t("alarm.friends.emptyMessage")}
+                        />
                     ) : (
                         <>
                             {friends
-                                .filter(({ status }) => status === "connectionPending")
+                                .filter(
+                                    ({ status }) =>
+                                        status === "connectionPending",
+                                )
                                 .map((friend) => (
-                                    <ConnectionRequestCard key={friend.id} friend={friend} />
+                                    <ConnectionRequestCard
+                                        key={friend.id}
+                                        friend={friend}
+                                    />
                                 ))}
                             <Section
-                                title={t("alarm.friends.count", { friendCount: friends.length, maxFriendCount })}
+                                title={t("alarm.friends.count", {
+                                    friendCount: friends.length,
+                                    maxFriendCount,
+                                })}
                                 description={t("alarm.friends.description")}
                             >
                                 <ListCard>
-                                    {friends.map(({ id, name, phone, status }) => (
-                                        <ListRow
-                                            key={id}
-                                            leading={<Avatar name={name} />}
-                                            title={name}
-                                            subtitle={`${phone}\n${t(`alarm.friends.statuses.${status}`)}`}
-                                            isDanger={status === "optedOut"}
-                                            onPress={() => setSelectedId(id)}
-                                        />
-                                    ))}
+                                    {friends.map(
+                                        ({ id, name, phone, status }) => (
+                                            <ListRow
+                                                key={id}
+                                                leading={<Avatar name={name} />}
+                                                title={name}
+                                                subtitle={`${phone}\n${t(`alarm.friends.statuses.${status}`)}`}
+                                                isDanger={status === "optedOut"}
+                                                onPress={() =>
+                                                    setSelectedId(id)
+                                                }
+                                            />
+                                        ),
+                                    )}
                                 </ListCard>
                             </Section>
-                            <NotificationPrompt message={t("alarm.friends.notifications")} />
+                            <NotificationPrompt
+                                message={t("alarm.friends.notifications")}
+                            />
                         </>
                     )
                 }
             </QueryView>
-            {selectedFriend && <FriendSheet friend={selectedFriend} onClose={() => setSelectedId(undefined)} />}
+            {selectedFriend && (
+                <FriendSheet
+                    friend={selectedFriend}
+                    onClose={() => setSelectedId(undefined)}
+                />
+            )}
         </Page>
     );
 }
@@ -77,7 +107,11 @@ function AddFriendActions({ isFull }: { isFull: boolean }) {
     }
     return (
         <>
-            <Button icon="contacts" label={t("alarm.friends.fromContacts")} onPress={() => navigation.navigate("ContactList")} />
+            <Button
+                icon="contacts"
+                label={t("alarm.friends.fromContacts")}
+                onPress={() => navigation.navigate("ContactList")}
+            />
             <Button
                 variant="secondary"
                 icon="dialpad"

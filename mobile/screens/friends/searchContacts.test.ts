@@ -15,5 +15,7 @@ test.each([
     ["0160 123", ["1"]],
     ["kim", []],
 ])("%j finds the contacts %j", (searchText, expectedIds) => {
-    expect(searchContacts(contacts, searchText).map(({ id }) => id)).toEqual(expectedIds);
+    expect(searchContacts(contacts, searchText).map(({ id }) => id)).toEqual(
+        expectedIds,
+    );
 });

@@ -14,12 +14,18 @@ function normalizeName(text: string): string {
 const extractDigits = (text: string) => text.replace(/\D/g, "");
 
 /** Matches every word of `searchText` in the name, or its digits in the number. */
-export function searchContacts(contacts: ContactNumber[], searchText: string): ContactNumber[] {
+export function searchContacts(
+    contacts: ContactNumber[],
+    searchText: string,
+): ContactNumber[] {
     const words = normalizeName(searchText).split(/\s+/);
     // Without its leading zeros, "0151" also finds "+49 151".
     const digits = extractDigits(searchText).replace(/^0+/, "");
     return contacts.filter(({ name, phone }) => {
         const normalizedName = normalizeName(name);
-        return words.every((word) => normalizedName.includes(word)) || (digits !== "" && extractDigits(phone).includes(digits));
+        return (
+            words.every((word) => normalizedName.includes(word)) ||
+            (digits !== "" && extractDigits(phone).includes(digits))
+        );
     });
 }

@@ -9,7 +9,11 @@ jest.mock("expo-contacts", () => ({
 
 test("lists one entry per number, and skips contacts without one", async () => {
     jest.mocked(Contact.getAllDetails).mockResolvedValue([
-        { id: "1", fullName: "Anna", phones: [{ number: "0151 1" }, {}, { number: "089 2" }] },
+        {
+            id: "1",
+            fullName: "Anna",
+            phones: [{ number: "0151 1" }, {}, { number: "089 2" }],
+        },
         { id: "2", fullName: "Deniz", phones: [] },
         { id: "3", fullName: null, phones: [{ number: "0170 3" }] },
     ]);
@@ -22,7 +26,10 @@ test("lists one entry per number, and skips contacts without one", async () => {
 });
 
 test("reports 'never ask again' as blocked", async () => {
-    jest.mocked(requestPermissionsAsync).mockResolvedValue({ granted: false, canAskAgain: false });
+    jest.mocked(requestPermissionsAsync).mockResolvedValue({
+        granted: false,
+        canAskAgain: false,
+    });
 
     expect(await nativeContacts.requestPermission()).toBe("blocked");
 });

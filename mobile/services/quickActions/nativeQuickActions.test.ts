@@ -10,7 +10,9 @@ jest.mock("expo-quick-actions", () => ({
 test("registers one action with the given title", () => {
     nativeQuickActions.setEmergencyAction("Notfall");
 
-    expect(setItems).toHaveBeenCalledWith([expect.objectContaining({ title: "Notfall" })]);
+    expect(setItems).toHaveBeenCalledWith([
+        expect.objectContaining({ title: "Notfall" }),
+    ]);
 });
 
 test("reports the action that launched the app, and later ones", () => {

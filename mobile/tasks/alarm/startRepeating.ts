@@ -1,5 +1,8 @@
 /** Runs `attempt` now, and again `delayMs` after each run has finished, until the returned function is called. */
-export function startRepeating(attempt: () => Promise<void>, delayMs: number): () => void {
+export function startRepeating(
+    attempt: () => Promise<void>,
+    delayMs: number,
+): () => void {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isStopped = false;
 

@@ -1,7 +1,11 @@
 import type { Position } from "@/services/location/LocationService";
 import { useServices } from "@/services/ServicesContext";
 import { selectIsSignedIn } from "@/store/accountSlice";
-import { positionMeasured, selectDeviceAlarm, selectLocationPermission } from "@/store/alarmSlice";
+import {
+    positionMeasured,
+    selectDeviceAlarm,
+    selectLocationPermission,
+} from "@/store/alarmSlice";
 import { uploadAlarmPosition } from "@/store/alarmThunks";
 import { selectIsForeground } from "@/store/deviceSelectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -39,7 +43,9 @@ export function useAlarmPosition(): void {
         }
         let uploadedMeasuredAt = 0;
         return startRepeating(async () => {
-            uploadedMeasuredAt = await dispatch(uploadAlarmPosition(uploadedMeasuredAt));
+            uploadedMeasuredAt = await dispatch(
+                uploadAlarmPosition(uploadedMeasuredAt),
+            );
         }, uploadDelayMs);
     }, [dispatch, id, phase, isSignedIn]);
 }

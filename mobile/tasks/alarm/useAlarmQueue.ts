@@ -59,13 +59,19 @@ export function useAlarmQueue(): void {
     // A change of isOnline or isForeground starts an attempt without waiting for one that hangs.
     useEffect(() => {
         if (isDue && isSignedIn) {
-            return startRepeating(() => dispatch(sendQueuedAlarm()), retryDelayMs);
+            return startRepeating(
+                () => dispatch(sendQueuedAlarm()),
+                retryDelayMs,
+            );
         }
     }, [dispatch, id, isDue, isSignedIn, isOnline, isForeground]);
 
     useEffect(() => {
         if (withdrawnId && isSignedIn) {
-            return startRepeating(() => dispatch(endWithdrawnAlarm(withdrawnId)), retryDelayMs);
+            return startRepeating(
+                () => dispatch(endWithdrawnAlarm(withdrawnId)),
+                retryDelayMs,
+            );
         }
     }, [dispatch, withdrawnId, isSignedIn, isOnline]);
 }

@@ -17,16 +17,32 @@ export function useAlarmUpdates(): void {
     const openedAlertIds = useRef(new Set<string>());
 
     useTrustedFriends();
-    useGetAlarmQuery(isSignedIn && ownAlarm?.phase === "sent" ? { id: ownAlarm.id } : skipToken);
-    const { currentData } = useListOpenAlarmsQuery(undefined, { skip: !isSignedIn });
-    useServerEvent("alarm", () => dispatch(api.util.invalidateTags(["Alarms", "Alerts"])));
-    useServerEvent("friend", () => dispatch(api.util.invalidateTags(["Friends"])));
+    useGetAlarmQuery(
+        isSignedIn && ownAlarm?.phase === "sent"
+            ? { id: ownAlarm.id }
+            : skipToken,
+    );
+    const { currentData } = useListOpenAlarmsQuery(undefined, {
+        skip: !isSignedIn,
+    });
+    useServerEvent("alarm", () =>
+        dispatch(api.util.invalidateTags(["Alarms", "Alerts"])),
+    );
+    useServerEvent("friend", () =>
+        dispatch(api.util.invalidateTags(["Friends"])),
+    );
 
     // A friend's alert must not cover the member's own Cancel and 112 buttons.
     const isOwnAlarmUnsent = useAppSelector(selectHasUnsentAlarm);
-    const alertId = currentData?.received.find(({ isAcknowledged }) => !isAcknowledged)?.id;
+    const alertId = currentData?.received.find(
+        ({ isAcknowledged }) => !isAcknowledged,
+    )?.id;
     useEffect(() => {
-        if (alertId && !isOwnAlarmUnsent && !openedAlertIds.current.has(alertId)) {
+        if (
+            alertId &&
+            !isOwnAlarmUnsent &&
+            !openedAlertIds.current.has(alertId)
+        ) {
             openedAlertIds.current.add(alertId);
             navigation.navigate("Alert", { alertId });
         }

@@ -20,7 +20,10 @@ export function useEntryPoints(): void {
         const token = connectLinkPattern.exec(url)?.[1];
         if (token) {
             navigation.navigate("ConnectFriend", { token });
-        } else if (url.startsWith("isara://verification") && stage === "active") {
+        } else if (
+            url.startsWith("isara://verification") &&
+            stage === "active"
+        ) {
             navigation.navigate("Verification", undefined, { pop: true });
         }
     });
@@ -31,7 +34,10 @@ export function useEntryPoints(): void {
     }, [quickActions, t]);
 
     useEffect(
-        () => quickActions.subscribe(() => navigation.navigate("Emergency", undefined, { pop: true })),
+        () =>
+            quickActions.subscribe(() =>
+                navigation.navigate("Emergency", undefined, { pop: true }),
+            ),
         [quickActions, navigation],
     );
 
