@@ -27,7 +27,7 @@ export function HelpNowScreen() {
                 </Text>
             </Card>
             <Section title={t("companion.helpNow.guidance")}>
-                <QuickTopics />
+                <QuickTopics isUrgentFirst />
             </Section>
             <Section title={t("companion.topic.helplines")}>
                 <HelplineList />

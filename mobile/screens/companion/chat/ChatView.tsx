@@ -1,6 +1,8 @@
 import { Banner } from "@/components/Banner/Banner";
+import { Button } from "@/components/Button/Button";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
 import { spacing } from "@/theme";
@@ -24,7 +26,6 @@ export function ChatView({
     onSwitchToTalk,
 }: ChatViewProps) {
     const { t } = useTranslation();
-    const { links } = useServices();
     const { emergency } = conversation;
     return (
         <Page
@@ -56,22 +57,32 @@ export function ChatView({
                         />
                     ) : (
                         voiceProblem && (
-                            <Banner
-                                icon="mic-off"
-                                message={t(
-                                    `companion.voiceProblems.${voiceProblem}`,
-                                )}
-                                action={{
-                                    label: t("common.openSettings"),
-                                    onPress: () => void links.openSettings(),
-                                }}
-                            />
+                            <VoiceProblemNote problem={voiceProblem} />
                         )
                     )}
                 </ScrollView>
             )}
             <ChatMessages conversation={conversation} />
         </Page>
+    );
+}
+
+function VoiceProblemNote({ problem }: { problem: VoiceProblem }) {
+    const { t } = useTranslation();
+    const { links } = useServices();
+    const message = t(`companion.voiceProblems.${problem}`);
+    useAnnouncement(message);
+    return (
+        <>
+            <Banner icon="mic-off" message={message} />
+            <Button
+                isCompact
+                variant="text"
+                icon="settings"
+                label={t("common.openSettings")}
+                onPress={() => void links.openSettings()}
+            />
+        </>
     );
 }
 

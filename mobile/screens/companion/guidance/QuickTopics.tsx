@@ -3,12 +3,21 @@ import { useTranslation } from "@/localization/useTranslation";
 import { useNavigation } from "@react-navigation/native";
 import { topicNames, topics } from "./topics";
 
-export function QuickTopics() {
+const urgentFirstNames = [
+    ...topicNames.filter((topic) => topics[topic].isUrgent),
+    ...topicNames.filter((topic) => !topics[topic].isUrgent),
+];
+
+export function QuickTopics({
+    isUrgentFirst = false,
+}: {
+    isUrgentFirst?: boolean;
+}) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     return (
         <ChipGroup>
-            {topicNames.map((topic) => (
+            {(isUrgentFirst ? urgentFirstNames : topicNames).map((topic) => (
                 <Chip
                     key={topic}
                     label={t(`companion.topics.${topic}`)}

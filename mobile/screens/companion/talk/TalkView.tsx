@@ -41,6 +41,7 @@ export function TalkView({ conversation, onSwitchToChat }: TalkViewProps) {
     const talk = useVoiceTalk(conversation, onSwitchToChat);
     const { emergency, failure } = conversation;
     const { width, height } = useWindowDimensions();
+    const status = t(`companion.talk.status.${talk.phase}`);
     const isCompact = emergency !== undefined || failure !== undefined;
     const portraitSize = isCompact
         ? compactPortraitSize
@@ -69,6 +70,7 @@ export function TalkView({ conversation, onSwitchToChat }: TalkViewProps) {
             )}
             <Touchable
                 label={t("companion.talk.interrupt")}
+                accessibilityHint={status}
                 disabled={
                     talk.phase !== "speaking" && talk.phase !== "thinking"
                 }
@@ -91,7 +93,7 @@ export function TalkView({ conversation, onSwitchToChat }: TalkViewProps) {
                         color="textMuted"
                         style={styles.shrink}
                     >
-                        {t(`companion.talk.status.${talk.phase}`)}
+                        {status}
                     </Text>
                 </View>
             </Touchable>
