@@ -6,7 +6,7 @@ import { selectHasUnsentAlarm } from "@/store/alarmSlice";
 import { useAppSelector } from "@/store/hooks";
 import { selectHasArmedTimer } from "@/store/meetupsSlice";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { SafetyTimerCard } from "../meetups/SafetyTimerCard";
 
 interface SafetyGuardSheetProps {
@@ -21,6 +21,11 @@ export function SafetyGuardSheet({ onClose, children }: SafetyGuardSheetProps) {
     const navigation = useNavigation();
     const hasUnsentAlarm = useAppSelector(selectHasUnsentAlarm);
     const hasArmedTimer = useAppSelector(selectHasArmedTimer);
+    // The timer card links to other screens, which the sheet would cover.
+    useEffect(
+        () => navigation.addListener("blur", onClose),
+        [navigation, onClose],
+    );
     if (hasUnsentAlarm) {
         return (
             <ConfirmSheet
