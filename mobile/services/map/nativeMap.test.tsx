@@ -12,7 +12,7 @@ jest.mock("react-native-maps", () => {
         __esModule: true,
         PROVIDER_GOOGLE: "google",
         Marker: () => null,
-        default: class extends Component<React.PropsWithChildren> {
+        default: class MockMapView extends Component<React.PropsWithChildren> {
             animateToRegion = mockAnimateToRegion;
             render = () => this.props.children;
         },
