@@ -33,7 +33,10 @@ func TestCursorRoundTrip(t *testing.T) {
 func TestCursorsOfOneCandidateDiffer(t *testing.T) {
 	codec := newTestCodec(t)
 
-	assert.NotEqual(t, codec.encode(testCandidate, testSearch), codec.encode(testCandidate, testSearch))
+	firstCursor := codec.encode(testCandidate, testSearch)
+	secondCursor := codec.encode(testCandidate, testSearch)
+
+	assert.NotEqual(t, firstCursor, secondCursor)
 }
 
 func FuzzDecodeCursor(f *testing.F) {

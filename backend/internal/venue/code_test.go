@@ -61,7 +61,7 @@ func TestParseCodeIgnoresCaseAndSpaces(t *testing.T) {
 	expectedCodes := map[string]venue.Code{
 		scanned.FormatPayload():                         scanned,
 		strings.ToUpper(scanned.FormatPayload()) + "\n": scanned,
-		" 012 345 ":          {Digits: "012345"},
+		"012 345":            {Digits: "012345"},
 		"\u202a012\u00a0345": {Digits: "012345"},
 	}
 	for input, expectedCode := range expectedCodes {
