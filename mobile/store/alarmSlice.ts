@@ -38,7 +38,9 @@ const queueSchema = z.object({
 
 export type DeviceAlarm = z.infer<typeof deviceAlarmSchema>;
 
-interface QueueState extends z.infer<typeof queueSchema> {
+type StoredQueue = z.infer<typeof queueSchema>;
+
+interface QueueState extends StoredQueue {
     /** Not persisted; null until checked. */
     locationPermission: PermissionResult | null;
 }
