@@ -5,7 +5,10 @@ export const { useListTimelinePagesInfiniteQuery } = api.injectEndpoints({
     endpoints: (build) => ({
         listTimelinePages: build.infiniteQuery<TimelinePage, void, string>({
             infiniteQueryOptions: cursorPagination,
-            query: ({ pageParam }) => ({ url: "/timeline", params: toCursorParams(pageParam) }),
+            query: ({ pageParam }) => ({
+                url: "/timeline",
+                params: toCursorParams(pageParam),
+            }),
             providesTags: ["Timeline"],
         }),
     }),

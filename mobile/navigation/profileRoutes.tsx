@@ -8,8 +8,18 @@ export type ProfileRoutes = { ProfileSetup: undefined; ProfileEdit: undefined };
 export function renderProfileScreens(stage: AccountStage) {
     return (
         <>
-            {stage === "profileSetup" && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
-            {stage === "active" && <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />}
+            {stage === "profileSetup" && (
+                <Stack.Screen
+                    name="ProfileSetup"
+                    component={ProfileSetupScreen}
+                />
+            )}
+            {stage === "active" && (
+                <Stack.Screen
+                    name="ProfileEdit"
+                    component={ProfileEditScreen}
+                />
+            )}
         </>
     );
 }

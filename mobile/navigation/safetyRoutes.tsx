@@ -1,6 +1,6 @@
 import { HelplinesScreen } from "@/screens/safety/HelplinesScreen";
-import { TimelineScreen } from "@/screens/timeline/TimelineScreen";
 import { TaxiScreen } from "@/screens/safety/TaxiScreen";
+import { TimelineScreen } from "@/screens/timeline/TimelineScreen";
 import type { AccountStage } from "@/store/accountSlice";
 import { Stack } from "./Stack";
 
@@ -15,7 +15,9 @@ export function renderSafetyScreens(stage: AccountStage) {
         <>
             <Stack.Screen name="Helplines" component={HelplinesScreen} />
             <Stack.Screen name="Taxi" component={TaxiScreen} />
-{(stage === "active" || stage === "banned") && <Stack.Screen name="Timeline" component={TimelineScreen} />}
+            {(stage === "active" || stage === "banned") && (
+                <Stack.Screen name="Timeline" component={TimelineScreen} />
+            )}
         </>
     );
 }

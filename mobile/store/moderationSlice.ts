@@ -38,12 +38,18 @@ const moderationSlice = createSlice({
     initialState,
     reducers: {
         memberSheetOpened(state, action: PayloadAction<MemberActionSheet>) {
-            if (!state.sheets.some((sheet) => isSameSheet(sheet, action.payload))) {
+            if (
+                !state.sheets.some((sheet) =>
+                    isSameSheet(sheet, action.payload),
+                )
+            ) {
                 state.sheets.push(action.payload);
             }
         },
         memberSheetClosed(state, action: PayloadAction<MemberActionSheet>) {
-            state.sheets = state.sheets.filter((sheet) => !isSameSheet(sheet, action.payload));
+            state.sheets = state.sheets.filter(
+                (sheet) => !isSameSheet(sheet, action.payload),
+            );
         },
     },
     extraReducers: (builder) =>

@@ -150,7 +150,8 @@ export const profileReducer = persistSlice(profileSlice.reducer, {
     }),
 });
 
-export const selectSavedProfile = (state: RootState) => state.profile.savedProfile;
+export const selectSavedProfile = (state: RootState) =>
+    state.profile.savedProfile;
 
 export const selectQueuedChanges = (state: RootState) =>
     state.profile.queuedChanges;

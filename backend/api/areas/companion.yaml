@@ -56,8 +56,7 @@ components:
   schemas:
     CompanionTopic:
       type: string
-      enum:
-        [unsafeNow, firstMeetup, redFlags, romanceScam, spikedDrink, gettingHome, afterIncident, crisis, justListen]
+      enum: [unsafeNow, firstMeetup, redFlags, romanceScam, spikedDrink, gettingHome, afterIncident, crisis, justListen]
     CompanionSession:
       type: object
       required: [id, startedAt]

@@ -193,7 +193,11 @@ paths:
       operationId: listBans
       tags: [Bans]
       x-access: moderator
-      parameters: [{ $ref: "#/components/parameters/Cursor" }, { name: email, in: query, schema: { type: string, maxLength: 320 } }]
+      parameters:
+        [
+          { $ref: "#/components/parameters/Cursor" },
+          { name: email, in: query, schema: { type: string, maxLength: 320 } },
+        ]
       responses:
         "200":
           description: Newest first.

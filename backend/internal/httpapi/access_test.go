@@ -61,7 +61,7 @@ var accessMatrix = []struct {
 			"decideFriendConnection", "requestFriendConnection",
 			"listOpenMeetups", "getMeetup", "previewMeetupCancellation", "cancelMeetup", "setMeetupOutcome",
 			"armSafetyTimer", "disarmSafetyTimer", "getSharedMeetup", "acknowledgeSharedMeetup",
-			"endCompanionSession",
+			"endCompanionSession", "listTimelineEntries",
 		},
 	},
 	{

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: 14,
         borderRadius: radii.input,
     },
-    message: { flex: 1, paddingVertical: spacing.md },
-    action: { maxWidth: "40%", justifyContent: "center" },
+    message: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
+    action: { maxWidth: "45%", justifyContent: "center" },
     actionLabel: { textAlign: "right", textDecorationLine: "underline" },
 });

@@ -94,7 +94,8 @@ export const companion: typeof en.companion = {
         subtitle: "KI · %{duration}",
         greeting:
             "Hi, ich bin Mona. Als KI kann ich keine Hilfe schicken, aber ich höre dir zu. Was beschäftigt dich?",
-        failure: "Ich kann gerade nicht antworten, aber auf dem Bildschirm findest du Tipps. Bei Gefahr ruf die 112 an.",
+        failure:
+            "Ich kann gerade nicht antworten, aber auf dem Bildschirm findest du Tipps. Bei Gefahr ruf die 112 an.",
         emergencyCall: "Notruf",
         mute: "Stumm",
         unmute: "Mikro an",

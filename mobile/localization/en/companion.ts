@@ -92,7 +92,8 @@ export const companion = {
         subtitle: "AI companion · %{duration}",
         greeting:
             "Hi, I'm Mona. I'm an AI, so I can't send help, but I'm here to listen. What's on your mind?",
-        failure: "I can't answer right now, but there's guidance on your screen. If you're in danger, call 112.",
+        failure:
+            "I can't answer right now, but there's guidance on your screen. If you're in danger, call 112.",
         emergencyCall: "Call 112",
         mute: "Mute",
         unmute: "Unmute",

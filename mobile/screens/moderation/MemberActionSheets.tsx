@@ -19,11 +19,23 @@ export function MemberActionSheets() {
     const closeSheet = () => dispatch(memberSheetClosed(sheet));
 
     if (sheet.kind === "reportSent") {
-        return <ReportSheet key={sheet.report.id} report={sheet.report} member={sheet.member} onClose={closeSheet} />;
+        return (
+            <ReportSheet
+                key={sheet.report.id}
+                report={sheet.report}
+                member={sheet.member}
+                onClose={closeSheet}
+            />
+        );
     }
-    const retryAction = sheet.kind === "reportFailed" ? reportMember : blockMember;
+    const retryAction =
+        sheet.kind === "reportFailed" ? reportMember : blockMember;
     return (
-        <Sheet key={sheet.kind + sheet.member.id} title={t(`moderation.${sheet.kind}`)} onClose={closeSheet}>
+        <Sheet
+            key={sheet.kind + sheet.member.id}
+            title={t(`moderation.${sheet.kind}`)}
+            onClose={closeSheet}
+        >
             <ErrorBanner error={sheet.error} />
             <Button
                 label={t("common.retry")}

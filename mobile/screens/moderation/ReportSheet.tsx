@@ -1,4 +1,8 @@
-import { type OwnReport, type ReportReason, useUpdateReportMutation } from "@/api/generated";
+import {
+    type OwnReport,
+    type ReportReason,
+    useUpdateReportMutation,
+} from "@/api/generated";
 import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
 import { Chip, ChipGroup } from "@/components/Chip/Chip";
@@ -17,10 +21,18 @@ import { Controller, useForm } from "react-hook-form";
 import { z } from "zod";
 
 const maxNoteLength = 1000;
-const reasons = ["harassment", "fake", "underage", "other"] as const satisfies ReportReason[];
+const reasons = [
+    "harassment",
+    "fake",
+    "underage",
+    "other",
+] as const satisfies ReportReason[];
 const formSchema = z.object({
     reason: z.enum(reasons),
-    note: z.string().trim().refine((note) => countCharacters(note) <= maxNoteLength),
+    note: z
+        .string()
+        .trim()
+        .refine((note) => countCharacters(note) <= maxNoteLength),
 });
 
 interface ReportSheetProps {
@@ -48,7 +60,10 @@ export function ReportSheet({ report, member, onClose }: ReportSheetProps) {
             onClose();
             return;
         }
-        const { error } = await updateReport({ id: report.id, reportDetailsInput });
+        const { error } = await updateReport({
+            id: report.id,
+            reportDetailsInput,
+        });
         if (!error) {
             onClose();
             showToast(t("moderation.reportSheet.saved"));
@@ -66,16 +81,25 @@ export function ReportSheet({ report, member, onClose }: ReportSheetProps) {
             // A swipe has already moved the sheet off screen, so a refused close mounts it again.
             key={closeAttemptCount}
             title={t("moderation.reportSheet.title")}
-            onClose={isDirty ? () => setCloseAttemptCount(closeAttemptCount + 1) : onClose}
+            onClose={
+                isDirty
+                    ? () => setCloseAttemptCount(closeAttemptCount + 1)
+                    : onClose
+            }
         >
             {closeAttemptCount > 0 ? (
                 <Banner
                     tone="warning"
                     message={t("moderation.reportSheet.discardWarning")}
-                    action={{ label: t("moderation.reportSheet.discard"), onPress: onClose }}
+                    action={{
+                        label: t("moderation.reportSheet.discard"),
+                        onPress: onClose,
+                    }}
                 />
             ) : (
-                <Text color="textMuted">{t("moderation.reportSheet.message")}</Text>
+                <Text color="textMuted">
+                    {t("moderation.reportSheet.message")}
+                </Text>
             )}
             <Controller
                 control={control}
@@ -83,7 +107,12 @@ export function ReportSheet({ report, member, onClose }: ReportSheetProps) {
                 render={({ field }) => (
                     <ChipGroup>
                         {reasons.map((reason) => (
-                            <Chip key={reason} label={t(`moderation.reportReasons.${reason}`)} isSelected={field.value === reason} onPress={() => field.onChange(reason)} />
+                            <Chip
+                                key={reason}
+                                label={t(`moderation.reportReasons.${reason}`)}
+                                isSelected={field.value === reason}
+                                onPress={() => field.onChange(reason)}
+                            />
                         ))}
                     </ChipGroup>
                 )}
@@ -99,17 +128,32 @@ export function ReportSheet({ report, member, onClose }: ReportSheetProps) {
                         maxCharacterCount={maxNoteLength}
                         value={field.value}
                         onChangeText={field.onChange}
-                        error={fieldState.error && t("moderation.reportSheet.noteTooLong", { count: maxNoteLength })}
+                        error={
+                            fieldState.error &&
+                            t("moderation.reportSheet.noteTooLong", {
+                                count: maxNoteLength,
+                            })
+                        }
                     />
                 )}
             />
             <ErrorBanner error={update.error} />
-            <Button label={t(isDirty ? "moderation.reportSheet.send" : "common.done")} isLoading={update.isLoading} onPress={() => void submit()} />
+            <Button
+                label={t(
+                    isDirty ? "moderation.reportSheet.send" : "common.done",
+                )}
+                isLoading={update.isLoading}
+                onPress={() => void submit()}
+            />
             {member && (
                 <Button
                     variant="dangerOutline"
                     icon="block"
-                    label={member.name ? t("moderation.blockMember", { name: member.name }) : t("moderation.blockUnnamed")}
+                    label={
+                        member.name
+                            ? t("moderation.blockMember", { name: member.name })
+                            : t("moderation.blockUnnamed")
+                    }
                     onPress={() => handleBlock(member)}
                 />
             )}

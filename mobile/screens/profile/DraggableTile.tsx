@@ -2,7 +2,11 @@ import { useServices } from "@/services/ServicesContext";
 import { type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+    useAnimatedStyle,
+    useSharedValue,
+    withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Frame } from "./photoLayout";
 
@@ -53,12 +57,18 @@ export function DraggableTile({ frame, onDrop, children }: DraggableTileProps) {
     }));
     const dragStyle = useAnimatedStyle(() => ({
         zIndex: isDragging.get() ? 2 : 1,
-        transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: isDragging.get() ? 1.04 : 1 }],
+        transform: [
+            { translateX: offsetX.get() },
+            { translateY: offsetY.get() },
+            { scale: isDragging.get() ? 1.04 : 1 },
+        ],
     }));
 
     return (
         <GestureDetector gesture={dragGesture}>
-            <Animated.View style={[styles.tile, frameStyle, dragStyle]}>{children}</Animated.View>
+            <Animated.View style={[styles.tile, frameStyle, dragStyle]}>
+                {children}
+            </Animated.View>
         </GestureDetector>
     );
 }

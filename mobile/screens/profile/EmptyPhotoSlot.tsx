@@ -15,7 +15,13 @@ interface EmptyPhotoSlotProps {
     onPress: () => void;
 }
 
-export function EmptyPhotoSlot({ frame, isNext, isMain, isPicking, onPress }: EmptyPhotoSlotProps) {
+export function EmptyPhotoSlot({
+    frame,
+    isNext,
+    isMain,
+    isPicking,
+    onPress,
+}: EmptyPhotoSlotProps) {
     const { t } = useTranslation();
     const styles = useStyles();
     const colors = useColors();
@@ -30,7 +36,11 @@ export function EmptyPhotoSlot({ frame, isNext, isMain, isPicking, onPress }: Em
             {isNext && isPicking ? (
                 <ActivityIndicator color={colors.primary} />
             ) : (
-                <Icon name={isNext ? "add-a-photo" : "add"} size={isMain ? 40 : 26} color={isNext ? "primary" : "inputBorder"} />
+                <Icon
+                    name={isNext ? "add-a-photo" : "add"}
+                    size={isMain ? 40 : 26}
+                    color={isNext ? "primary" : "inputBorder"}
+                />
             )}
             {isMain && (
                 <Text variant="bodyStrong" color="primary" isCentered>
@@ -53,5 +63,8 @@ const useStyles = createThemedStyles((colors) => ({
         borderColor: colors.divider,
         backgroundColor: colors.surface,
     },
-    next: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+    next: {
+        borderColor: colors.primary,
+        backgroundColor: colors.primaryContainer,
+    },
 }));

@@ -12,26 +12,41 @@ export function InterestPicker({ control }: { control: Control<ProfileText> }) {
     const { t } = useTranslation();
     const { haptics } = useServices();
     const showToast = useToast();
-    const { field: { value: selection, onChange } } = useController({ control, name: "interests" });
+    const {
+        field: { value: selection, onChange },
+    } = useController({ control, name: "interests" });
 
     function toggleInterest(interest: string) {
         const isSelected = selection.includes(interest);
         if (!isSelected && selection.length >= maxInterestCount) {
             haptics.playFeedback("warning");
-            showToast(t("profile.interestPicker.limitReached", { max: maxInterestCount }));
+            showToast(
+                t("profile.interestPicker.limitReached", {
+                    max: maxInterestCount,
+                }),
+            );
             return;
         }
         haptics.playFeedback("selection");
-        onChange(isSelected ? selection.filter((selected) => selected !== interest) : [...selection, interest]);
+        onChange(
+            isSelected
+                ? selection.filter((selected) => selected !== interest)
+                : [...selection, interest],
+        );
     }
 
     return (
         <>
             <Text variant="labelStrong" color="primary">
-                {t("profile.interestPicker.count", { selectedCount: selection.length, max: maxInterestCount })}
+                {t("profile.interestPicker.count", {
+                    selectedCount: selection.length,
+                    max: maxInterestCount,
+                })}
             </Text>
             <ChipGroup>
-                {[...new Set([...Object.keys(interestIcons), ...selection])].map((interest) => (
+                {[
+                    ...new Set([...Object.keys(interestIcons), ...selection]),
+                ].map((interest) => (
                     <Chip
                         key={interest}
                         label={formatInterest(t, interest)}

@@ -10,7 +10,11 @@ import { InterestPicker } from "./InterestPicker";
 import { formatInterest, getInterestIcon } from "./interests";
 
 /** Shows the chosen interests, and the whole catalogue on request. */
-export function InterestsSection({ control }: { control: Control<ProfileText> }) {
+export function InterestsSection({
+    control,
+}: {
+    control: Control<ProfileText>;
+}) {
     const { t } = useTranslation();
     const interests = useWatch({ control, name: "interests" });
     const [isExpanded, setIsExpanded] = useState(false);
@@ -24,7 +28,11 @@ export function InterestsSection({ control }: { control: Control<ProfileText> })
                     {hasInterests && (
                         <ChipGroup>
                             {interests.map((interest) => (
-                                <Badge key={interest} label={formatInterest(t, interest)} icon={getInterestIcon(interest)} />
+                                <Badge
+                                    key={interest}
+                                    label={formatInterest(t, interest)}
+                                    icon={getInterestIcon(interest)}
+                                />
                             ))}
                         </ChipGroup>
                     )}
@@ -32,7 +40,11 @@ export function InterestsSection({ control }: { control: Control<ProfileText> })
                         variant="secondary"
                         isCompact
                         icon={hasInterests ? "edit" : "add"}
-                        label={t(hasInterests ? "profile.interestPicker.change" : "profile.interestPicker.add")}
+                        label={t(
+                            hasInterests
+                                ? "profile.interestPicker.change"
+                                : "profile.interestPicker.add",
+                        )}
                         onPress={() => setIsExpanded(true)}
                     />
                 </>

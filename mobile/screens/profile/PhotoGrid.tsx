@@ -27,7 +27,10 @@ export function PhotoGrid() {
     const picker = usePhotoPicker();
     const [openPhotoId, setOpenPhotoId] = useState<string>();
     const openPhoto = photos.find(({ id }) => id === openPhotoId);
-    const width = Math.min(useWindowDimensions().width - 2 * spacing.page, maxGridWidth);
+    const width = Math.min(
+        useWindowDimensions().width - 2 * spacing.page,
+        maxGridWidth,
+    );
     const { frames, height } = computeGridLayout(width);
 
     return (
@@ -40,7 +43,12 @@ export function PhotoGrid() {
                             key={photo.id}
                             frame={frame}
                             onDrop={(translationX, translationY) => {
-                                const dropIndex = findDropIndex(frames, frame, translationX, translationY);
+                                const dropIndex = findDropIndex(
+                                    frames,
+                                    frame,
+                                    translationX,
+                                    translationY,
+                                );
                                 if (dropIndex >= 0 && dropIndex !== index) {
                                     dispatch(movePhoto(photo.id, dropIndex));
                                 }
@@ -48,7 +56,10 @@ export function PhotoGrid() {
                         >
                             <PhotoTile
                                 url={getPhotoUrl(photo)}
-                                positionLabel={t("profile.photos.position", { position: index + 1, photoCount: photos.length })}
+                                positionLabel={t("profile.photos.position", {
+                                    position: index + 1,
+                                    photoCount: photos.length,
+                                })}
                                 state={getPhotoState(photo, isSyncWaiting)}
                                 isMain={index === 0}
                                 onPress={() => setOpenPhotoId(photo.id)}
@@ -66,16 +77,31 @@ export function PhotoGrid() {
                     );
                 })}
             </View>
-            {picker.errorMessage && <Banner tone="danger" message={picker.errorMessage} />}
+            {picker.errorMessage && (
+                <Banner tone="danger" message={picker.errorMessage} />
+            )}
             {photos.map((photo, index) => {
                 const problem = describePhotoProblem(t, photo);
                 return (
                     problem && (
-                        <Banner key={photo.id} tone="danger" message={t("profile.photos.problem", { position: index + 1, problem })} />
+                        <Banner
+                            key={photo.id}
+                            tone="danger"
+                            message={t("profile.photos.problem", {
+                                position: index + 1,
+                                problem,
+                            })}
+                        />
                     )
                 );
             })}
-            {openPhoto && <PhotoSheet photo={openPhoto} photos={photos} onClose={() => setOpenPhotoId(undefined)} />}
+            {openPhoto && (
+                <PhotoSheet
+                    photo={openPhoto}
+                    photos={photos}
+                    onClose={() => setOpenPhotoId(undefined)}
+                />
+            )}
         </>
     );
 }

@@ -31,7 +31,9 @@ export function PhotoSheet({ photo, photos, onClose }: PhotoSheetProps) {
 
     function moveToIndex(targetIndex: number) {
         dispatch(movePhoto(photo.id, targetIndex));
-        AccessibilityInfo.announceForAccessibility(t("profile.photos.moved", { position: targetIndex + 1 }));
+        AccessibilityInfo.announceForAccessibility(
+            t("profile.photos.moved", { position: targetIndex + 1 }),
+        );
         onClose();
     }
 
@@ -45,7 +47,11 @@ export function PhotoSheet({ photo, photos, onClose }: PhotoSheetProps) {
         return (
             <ConfirmSheet
                 title={t("profile.photos.removeTitle")}
-                message={t(isLastApproved ? "profile.photos.removeLastMessage" : "profile.photos.removeMessage")}
+                message={t(
+                    isLastApproved
+                        ? "profile.photos.removeLastMessage"
+                        : "profile.photos.removeMessage",
+                )}
                 confirmLabel={t("profile.photos.remove")}
                 isDestructive
                 onConfirm={removePhoto}
@@ -54,19 +60,45 @@ export function PhotoSheet({ photo, photos, onClose }: PhotoSheetProps) {
         );
     }
     return (
-        <Sheet title={t("profile.photos.position", { position: index + 1, photoCount: photos.length })} onClose={onClose}>
+        <Sheet
+            title={t("profile.photos.position", {
+                position: index + 1,
+                photoCount: photos.length,
+            })}
+            onClose={onClose}
+        >
             <PhotoStatus photo={photo} />
             <ListCard>
-                {index > 0 && <ListRow icon="star" title={t("profile.photos.makeMain")} onPress={() => moveToIndex(0)} />}
-                {index > 1 && <ListRow icon="arrow-back" title={t("profile.photos.moveEarlier")} onPress={() => moveToIndex(index - 1)} />}
+                {index > 0 && (
+                    <ListRow
+                        icon="star"
+                        title={t("profile.photos.makeMain")}
+                        onPress={() => moveToIndex(0)}
+                    />
+                )}
+                {index > 1 && (
+                    <ListRow
+                        icon="arrow-back"
+                        title={t("profile.photos.moveEarlier")}
+                        onPress={() => moveToIndex(index - 1)}
+                    />
+                )}
                 {index < photos.length - 1 && (
-                    <ListRow icon="arrow-forward" title={t("profile.photos.moveLater")} onPress={() => moveToIndex(index + 1)} />
+                    <ListRow
+                        icon="arrow-forward"
+                        title={t("profile.photos.moveLater")}
+                        onPress={() => moveToIndex(index + 1)}
+                    />
                 )}
                 <ListRow
                     icon="delete-outline"
                     isDanger
                     title={t("profile.photos.remove")}
-                    onPress={isApproved(photo) ? () => setIsConfirming(true) : removePhoto}
+                    onPress={
+                        isApproved(photo)
+                            ? () => setIsConfirming(true)
+                            : removePhoto
+                    }
                 />
             </ListCard>
         </Sheet>
@@ -81,9 +113,14 @@ function PhotoStatus({ photo }: { photo: ProfilePhoto }) {
     return (
         <>
             <View style={styles.status}>
-                <RemoteImage url={getPhotoUrl(photo)} style={styles.thumbnail} />
+                <RemoteImage
+                    url={getPhotoUrl(photo)}
+                    style={styles.thumbnail}
+                />
                 <View style={styles.statusText}>
-                    <Text variant="bodyStrong">{t(`profile.photos.states.${state}.label`)}</Text>
+                    <Text variant="bodyStrong">
+                        {t(`profile.photos.states.${state}.label`)}
+                    </Text>
                     {problem && isUpload(photo) && (
                         <Text variant="label" color="dangerText">
                             {problem}

@@ -3,7 +3,14 @@ import { RemoteImage } from "@/components/RemoteImage/RemoteImage";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
 import { useTranslation } from "@/localization/useTranslation";
-import { createThemedStyles, radii, spacing, type Tone, tones, useColors } from "@/theme";
+import {
+    createThemedStyles,
+    radii,
+    spacing,
+    type Tone,
+    tones,
+    useColors,
+} from "@/theme";
 import { StyleSheet, View } from "react-native";
 import { dragDelayMs } from "./DraggableTile";
 import type { PhotoState } from "./photoState";
@@ -25,7 +32,13 @@ interface PhotoTileProps {
     onPress: () => void;
 }
 
-export function PhotoTile({ url, positionLabel, state, isMain, onPress }: PhotoTileProps) {
+export function PhotoTile({
+    url,
+    positionLabel,
+    state,
+    isMain,
+    onPress,
+}: PhotoTileProps) {
     const { t } = useTranslation();
     const styles = useStyles();
     const colors = useColors();
@@ -40,15 +53,32 @@ export function PhotoTile({ url, positionLabel, state, isMain, onPress }: PhotoT
             onLongPress={() => undefined}
             style={styles.tile}
         >
-            <RemoteImage url={url} style={[styles.image, tone === "danger" && styles.dimmed]} />
+            <RemoteImage
+                url={url}
+                style={[styles.image, tone === "danger" && styles.dimmed]}
+            />
             {isMain && tone !== "danger" && (
                 <View style={styles.mainBadge}>
-                    <Badge tone="overlay" icon="star" label={t("profile.photos.main")} />
+                    <Badge
+                        tone="overlay"
+                        icon="star"
+                        label={t("profile.photos.main")}
+                    />
                 </View>
             )}
             {tone && (
-                <View style={[styles.stateBar, { backgroundColor: colors[tones[tone].fill] }]}>
-                    <Text variant="captionStrong" color={tones[tone].content} maxFontSizeMultiplier={1.3} isCentered>
+                <View
+                    style={[
+                        styles.stateBar,
+                        { backgroundColor: colors[tones[tone].fill] },
+                    ]}
+                >
+                    <Text
+                        variant="captionStrong"
+                        color={tones[tone].content}
+                        maxFontSizeMultiplier={1.3}
+                        isCentered
+                    >
                         {stateLabel}
                     </Text>
                 </View>
@@ -58,7 +88,13 @@ export function PhotoTile({ url, positionLabel, state, isMain, onPress }: PhotoT
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    tile: { flex: 1, justifyContent: "flex-end", overflow: "hidden", borderRadius: radii.card, backgroundColor: colors.divider },
+    tile: {
+        flex: 1,
+        justifyContent: "flex-end",
+        overflow: "hidden",
+        borderRadius: radii.card,
+        backgroundColor: colors.divider,
+    },
     image: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
     dimmed: { opacity: 0.45 },
     mainBadge: { position: "absolute", top: spacing.sm, left: spacing.sm },

@@ -9,7 +9,11 @@ import { Section } from "@/components/Section/Section";
 import { useTranslation } from "@/localization/useTranslation";
 import { selectMe } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
-import { selectIsSyncWaiting, selectQueuedText, selectSavedProfile } from "@/store/profileSlice";
+import {
+    selectIsSyncWaiting,
+    selectQueuedText,
+    selectSavedProfile,
+} from "@/store/profileSlice";
 import { InterestsSection } from "./InterestsSection";
 import { PhotoGrid } from "./PhotoGrid";
 import { describeRefusal } from "./photoState";
@@ -29,19 +33,48 @@ export function ProfileEditScreen() {
     return (
         <Page
             header={<Header title={t("profile.edit.title")} hasBackButton />}
-            footer={form.hasChanges && <Button label={t("profile.edit.save")} onPress={form.submitForm} />}
+            footer={
+                form.hasChanges && (
+                    <Button
+                        label={t("profile.edit.save")}
+                        onPress={form.submitForm}
+                    />
+                )
+            }
             onRefresh={query.refetch}
         >
-            <QueryView query={{ ...query, data: savedProfile }} skeletonHeights={[80, 380, 72]}>
+            <QueryView
+                query={{ ...query, data: savedProfile }}
+                skeletonHeights={[80, 380, 72]}
+            >
                 {() => (
                     <>
-                        {isSyncWaiting && <Banner tone="warning" icon="cloud-off" message={t("profile.edit.waiting")} />}
+                        {isSyncWaiting && (
+                            <Banner
+                                tone="warning"
+                                icon="cloud-off"
+                                message={t("profile.edit.waiting")}
+                            />
+                        )}
                         <ProfileStatusCard />
-                        <Section title={t("profile.photos.title")} description={t("profile.photos.description")}>
+                        <Section
+                            title={t("profile.photos.title")}
+                            description={t("profile.photos.description")}
+                        >
                             <PhotoGrid />
                         </Section>
-                        <Section title={t("profile.edit.about")} description={age ? t("profile.edit.age", { age }) : undefined}>
-                            {refusalCode && <Banner tone="danger" message={describeRefusal(t, refusalCode)} />}
+                        <Section
+                            title={t("profile.edit.about")}
+                            description={
+                                age ? t("profile.edit.age", { age }) : undefined
+                            }
+                        >
+                            {refusalCode && (
+                                <Banner
+                                    tone="danger"
+                                    message={describeRefusal(t, refusalCode)}
+                                />
+                            )}
                             <NameField control={form.control} />
                             <BioField control={form.control} />
                         </Section>

@@ -5,13 +5,19 @@ import { type Control, useController } from "react-hook-form";
 import type { TextInputProps } from "react-native";
 import { maxBioLength, maxNameLength } from "./profileForm";
 
-interface FieldProps extends Pick<TextInputProps, "autoFocus" | "onSubmitEditing"> {
+interface FieldProps extends Pick<
+    TextInputProps,
+    "autoFocus" | "onSubmitEditing"
+> {
     control: Control<ProfileText>;
 }
 
 export function NameField({ control, ...inputProps }: FieldProps) {
     const { t } = useTranslation();
-    const { field: { ref, value, onChange }, fieldState } = useController({ control, name: "displayName" });
+    const {
+        field: { ref, value, onChange },
+        fieldState,
+    } = useController({ control, name: "displayName" });
     return (
         <TextField
             ref={ref}
@@ -30,7 +36,10 @@ export function NameField({ control, ...inputProps }: FieldProps) {
 
 export function BioField({ control }: FieldProps) {
     const { t } = useTranslation();
-    const { field: { ref, value, onChange }, fieldState } = useController({ control, name: "bio" });
+    const {
+        field: { ref, value, onChange },
+        fieldState,
+    } = useController({ control, name: "bio" });
     return (
         <TextField
             ref={ref}

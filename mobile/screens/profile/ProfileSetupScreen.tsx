@@ -8,7 +8,12 @@ import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectIsSyncWaiting, selectQueuedText, selectSetupDraft, setupDraftChanged } from "@/store/profileSlice";
+import {
+    selectIsSyncWaiting,
+    selectQueuedText,
+    selectSetupDraft,
+    setupDraftChanged,
+} from "@/store/profileSlice";
 import { syncProfile } from "@/store/profileThunks";
 import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
@@ -31,14 +36,24 @@ export function ProfileSetupScreen() {
     const isSyncWaiting = useAppSelector(selectIsSyncWaiting);
     const isSubmitted = queuedText !== undefined && !queuedText.refusalCode;
     const title = t(`profile.setup.${step}.title`);
-    const nextLabel = t(setup.isStepEmpty ? "profile.setup.skip" : "common.continue");
+    const nextLabel = t(
+        setup.isStepEmpty ? "profile.setup.skip" : "common.continue",
+    );
     useAnnouncement(title);
 
     if (isSubmitted && isSyncWaiting) {
         return (
             <Page header={<SetupHeader />}>
-                <StateView icon="cloud-off" title={t("common.offlineTitle")} message={t("profile.setup.waiting")}>
-                    <Button icon="refresh" label={t("common.retry")} onPress={() => dispatch(syncProfile())} />
+                <StateView
+                    icon="cloud-off"
+                    title={t("common.offlineTitle")}
+                    message={t("profile.setup.waiting")}
+                >
+                    <Button
+                        icon="refresh"
+                        label={t("common.retry")}
+                        onPress={() => dispatch(syncProfile())}
+                    />
                 </StateView>
             </Page>
         );
@@ -47,13 +62,35 @@ export function ProfileSetupScreen() {
         <Page
             // Each step starts scrolled to its top.
             key={step}
-            header={<SetupHeader onBack={stepIndex > 0 && !isSubmitted ? setup.showPreviousStep : undefined} />}
+            header={
+                <SetupHeader
+                    onBack={
+                        stepIndex > 0 && !isSubmitted
+                            ? setup.showPreviousStep
+                            : undefined
+                    }
+                />
+            }
             footer={
                 <>
-                    {setup.isPhotoMissing && <Banner tone="danger" message={t("profile.photos.required")} />}
-                    {queuedText?.refusalCode && <Banner tone="danger" message={describeRefusal(t, queuedText.refusalCode)} />}
+                    {setup.isPhotoMissing && (
+                        <Banner
+                            tone="danger"
+                            message={t("profile.photos.required")}
+                        />
+                    )}
+                    {queuedText?.refusalCode && (
+                        <Banner
+                            tone="danger"
+                            message={describeRefusal(t, queuedText.refusalCode)}
+                        />
+                    )}
                     <Button
-                        label={step === "visibility" ? t("profile.setup.finish") : nextLabel}
+                        label={
+                            step === "visibility"
+                                ? t("profile.setup.finish")
+                                : nextLabel
+                        }
                         variant={setup.isStepEmpty ? "secondary" : "primary"}
                         isLoading={isSubmitted}
                         onPress={completeStep}
@@ -64,19 +101,35 @@ export function ProfileSetupScreen() {
             <SetupProgress stepIndex={stepIndex} />
             <View style={{ gap: spacing.sm }}>
                 <Text variant="title">{title}</Text>
-                <Text color="textMuted">{t(`profile.setup.${step}.description`)}</Text>
+                <Text color="textMuted">
+                    {t(`profile.setup.${step}.description`)}
+                </Text>
             </View>
-            {step === "name" && <NameField control={control} autoFocus onSubmitEditing={completeStep} />}
+            {step === "name" && (
+                <NameField
+                    control={control}
+                    autoFocus
+                    onSubmitEditing={completeStep}
+                />
+            )}
             {step === "photos" && (
                 <>
                     <PhotoGrid />
-                    <Banner icon="lock-outline" message={t("profile.photos.privacy")} />
+                    <Banner
+                        icon="lock-outline"
+                        message={t("profile.photos.privacy")}
+                    />
                 </>
             )}
             {step === "bio" && <BioField control={control} />}
             {step === "interests" && <InterestPicker control={control} />}
             {step === "visibility" && (
-                <VisibilityOptions value={visibility} onChange={(choice) => dispatch(setupDraftChanged({ visibility: choice }))} />
+                <VisibilityOptions
+                    value={visibility}
+                    onChange={(choice) =>
+                        dispatch(setupDraftChanged({ visibility: choice }))
+                    }
+                />
             )}
         </Page>
     );
@@ -90,12 +143,21 @@ function SetupHeader({ onBack }: { onBack?: () => void }) {
             leading={
                 onBack && (
                     <View style={{ marginLeft: -spacing.md }}>
-                        <IconButton icon="arrow-back" label={t("common.back")} onPress={onBack} />
+                        <IconButton
+                            icon="arrow-back"
+                            label={t("common.back")}
+                            onPress={onBack}
+                        />
                     </View>
                 )
             }
             trailing={
-                <IconButton icon="settings" color="textMuted" label={t("profile.setup.settings")} onPress={() => navigation.navigate("Settings")} />
+                <IconButton
+                    icon="settings"
+                    color="textMuted"
+                    label={t("profile.setup.settings")}
+                    onPress={() => navigation.navigate("Settings")}
+                />
             }
             hasEmergencyButton
         />

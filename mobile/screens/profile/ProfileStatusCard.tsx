@@ -1,3 +1,4 @@
+import type { OwnProfile } from "@/api/generated";
 import { Button } from "@/components/Button/Button";
 import { Card } from "@/components/Card/Card";
 import type { IconName } from "@/components/Icon/Icon";
@@ -7,7 +8,6 @@ import { useIsVerified } from "@/hooks/useIsVerified";
 import { useTranslation } from "@/localization/useTranslation";
 import { useAppSelector } from "@/store/hooks";
 import { selectSavedProfile } from "@/store/profileSlice";
-import type { OwnProfile } from "@/api/generated";
 import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
@@ -25,7 +25,10 @@ const statusIcons = {
 } satisfies Record<string, IconName>;
 
 /** Returns the first thing that keeps the profile out of Discover, or "live". */
-function getProfileStatus({ reviewStatus, photos, visibility }: OwnProfile, isVerified: boolean): keyof typeof statusIcons {
+function getProfileStatus(
+    { reviewStatus, photos, visibility }: OwnProfile,
+    isVerified: boolean,
+): keyof typeof statusIcons {
     if (reviewStatus !== "approved") {
         return reviewStatus ?? "pending";
     }
@@ -51,17 +54,28 @@ export function ProfileStatusCard() {
     return (
         <Card>
             <View style={styles.row}>
-                <IconTile icon={statusIcons[status]} isDanger={status === "rejected"} />
+                <IconTile
+                    icon={statusIcons[status]}
+                    isDanger={status === "rejected"}
+                />
                 <View style={styles.text}>
-                    <Text variant="bodyStrong">{t(`profile.status.${status}.title`)}</Text>
+                    <Text variant="bodyStrong">
+                        {t(`profile.status.${status}.title`)}
+                    </Text>
                     <Text variant="caption" color="textMuted">
                         {t(`profile.status.${status}.message`)}
                     </Text>
                 </View>
             </View>
-            {profile.rejectionReason && <RejectionNote reason={profile.rejectionReason} />}
+            {profile.rejectionReason && (
+                <RejectionNote reason={profile.rejectionReason} />
+            )}
             {status === "unverified" && (
-                <Button isCompact label={t("profile.status.verify")} onPress={() => navigation.navigate("Verification")} />
+                <Button
+                    isCompact
+                    label={t("profile.status.verify")}
+                    onPress={() => navigation.navigate("Verification")}
+                />
             )}
         </Card>
     );

@@ -10,11 +10,20 @@ export function SetupProgress({ stepIndex }: { stepIndex: number }) {
         <View
             accessible
             role="progressbar"
-            aria-label={t("profile.setup.progress", { step: stepIndex + 1, stepCount: setupSteps.length })}
+            aria-label={t("profile.setup.progress", {
+                step: stepIndex + 1,
+                stepCount: setupSteps.length,
+            })}
             style={styles.bar}
         >
             {setupSteps.map((step, index) => (
-                <View key={step} style={[styles.segment, index <= stepIndex && styles.reached]} />
+                <View
+                    key={step}
+                    style={[
+                        styles.segment,
+                        index <= stepIndex && styles.reached,
+                    ]}
+                />
             ))}
         </View>
     );
@@ -22,6 +31,11 @@ export function SetupProgress({ stepIndex }: { stepIndex: number }) {
 
 const useStyles = createThemedStyles((colors) => ({
     bar: { flexDirection: "row", gap: spacing.xs, marginBottom: spacing.xs },
-    segment: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: colors.divider },
+    segment: {
+        flex: 1,
+        height: 4,
+        borderRadius: radii.pill,
+        backgroundColor: colors.divider,
+    },
     reached: { backgroundColor: colors.primary },
 }));

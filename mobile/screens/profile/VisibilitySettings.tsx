@@ -3,9 +3,9 @@ import { useTranslation } from "@/localization/useTranslation";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import {
     selectEditedProfile,
-    selectSavedProfile,
     selectIsSyncWaiting,
     selectQueuedChanges,
+    selectSavedProfile,
 } from "@/store/profileSlice";
 import { saveVisibility } from "@/store/profileThunks";
 import { VisibilityOptions } from "./VisibilityOptions";

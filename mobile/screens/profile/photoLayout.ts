@@ -20,7 +20,10 @@ const slots = [
     { column: 2, row: 2, span: 1 },
 ];
 
-export function computeGridLayout(gridWidth: number): { frames: Frame[]; height: number } {
+export function computeGridLayout(gridWidth: number): {
+    frames: Frame[];
+    height: number;
+} {
     const columnStep = (gridWidth + gap) / 3;
     const rowStep = columnStep / cellAspectRatio;
     const frames = slots.map(({ column, row, span }) => ({
@@ -33,10 +36,19 @@ export function computeGridLayout(gridWidth: number): { frames: Frame[]; height:
 }
 
 /** Returns the index of the frame under the centre of the dragged one, or -1. */
-export function findDropIndex(frames: Frame[], dragged: Frame, translationX: number, translationY: number): number {
+export function findDropIndex(
+    frames: Frame[],
+    dragged: Frame,
+    translationX: number,
+    translationY: number,
+): number {
     const x = dragged.left + dragged.width / 2 + translationX;
     const y = dragged.top + dragged.height / 2 + translationY;
     return frames.findIndex(
-        ({ left, top, width, height }) => x >= left && x <= left + width + gap && y >= top && y <= top + height + gap,
+        ({ left, top, width, height }) =>
+            x >= left &&
+            x <= left + width + gap &&
+            y >= top &&
+            y <= top + height + gap,
     );
 }

@@ -5,7 +5,10 @@ import { isUpload, type ProfilePhoto } from "@/store/profileChanges";
 
 export type PhotoState = ReviewStatus | "uploading" | "waiting" | "refused";
 
-export function getPhotoState(photo: ProfilePhoto, isSyncWaiting: boolean): PhotoState {
+export function getPhotoState(
+    photo: ProfilePhoto,
+    isSyncWaiting: boolean,
+): PhotoState {
     if (!isUpload(photo)) {
         return photo.reviewStatus;
     }
@@ -15,13 +18,19 @@ export function getPhotoState(photo: ProfilePhoto, isSyncWaiting: boolean): Phot
     return isSyncWaiting ? "waiting" : "uploading";
 }
 
-export const isApproved = (photo: ProfilePhoto) => !isUpload(photo) && photo.reviewStatus === "approved";
+export const isApproved = (photo: ProfilePhoto) =>
+    !isUpload(photo) && photo.reviewStatus === "approved";
 
 export function describeRefusal(t: Translate, refusalCode: string): string {
     return getErrorMessage({ status: 400, data: { code: refusalCode } }, t);
 }
 
 /** Returns why the server refused a photo or a moderator rejected it. */
-export function describePhotoProblem(t: Translate, photo: ProfilePhoto): string | undefined {
-    return isUpload(photo) ? photo.refusalCode && describeRefusal(t, photo.refusalCode) : photo.rejectionReason;
+export function describePhotoProblem(
+    t: Translate,
+    photo: ProfilePhoto,
+): string | undefined {
+    return isUpload(photo)
+        ? photo.refusalCode && describeRefusal(t, photo.refusalCode)
+        : photo.rejectionReason;
 }

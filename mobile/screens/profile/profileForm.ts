@@ -13,17 +13,27 @@ export function createProfileResolver(t: Translate) {
         z
             .string()
             .trim()
-            .refine((text) => countCharacters(text) <= max, t("profile.tooLong", { max }));
+            .refine(
+                (text) => countCharacters(text) <= max,
+                t("profile.tooLong", { max }),
+            );
     return zodResolver(
         z.object({
-            displayName: limitText(maxNameLength).regex(/[\p{L}\p{Nd}]/u, t("errors.name_required")),
+            displayName: limitText(maxNameLength).regex(
+                /[\p{L}\p{Nd}]/u,
+                t("errors.name_required"),
+            ),
             bio: limitText(maxBioLength),
             interests: z.array(z.string()),
         }),
     );
 }
 
-export function pickProfileText({ displayName, bio, interests }: ProfileText): ProfileText {
+export function pickProfileText({
+    displayName,
+    bio,
+    interests,
+}: ProfileText): ProfileText {
     return { displayName, bio, interests };
 }
 

@@ -4,12 +4,22 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import type { ProfileText } from "@/store/profileChanges";
 import { selectEditedProfile } from "@/store/profileSlice";
 import { saveProfileText } from "@/store/profileThunks";
-import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import {
+    type NavigationAction,
+    useNavigation,
+    usePreventRemove,
+} from "@react-navigation/native";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { createProfileResolver, hasSameText, pickProfileText } from "./profileForm";
+import {
+    createProfileResolver,
+    hasSameText,
+    pickProfileText,
+} from "./profileForm";
 
-type Question = { kind: "review"; text: ProfileText } | { kind: "discard"; action: NavigationAction };
+type Question =
+    | { kind: "review"; text: ProfileText }
+    | { kind: "discard"; action: NavigationAction };
 
 /** Asks before saving returns the profile to review, and before leaving discards typed text. */
 export function useProfileEditForm() {
@@ -25,9 +35,14 @@ export function useProfileEditForm() {
         resetOptions: { keepDirtyValues: true },
         resolver: createProfileResolver(t),
     });
-    const [displayName, bio, interests] = useWatch({ control, name: ["displayName", "bio", "interests"] });
+    const [displayName, bio, interests] = useWatch({
+        control,
+        name: ["displayName", "bio", "interests"],
+    });
     const hasChanges = !hasSameText({ displayName, bio, interests }, profile);
-    usePreventRemove(hasChanges, ({ data }) => setQuestion({ kind: "discard", action: data.action }));
+    usePreventRemove(hasChanges, ({ data }) =>
+        setQuestion({ kind: "discard", action: data.action }),
+    );
 
     function saveText(text: ProfileText) {
         dispatch(saveProfileText(text));
@@ -48,7 +63,9 @@ export function useProfileEditForm() {
         control,
         hasChanges,
         submitForm: handleSubmit((text) =>
-            profile.reviewStatus === "approved" ? setQuestion({ kind: "review", text }) : saveText(text),
+            profile.reviewStatus === "approved"
+                ? setQuestion({ kind: "review", text })
+                : saveText(text),
         ),
         questionKind: question?.kind,
         confirmQuestion,

@@ -17,7 +17,11 @@ export function TalkSheet({ entry, onClose }: TalkSheetProps) {
     const { title, details } = describeEntry(entry, t);
     return (
         <Sheet title={title} onClose={onClose}>
-            <ListRow leading={<MonaAvatar size={56} />} title={formatDayAndTime(entry.at, locale)} subtitle={details} />
+            <ListRow
+                leading={<MonaAvatar size={56} />}
+                title={formatDayAndTime(entry.at, locale)}
+                subtitle={details}
+            />
             <Banner icon="lock" message={t("safety.timeline.noTranscript")} />
         </Sheet>
     );

@@ -29,24 +29,56 @@ export function TimelineScreen({ navigation }: ScreenProps<"Timeline">) {
         } else if (entry.type === "companion") {
             setShownTalk(entry);
         } else {
-            navigation.navigate("MeetupDetail", { meetupId: entry.meetup?.id ?? entry.refId });
+            navigation.navigate("MeetupDetail", {
+                meetupId: entry.meetup?.id ?? entry.refId,
+            });
         }
     }
 
     return (
-        <Page header={<Header title={t("safety.timeline.title")} hasBackButton hasEmergencyButton />} isScrollable={false}>
+        <Page
+            header={
+                <Header
+                    title={t("safety.timeline.title")}
+                    hasBackButton
+                    hasEmergencyButton
+                />
+            }
+            isScrollable={false}
+        >
             <PagedList
                 query={query}
                 items={entries}
                 keyExtractor={(entry) => entry.id}
                 renderItem={({ item, index }) => (
-                    <EntryRow entry={item} isFirstOfDay={!isSameDay(item.at, entries[index - 1]?.at ?? 0)} onPress={() => openDetail(item)} />
+                    <EntryRow
+                        entry={item}
+                        isFirstOfDay={
+                            !isSameDay(item.at, entries[index - 1]?.at ?? 0)
+                        }
+                        onPress={() => openDetail(item)}
+                    />
                 )}
-                ListHeaderComponent={<Text color="textMuted">{t("safety.timeline.privacy")}</Text>}
-                emptyState={<StateView icon="history" title={t("safety.timeline.emptyTitle")} message={t("safety.timeline.emptyMessage")} />}
+                ListHeaderComponent={
+                    <Text color="textMuted">
+                        {t("safety.timeline.privacy")}
+                    </Text>
+                }
+                emptyState={
+                    <StateView
+                        icon="history"
+                        title={t("safety.timeline.emptyTitle")}
+                        message={t("safety.timeline.emptyMessage")}
+                    />
+                }
                 skeletonHeights={[24, 64, 64, 24, 64]}
             />
-            {shownTalk && <TalkSheet entry={shownTalk} onClose={() => setShownTalk(undefined)} />}
+            {shownTalk && (
+                <TalkSheet
+                    entry={shownTalk}
+                    onClose={() => setShownTalk(undefined)}
+                />
+            )}
         </Page>
     );
 }
@@ -68,7 +100,13 @@ function EntryRow({ entry, isFirstOfDay, onPress }: EntryRowProps) {
                 </Text>
             )}
             <Card style={styles.card}>
-                <ListRow icon={icon} title={title} subtitle={`${formatTime(entry.at)} · ${details}`} isDanger={isDanger} onPress={onPress} />
+                <ListRow
+                    icon={icon}
+                    title={title}
+                    subtitle={`${formatTime(entry.at)} · ${details}`}
+                    isDanger={isDanger}
+                    onPress={onPress}
+                />
             </Card>
         </View>
     );

@@ -15,22 +15,43 @@ const alarmTitleKeys: Record<AlarmKind, MessageKey> = {
     timer: "safety.timeline.timerAlarm",
 };
 
-const joinDetails = (...details: (string | undefined)[]) => details.filter(Boolean).join(" · ");
+const joinDetails = (...details: (string | undefined)[]) =>
+    details.filter(Boolean).join(" · ");
 
-export function describeEntry({ type, meetup, alarm, companion }: TimelineEntry, t: Translate): EntryDescription {
+export function describeEntry(
+    { type, meetup, alarm, companion }: TimelineEntry,
+    t: Translate,
+): EntryDescription {
     const meetupDetails = joinDetails(meetup?.partnerName, meetup?.place);
     switch (type) {
         case "meetup":
             return meetup?.isCancelled
-                ? { icon: "event-busy", title: t("safety.timeline.meetupCancelled"), details: meetupDetails }
-                : { icon: "event", title: t("safety.timeline.meetup"), details: meetupDetails };
+                ? {
+                      icon: "event-busy",
+                      title: t("safety.timeline.meetupCancelled"),
+                      details: meetupDetails,
+                  }
+                : {
+                      icon: "event",
+                      title: t("safety.timeline.meetup"),
+                      details: meetupDetails,
+                  };
         case "checkin":
-            return { icon: "how-to-reg", title: t("safety.timeline.checkin"), details: meetupDetails };
+            return {
+                icon: "how-to-reg",
+                title: t("safety.timeline.checkin"),
+                details: meetupDetails,
+            };
         case "alarm":
             return {
-                icon: alarm?.kind === "timer" ? "timer" : "notifications-active",
+                icon:
+                    alarm?.kind === "timer" ? "timer" : "notifications-active",
                 title: t(alarmTitleKeys[alarm?.kind ?? "manual"]),
-                details: t(alarm?.state === "sent" ? "safety.timeline.alarmOpen" : "safety.timeline.alarmEnded"),
+                details: t(
+                    alarm?.state === "sent"
+                        ? "safety.timeline.alarmOpen"
+                        : "safety.timeline.alarmEnded",
+                ),
                 isDanger: alarm?.kind !== "test",
             };
         case "companion":
@@ -38,8 +59,15 @@ export function describeEntry({ type, meetup, alarm, companion }: TimelineEntry,
                 icon: "face-3",
                 title: t("safety.timeline.companion"),
                 details: joinDetails(
-                    companion?.topic && t(`companion.topics.${companion.topic}`),
-                    companion && t("safety.timeline.duration", { count: Math.max(1, Math.round(companion.durationSeconds / 60)) }),
+                    companion?.topic &&
+                        t(`companion.topics.${companion.topic}`),
+                    companion &&
+                        t("safety.timeline.duration", {
+                            count: Math.max(
+                                1,
+                                Math.round(companion.durationSeconds / 60),
+                            ),
+                        }),
                 ),
             };
     }

@@ -11,7 +11,11 @@ jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({
     SaveFormat: { JPEG: "jpeg" },
     ImageManipulator: {
-        manipulate: () => ({ renderAsync: mockRender, resize: mockResize, release: jest.fn() }),
+        manipulate: () => ({
+            renderAsync: mockRender,
+            resize: mockResize,
+            release: jest.fn(),
+        }),
     },
 }));
 
@@ -19,7 +23,9 @@ jest.mock("expo-file-system", () => {
     class Entry {
         uri: string;
         constructor(...parts: (string | Entry)[]) {
-            this.uri = parts.map((part) => (typeof part === "string" ? part : part.uri)).join("/");
+            this.uri = parts
+                .map((part) => (typeof part === "string" ? part : part.uri))
+                .join("/");
         }
         get name() {
             return this.uri.split("/").pop();
@@ -29,7 +35,8 @@ jest.mock("expo-file-system", () => {
         }
         create = jest.fn();
         delete = () => mockFileUris.delete(this.uri);
-        move = async (directory: Entry) => mockFileUris.add(`${directory.uri}/${this.name}`);
+        move = async (directory: Entry) =>
+            mockFileUris.add(`${directory.uri}/${this.name}`);
     }
     return { File: Entry, Directory: Entry, Paths: { document: "documents" } };
 });
@@ -40,7 +47,11 @@ function preparePicker(uris: string[], size = { width: 800, height: 1000 }) {
         canceled: false,
         assets: uris.map((uri) => ({ uri, width: 0, height: 0 })),
     });
-    mockRender.mockResolvedValue({ ...size, saveAsync: mockSave, release: jest.fn() });
+    mockRender.mockResolvedValue({
+        ...size,
+        saveAsync: mockSave,
+        release: jest.fn(),
+    });
 }
 
 beforeEach(() => {
@@ -52,9 +63,16 @@ beforeEach(() => {
 test("a HEIC photo is replaced by a JPEG in the documents directory", async () => {
     preparePicker(["cache/original.heic"]);
 
-    expect(await nativePhotos.pickPhotos(6)).toEqual({ fileNames: ["converted.jpg"], unreadableCount: 0 });
-    expect(mockSave).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg" }));
-    expect([...mockFileUris]).toEqual(["documents/photo-uploads/converted.jpg"]);
+    expect(await nativePhotos.pickPhotos(6)).toEqual({
+        fileNames: ["converted.jpg"],
+        unreadableCount: 0,
+    });
+    expect(mockSave).toHaveBeenCalledWith(
+        expect.objectContaining({ format: "jpeg" }),
+    );
+    expect([...mockFileUris]).toEqual([
+        "documents/photo-uploads/converted.jpg",
+    ]);
 });
 
 test.each([
@@ -73,11 +91,20 @@ test("an unreadable photo does not discard the others", async () => {
     preparePicker(["cache/damaged.jpg", "cache/original.jpg"]);
     mockRender.mockRejectedValueOnce(new Error("cannot decode"));
 
-    expect(await nativePhotos.pickPhotos(6)).toEqual({ fileNames: ["converted.jpg"], unreadableCount: 1 });
+    expect(await nativePhotos.pickPhotos(6)).toEqual({
+        fileNames: ["converted.jpg"],
+        unreadableCount: 1,
+    });
 });
 
 test("cancelling the picker returns no photo", async () => {
-    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+        canceled: true,
+        assets: null,
+    });
 
-    expect(await nativePhotos.pickPhotos(6)).toEqual({ fileNames: [], unreadableCount: 0 });
+    expect(await nativePhotos.pickPhotos(6)).toEqual({
+        fileNames: [],
+        unreadableCount: 0,
+    });
 });

@@ -1,7 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { pressControl, server, typeText } from "../support/app";
 import { network } from "../support/network";
-import { findPhoto, launchIntoProfile, listPhotoIds } from "../support/profileScreen";
+import {
+    findPhoto,
+    launchIntoProfile,
+    listPhotoIds,
+} from "../support/profileScreen";
 
 test("an edit is saved only after the warning that it returns to review", async () => {
     const user = await server.createUser();
@@ -13,7 +17,9 @@ test("an edit is saved only after the warning that it returns to review", async 
 
     await pressControl("Save and send for review");
 
-    expect(await screen.findByText("Your profile is in review")).toBeOnTheScreen();
+    expect(
+        await screen.findByText("Your profile is in review"),
+    ).toBeOnTheScreen();
     expect(await user.get("/me/profile")).toMatchObject({ bio: "New text" });
 });
 
@@ -53,8 +59,15 @@ test("changes made offline survive a restart and are then sent", async () => {
     network.isOnline = true;
     await launchIntoProfile();
 
-    await waitFor(async () => expect(await listPhotoIds(user)).toEqual([expect.any(String), firstPhotoId]));
-    expect(await user.get("/me/profile")).toMatchObject({ bio: "Written offline" });
+    await waitFor(async () =>
+        expect(await listPhotoIds(user)).toEqual([
+            expect.any(String),
+            firstPhotoId,
+        ]),
+    );
+    expect(await user.get("/me/profile")).toMatchObject({
+        bio: "Written offline",
+    });
 });
 
 test("an upload whose response was lost is stored once", async () => {
@@ -74,7 +87,9 @@ test("an upload whose response was lost is stored once", async () => {
     setForeground(false);
     setForeground(true);
 
-    await waitFor(() => expect(services.photos.deletedFileNames).toHaveLength(1));
+    await waitFor(() =>
+        expect(services.photos.deletedFileNames).toHaveLength(1),
+    );
     expect(await listPhotoIds(user)).toHaveLength(2);
 });
 
@@ -85,7 +100,9 @@ test("a refused upload shows its cause on the photo", async () => {
     await pressControl("Add photo");
 
     expect(await findPhoto("Photo 2 of 2, Failed")).toBeOnTheScreen();
-    expect(screen.getByText("Photo 2: This file isn't a JPEG or PNG photo.")).toBeOnTheScreen();
+    expect(
+        screen.getByText("Photo 2: This file isn't a JPEG or PNG photo."),
+    ).toBeOnTheScreen();
 });
 
 test("removing the only approved photo warns before it deletes", async () => {
@@ -97,12 +114,16 @@ test("removing the only approved photo warns before it deletes", async () => {
 
     await pressControl("Remove photo");
 
-    expect(await screen.findByText("You need an approved photo")).toBeOnTheScreen();
+    expect(
+        await screen.findByText("You need an approved photo"),
+    ).toBeOnTheScreen();
     expect(await listPhotoIds(user)).toEqual([]);
 });
 
 test("a rejection shows the reason and the operator's address", async () => {
-    await launchIntoProfile(await server.createUser({ reviewStatus: "rejected" }));
+    await launchIntoProfile(
+        await server.createUser({ reviewStatus: "rejected" }),
+    );
 
     expect(screen.getByText(/^Reason: Please leave out/)).toBeOnTheScreen();
     expect(screen.getByText(/support@isara.test/)).toBeOnTheScreen();

@@ -1,8 +1,17 @@
 import { screen } from "@testing-library/react-native";
-import { launchApp, pressControl, relaunchApp, server, typeText } from "../support/app";
+import {
+    launchApp,
+    pressControl,
+    relaunchApp,
+    server,
+    typeText,
+} from "../support/app";
 
 async function launchIntoSetup() {
-    const user = await server.createUser({ state: "trial", hasNoProfile: true });
+    const user = await server.createUser({
+        state: "trial",
+        hasNoProfile: true,
+    });
     return { user, ...(await launchApp({ user })) };
 }
 
@@ -48,7 +57,9 @@ test("setup resumes at its step with the typed text after a restart", async () =
 
     await relaunchApp();
 
-    expect(await screen.findByLabelText("Bio")).toHaveDisplayValue("Half a sentence");
+    expect(await screen.findByLabelText("Bio")).toHaveDisplayValue(
+        "Half a sentence",
+    );
 });
 
 test("a blank name is refused beside the field", async () => {
@@ -56,7 +67,9 @@ test("a blank name is refused beside the field", async () => {
 
     await pressControl("Continue");
 
-    expect(await screen.findByText("Please enter your first name.")).toBeOnTheScreen();
+    expect(
+        await screen.findByText("Please enter your first name."),
+    ).toBeOnTheScreen();
 });
 
 test("setup does not continue without a photo", async () => {
@@ -66,5 +79,7 @@ test("setup does not continue without a photo", async () => {
 
     await pressControl("Continue");
 
-    expect(await screen.findByText("Add at least one photo to continue.")).toBeOnTheScreen();
+    expect(
+        await screen.findByText("Add at least one photo to continue."),
+    ).toBeOnTheScreen();
 });

@@ -11,12 +11,27 @@ test("holding a photo and dragging it onto the first makes it the main photo", a
     await pressControl(page, "Add photo");
     await page.getByRole("button", { name: "Photo 2 of 2, In review" }).hover();
     const [first, second] = (await user.get("/me/profile")).photos;
-    const target = await page.getByRole("button", { name: /^Photo 1 of 2/ }).boundingBox();
+    const target = await page
+        .getByRole("button", { name: /^Photo 1 of 2/ })
+        .boundingBox();
 
     await page.mouse.down();
-    await page.waitForFunction(`fakeServices.haptics.playedFeedback.includes("impact")`);
-    await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 5 });
-    await Promise.all([page.waitForResponse((response) => response.request().method() === "PUT" && response.url().endsWith("/photo-order")), page.mouse.up()]);
+    await page.waitForFunction(
+        `fakeServices.haptics.playedFeedback.includes("impact")`,
+    );
+    await page.mouse.move(
+        target.x + target.width / 2,
+        target.y + target.height / 2,
+        { steps: 5 },
+    );
+    await Promise.all([
+        page.waitForResponse(
+            (response) =>
+                response.request().method() === "PUT" &&
+                response.url().endsWith("/photo-order"),
+        ),
+        page.mouse.up(),
+    ]);
 
     expect((await user.get("/me/profile")).photos).toEqual([second, first]);
     expect(await page.getByRole("dialog").count()).toBe(0);

@@ -1,4 +1,10 @@
-import { openApp, pressControl, server, setUpBrowser, waitForText } from "../browser/support/browser";
+import {
+    openApp,
+    pressControl,
+    server,
+    setUpBrowser,
+    waitForText,
+} from "../browser/support/browser";
 import { captureScreen } from "./capture";
 
 setUpBrowser();
@@ -14,14 +20,18 @@ async function openProfile(user, prepareRoutes?) {
     const page = await openApp(user);
     await page.getByTestId("tab-Companion").waitFor();
     await prepareRoutes?.(page);
-    await page.evaluate(`fakeServices.push.taps.emit({ id: "review", data: { type: "review", resourceId: "${user.id}" } })`);
+    await page.evaluate(
+        `fakeServices.push.taps.emit({ id: "review", data: { type: "review", resourceId: "${user.id}" } })`,
+    );
     return page;
 }
 
 const findPhoto = (page, label) => page.getByRole("button", { name: label });
 
 test("profile setup", async () => {
-    const page = await openApp(await server.createUser({ state: "trial", hasNoProfile: true }));
+    const page = await openApp(
+        await server.createUser({ state: "trial", hasNoProfile: true }),
+    );
     await page.getByLabel("First name", { exact: true }).fill("Lena");
     await captureScreen(page, "profile-setup-name");
 
@@ -54,7 +64,10 @@ test("profile setup", async () => {
 });
 
 test("profile editing", async () => {
-    const user = await server.createUser({ ...lena, photoStatuses: ["approved", "approved", "pending", "rejected"] });
+    const user = await server.createUser({
+        ...lena,
+        photoStatuses: ["approved", "approved", "pending", "rejected"],
+    });
     const page = await openProfile(user);
     await waitForText(page, "Your profile is live");
     await captureScreen(page, "profile-edit");
@@ -64,8 +77,12 @@ test("profile editing", async () => {
     await captureScreen(page, "profile-photo-sheet");
     await pressControl(page, "Close");
 
-    await page.getByLabel("Bio", { exact: true }).fill(`${lena.bio} Or the third.`);
-    await page.getByText("Who can see you", { exact: true }).evaluate((heading) => heading.scrollIntoView({ block: "end" }));
+    await page
+        .getByLabel("Bio", { exact: true })
+        .fill(`${lena.bio} Or the third.`);
+    await page
+        .getByText("Who can see you", { exact: true })
+        .evaluate((heading) => heading.scrollIntoView({ block: "end" }));
     await captureScreen(page, "profile-edit-text");
     await pressControl(page, "Save changes");
     await waitForText(page, "Send for review?");
@@ -78,7 +95,9 @@ test("profile editing", async () => {
 });
 
 test("rejected profile, refused photo and offline changes", async () => {
-    const page = await openProfile(await server.createUser({ ...lena, reviewStatus: "rejected" }));
+    const page = await openProfile(
+        await server.createUser({ ...lena, reviewStatus: "rejected" }),
+    );
     await page.evaluate(`fakeServices.photos.fileContent = "text"`);
     await pressControl(page, "Add photo");
     await findPhoto(page, "Photo 2 of 2, Failed").waitFor();

@@ -6,13 +6,18 @@ export async function launchIntoProfile(user?) {
     const app = await launchApp({
         user,
         prepareServices: ({ push }) => {
-            push.launchTap = { id: "review", data: { type: "review", resourceId: crypto.randomUUID() } };
+            push.launchTap = {
+                id: "review",
+                data: { type: "review", resourceId: crypto.randomUUID() },
+            };
         },
     });
     await screen.findByLabelText("First name");
     return app;
 }
 
-export const findPhoto = (label) => screen.findByRole("button", { name: label });
+export const findPhoto = (label) =>
+    screen.findByRole("button", { name: label });
 
-export const listPhotoIds = async (user) => (await user.get("/me/profile")).photos.map(({ id }) => id);
+export const listPhotoIds = async (user) =>
+    (await user.get("/me/profile")).photos.map(({ id }) => id);
