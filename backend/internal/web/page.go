@@ -43,7 +43,7 @@ func getLocale(c *gin.Context) string {
 	return i18n.MatchLocale(c.GetHeader("Accept-Language"))
 }
 
-// renderPage writes a page whose URL holds a token, so it sends no referrer and is not indexed.
+// renderPage writes a page whose URL holds a token, so it sends no referrer to other sites and is not indexed.
 func renderPage(c *gin.Context, status int, page *template.Template, data any) {
 	pageContext := pageContext{Locale: getLocale(c), Nonce: keys.GenerateToken(), Page: data}
 	var body bytes.Buffer
@@ -54,7 +54,8 @@ func renderPage(c *gin.Context, status int, page *template.Template, data any) {
 	nonce := "'nonce-" + pageContext.Nonce + "'"
 	c.Header("Content-Security-Policy", "default-src 'none'; img-src 'self' data:; connect-src 'self'; "+
 		"form-action 'self'; frame-ancestors 'none'; style-src "+nonce+"; script-src "+nonce)
-	c.Header("Referrer-Policy", "no-referrer")
+	// With "no-referrer", browsers would post the page's own forms with "Origin: null", which CORS refuses.
+	c.Header("Referrer-Policy", "same-origin")
 	c.Header("X-Robots-Tag", "noindex")
 	c.Data(status, "text/html; charset=utf-8", body.Bytes())
 }

@@ -1,7 +1,5 @@
 {{define "title"}}{{.Translate (print "alertPage.pageTitle." .Page.Kind)}}{{end}}
 {{define "head"}}
-{{/* With no-referrer, a form's POST has "Origin: null", which the CORS middleware refuses. */}}
-<meta name="referrer" content="same-origin">
 <style nonce="{{.Nonce}}">
 .summary { display: grid; gap: 8px; }
 .acknowledged { padding: 14px 16px; border-radius: 12px; background: var(--primary-container); color: var(--primary); font-weight: 600; }

@@ -1,7 +1,5 @@
 {{define "title"}}{{.Translate "friendPage.pageTitle"}}{{end}}
 {{define "head"}}
-{{/* With no-referrer, a form's POST has "Origin: null", which the CORS middleware refuses. */}}
-<meta name="referrer" content="same-origin">
 {{end}}
 {{define "content"}}
 {{$name := .Page.OwnerName}}
