@@ -17,10 +17,10 @@ export function DiscardGuard({ isEnabled }: { isEnabled: boolean }) {
         pendingAction && (
             <ConfirmSheet
                 isDestructive
-                title={t("meetups.discard.title")}
-                message={t("meetups.discard.message")}
-                confirmLabel={t("meetups.discard.confirm")}
-                cancelLabel={t("meetups.discard.keep")}
+                title={t("common.discard.title")}
+                message={t("common.discard.message")}
+                confirmLabel={t("common.discard.confirm")}
+                cancelLabel={t("common.discard.keep")}
                 onConfirm={() => {
                     setPendingAction(undefined);
                     navigation.dispatch(pendingAction);

@@ -24,6 +24,12 @@ export const common: typeof en.common = {
     offlineTitle: "Keine Verbindung",
     crashMessage:
         "In Isara ist ein Fehler aufgetreten. Deine Daten sind noch da.",
+    discard: {
+        title: "Änderungen verwerfen?",
+        message: "Deine Eingaben sind noch nicht gespeichert.",
+        confirm: "Verwerfen",
+        keep: "Weiter bearbeiten",
+    },
     tabs: {
         companion: "Mona",
         discover: "Entdecken",

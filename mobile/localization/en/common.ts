@@ -20,6 +20,12 @@ export const common = {
     errorTitle: "Something went wrong",
     offlineTitle: "No connection",
     crashMessage: "Isara ran into a problem. Your data is still there.",
+    discard: {
+        title: "Discard your changes?",
+        message: "What you've entered hasn't been saved.",
+        confirm: "Discard",
+        keep: "Keep editing",
+    },
     tabs: {
         companion: "Companion",
         discover: "Discover",
