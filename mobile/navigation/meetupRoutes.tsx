@@ -12,7 +12,11 @@ export type MeetupRoutes = {
         venueId?: string;
         meetupId?: string;
     };
-    MeetupDetail: { meetupId: string };
+    MeetupDetail: {
+        meetupId: string;
+        /** The button of the timer's reminder that opened the screen. */
+        reminderActionId?: string;
+    };
     MeetupOutcome: { meetupId: string };
     CheckIn: { venueId?: string; meetupId?: string };
     SharedMeetup: { shareId: string };

@@ -87,12 +87,6 @@ export const meetups: typeof en.meetups = {
         loadLatest: "Anzeigen",
         cancelled: "Dieses Treffen wurde abgesagt.",
     },
-    discard: {
-        title: "Änderungen verwerfen?",
-        message: "Deine Eingaben sind noch nicht gespeichert.",
-        confirm: "Verwerfen",
-        keep: "Weiter bearbeiten",
-    },
     cancel: {
         open: "Treffen absagen",
         ownTitle: "Treffen absagen?",

@@ -81,12 +81,6 @@ export const meetups = {
         loadLatest: "Show it",
         cancelled: "This meetup has been cancelled.",
     },
-    discard: {
-        title: "Discard your changes?",
-        message: "What you've entered hasn't been saved.",
-        confirm: "Discard",
-        keep: "Keep editing",
-    },
     cancel: {
         open: "Cancel meetup",
         ownTitle: "Cancel this meetup?",
