@@ -2916,6 +2916,7 @@ components:
         - mistake
     QueueCounts:
       type: object
+      description: A count of 100 means 100 or more.
       required:
         - reports
         - photos

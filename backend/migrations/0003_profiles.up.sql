@@ -5,8 +5,9 @@ CREATE TABLE profiles (
     bio text NOT NULL DEFAULT '',
     interests text[] NOT NULL DEFAULT '{}',
     visibility text NOT NULL CHECK (visibility IN ('verified', 'connections', 'hidden')),
-    -- The review status of the latest revision.
-    review_status text NOT NULL CHECK (review_status IN ('pending', 'approved', 'rejected'))
+    -- The status and time of the latest revision. They are stored here, so that one index serves the review queue.
+    review_status text NOT NULL CHECK (review_status IN ('pending', 'approved', 'rejected')),
+    submitted_at timestamptz NOT NULL
 );
 
 -- The latest submitted text, which only its author and moderators see. Each edit gets a new id.
@@ -16,8 +17,7 @@ CREATE TABLE profile_revisions (
     display_name text NOT NULL,
     bio text NOT NULL,
     interests text[] NOT NULL,
-    rejection_reason text,
-    submitted_at timestamptz NOT NULL
+    rejection_reason text
 );
 
 CREATE TABLE photos (
@@ -31,7 +31,7 @@ CREATE TABLE photos (
 );
 CREATE INDEX photos_user_id_idx ON photos (user_id, sort_order);
 CREATE INDEX photos_pending_idx ON photos (created_at, id) WHERE review_status = 'pending';
-CREATE INDEX profiles_pending_idx ON profiles (user_id) WHERE review_status = 'pending';
+CREATE INDEX profiles_pending_idx ON profiles (submitted_at, user_id) WHERE review_status = 'pending';
 
 -- The rows of the visibility table in docs/profiles.md: the widest audience of each profile.
 CREATE VIEW profile_audiences AS

@@ -224,6 +224,7 @@ components:
     UnbanReason: { type: string, enum: [appealUpheld, mistake] }
     QueueCounts:
       type: object
+      description: A count of 100 means 100 or more.
       required: [reports, photos, profiles]
       properties:
         reports: { type: integer }

@@ -52,13 +52,13 @@ func createProfile(ctx context.Context, server *app.App, userID uuid.UUID, optio
 	}
 	_, err := server.DB.Exec(ctx, `
 		WITH profile AS (
-			INSERT INTO profiles (user_id, display_name, bio, interests, visibility, review_status)
+			INSERT INTO profiles (user_id, display_name, bio, interests, visibility, review_status, submitted_at)
 			VALUES (
 				$1, CASE WHEN $6 = 'approved' THEN $2 END, CASE WHEN $6 = 'approved' THEN $3 ELSE '' END,
-				CASE WHEN $6 = 'approved' THEN $4::text[] ELSE '{}' END, $5, $6)
+				CASE WHEN $6 = 'approved' THEN $4::text[] ELSE '{}' END, $5, $6, $8)
 		), revision AS (
-			INSERT INTO profile_revisions (user_id, id, display_name, bio, interests, rejection_reason, submitted_at)
-			VALUES ($1, gen_random_uuid(), $2, $3, $4, CASE WHEN $6 = 'rejected' THEN $7 END, $8)
+			INSERT INTO profile_revisions (user_id, id, display_name, bio, interests, rejection_reason)
+			VALUES ($1, gen_random_uuid(), $2, $3, $4, CASE WHEN $6 = 'rejected' THEN $7 END)
 		)
 		INSERT INTO photos (id, user_id, storage_key, sort_order, review_status, rejection_reason, created_at)
 		SELECT gen_random_uuid(), $1, storage_key, ordinal - 1, status, CASE WHEN status = 'rejected' THEN $7 END, $8

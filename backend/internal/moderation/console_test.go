@@ -61,6 +61,15 @@ func TestCountsCoverEachQueue(t *testing.T) {
 	require.Equal(t, api.QueueCounts{Reports: 2, Photos: 3, Profiles: 1}, f.getQueueCounts())
 }
 
+func TestCountStopsAtOneHundred(t *testing.T) {
+	f := newFixture(t)
+	f.ExecSQL(`
+		INSERT INTO photos (id, user_id, storage_key, sort_order, review_status, created_at)
+		SELECT gen_random_uuid(), $1, gen_random_uuid(), 0, 'pending', $2 FROM generate_series(1, 101)`, f.jonas.ID, f.Clock.Now())
+
+	require.Equal(t, 100, f.getQueueCounts().Photos)
+}
+
 func TestUrgentReportsComeFirstThenOldestAcrossPages(t *testing.T) {
 	f := newFixture(t)
 	reasons := []string{"other", "underage", "fake", "harassment"}

@@ -12,18 +12,20 @@ import (
 	"isara/backend/internal/photo"
 )
 
+const maxQueueCount = 100
+
 type reportQueueKey struct {
 	pagination.TimeKey
 	Priority int32 `json:"p"`
 }
 
-// GetQueueCounts counts the items that the moderator may decide.
+// GetQueueCounts counts the items that the moderator may decide, up to maxQueueCount a queue.
 func (s *Service) GetQueueCounts(ctx context.Context, moderator auth.Caller) (api.QueueCounts, error) {
 	ownIDs, err := s.listOwnAccountIDs(ctx, moderator)
 	if err != nil {
 		return api.QueueCounts{}, err
 	}
-	row, err := s.DB.CountQueueItems(ctx, ownIDs)
+	row, err := s.DB.CountQueueItems(ctx, database.CountQueueItemsParams{OwnIds: ownIDs, MaxCount: maxQueueCount})
 	return api.QueueCounts{Reports: int(row.ReportCount), Photos: int(row.PhotoCount), Profiles: int(row.ProfileCount)}, err
 }
 
@@ -62,7 +64,7 @@ func (s *Service) ListPendingRevisions(ctx context.Context, moderator auth.Calle
 	})
 	page.Items, page.NextCursor = pagination.BuildPage(rows, pageSize, s.toPendingRevision,
 		func(row database.ListPendingRevisionsRow) pagination.TimeKey {
-			return pagination.TimeKey{Time: row.ProfileRevision.SubmittedAt, ID: row.ProfileRevision.ID}
+			return pagination.TimeKey{Time: row.Profile.SubmittedAt, ID: row.Profile.UserID}
 		})
 	return page, err
 }
@@ -114,7 +116,7 @@ func (s *Service) toPendingRevision(row database.ListPendingRevisionsRow) api.Pe
 		MemberID:    revision.UserID,
 		Age:         s.computeAge(row.DateOfBirth),
 		Text:        api.ProfileText{DisplayName: revision.DisplayName, Bio: revision.Bio, Interests: revision.Interests},
-		SubmittedAt: revision.SubmittedAt,
+		SubmittedAt: row.Profile.SubmittedAt,
 	}
 	if approved.DisplayName != nil {
 		item.ApprovedText = &api.ProfileText{DisplayName: *approved.DisplayName, Bio: approved.Bio, Interests: approved.Interests}

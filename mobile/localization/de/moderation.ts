@@ -123,7 +123,7 @@ export const moderation: typeof en.moderation = {
     console: {
         title: "Moderation",
         queues: { reports: "Meldungen", photos: "Fotos", profiles: "Profile" },
-        queueLabel: "%{queue}, %{count} offen",
+        queueLabel: "%{queue}, %{countText} offen",
         emptyTitle: "Alles erledigt",
         emptyMessage: "In dieser Liste wartet nichts.",
         refresh: "Erneut prüfen",

@@ -120,7 +120,7 @@ export const moderation = {
     console: {
         title: "Moderation",
         queues: { reports: "Reports", photos: "Photos", profiles: "Profiles" },
-        queueLabel: "%{queue}, %{count} waiting",
+        queueLabel: "%{queue}, %{countText} waiting",
         emptyTitle: "All clear",
         emptyMessage: "Nothing is waiting in this queue.",
         refresh: "Check again",

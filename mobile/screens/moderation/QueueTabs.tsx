@@ -9,6 +9,12 @@ export type QueueName = keyof QueueCounts;
 
 const queueNames: QueueName[] = ["reports", "photos", "profiles"];
 const countPollingIntervalMs = 30_000;
+/** The server stops counting one above this value. */
+const maxExactCount = 99;
+
+function formatCount(count: number): string {
+    return count > maxExactCount ? `${maxExactCount}+` : String(count);
+}
 
 export function QueueTabs({
     selectedQueue,
@@ -37,7 +43,7 @@ export function QueueTabs({
                             counts
                                 ? t("moderation.console.queueLabel", {
                                       queue,
-                                      count: counts[name],
+                                      countText: formatCount(counts[name]),
                                   })
                                 : queue
                         }
@@ -49,7 +55,7 @@ export function QueueTabs({
                             role="none"
                             color={isSelected ? "onPrimary" : "text"}
                         >
-                            {counts?.[name] ?? "–"}
+                            {counts ? formatCount(counts[name]) : "–"}
                         </Text>
                         <Text
                             variant="captionStrong"

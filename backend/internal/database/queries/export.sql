@@ -22,8 +22,8 @@ SELECT discovery.cell_id, json_build_object(
     'latestProfileEdit', (
         SELECT json_build_object(
             'displayName', r.display_name, 'bio', r.bio, 'interests', r.interests,
-            'submittedAt', r.submitted_at, 'rejectionReason', r.rejection_reason)
-        FROM profile_revisions r WHERE r.user_id = u.id),
+            'submittedAt', p.submitted_at, 'rejectionReason', r.rejection_reason)
+        FROM profile_revisions r JOIN profiles p ON p.user_id = r.user_id WHERE r.user_id = u.id),
     'likes', ARRAY(SELECT json_build_object('createdAt', l.created_at) FROM likes l WHERE l.from_id = u.id ORDER BY l.created_at),
     'passes', ARRAY(SELECT json_build_object('createdAt', p.created_at) FROM passes p WHERE p.from_id = u.id ORDER BY p.created_at),
     'chats', ARRAY(

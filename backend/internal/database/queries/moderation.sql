@@ -1,15 +1,25 @@
 -- The queues omit the cases of own_ids, the accounts of the viewing moderator.
 
 -- name: CountQueueItems :one
+-- Each count stops at max_count. ORDER BY selects the queue's index, so the cost does not grow with the table.
 SELECT
-    (SELECT count(*) FROM reports
-        WHERE status = 'open' AND reporter_id <> ALL (@own_ids::uuid[]) AND target_id <> ALL (@own_ids::uuid[])) AS report_count,
-    (SELECT count(*) FROM photos
+    (SELECT count(*) FROM (
+        SELECT FROM reports
+        WHERE status = 'open' AND reporter_id <> ALL (@own_ids::uuid[]) AND target_id <> ALL (@own_ids::uuid[])
+        ORDER BY priority, reports.created_at LIMIT @max_count::integer
+    ) open_reports) AS report_count,
+    (SELECT count(*) FROM (
+        SELECT FROM photos
         WHERE photos.review_status = 'pending' AND photos.user_id <> ALL (@own_ids::uuid[])
-            AND NOT EXISTS (SELECT FROM bans WHERE bans.user_id = photos.user_id)) AS photo_count,
-    (SELECT count(*) FROM profiles
+            AND NOT EXISTS (SELECT FROM bans WHERE bans.user_id = photos.user_id)
+        ORDER BY photos.created_at LIMIT @max_count::integer
+    ) pending_photos) AS photo_count,
+    (SELECT count(*) FROM (
+        SELECT FROM profiles
         WHERE profiles.review_status = 'pending' AND profiles.user_id <> ALL (@own_ids::uuid[])
-            AND NOT EXISTS (SELECT FROM bans WHERE bans.user_id = profiles.user_id)) AS profile_count;
+            AND NOT EXISTS (SELECT FROM bans WHERE bans.user_id = profiles.user_id)
+        ORDER BY profiles.submitted_at LIMIT @max_count::integer
+    ) pending_profiles) AS profile_count;
 
 -- name: ListPendingPhotos :many
 SELECT photos.id, photos.user_id, photos.storage_key, photos.created_at, users.date_of_birth, profile_revisions.display_name,
@@ -31,8 +41,8 @@ FROM profiles
 JOIN profile_revisions ON profile_revisions.user_id = profiles.user_id
 JOIN users ON users.id = profiles.user_id AND NOT users.is_banned
 WHERE profiles.review_status = 'pending' AND profiles.user_id <> ALL (@own_ids::uuid[])
-    AND (profile_revisions.submitted_at, profile_revisions.id) > (@after_time::timestamptz, @after_id::uuid)
-ORDER BY profile_revisions.submitted_at, profile_revisions.id
+    AND (profiles.submitted_at, profiles.user_id) > (@after_time::timestamptz, @after_id::uuid)
+ORDER BY profiles.submitted_at, profiles.user_id
 LIMIT @row_limit;
 
 -- name: ListOpenReports :many

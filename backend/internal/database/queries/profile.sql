@@ -9,14 +9,14 @@ WHERE profiles.user_id = $1;
 
 -- name: SubmitProfileRevision :exec
 WITH profile AS (
-    INSERT INTO profiles (user_id, visibility, review_status) VALUES (@user_id, @visibility, 'pending')
-    ON CONFLICT (user_id) DO UPDATE SET visibility = excluded.visibility, review_status = 'pending'
+    INSERT INTO profiles (user_id, visibility, review_status, submitted_at) VALUES (@user_id, @visibility, 'pending', @submitted_at)
+    ON CONFLICT (user_id) DO UPDATE SET visibility = excluded.visibility, review_status = 'pending', submitted_at = excluded.submitted_at
 )
-INSERT INTO profile_revisions (user_id, id, display_name, bio, interests, submitted_at)
-VALUES (@user_id, @id, @display_name, @bio, @interests, @submitted_at)
+INSERT INTO profile_revisions (user_id, id, display_name, bio, interests)
+VALUES (@user_id, @id, @display_name, @bio, @interests)
 ON CONFLICT (user_id) DO UPDATE SET
     id = excluded.id, display_name = excluded.display_name, bio = excluded.bio, interests = excluded.interests,
-    rejection_reason = NULL, submitted_at = excluded.submitted_at;
+    rejection_reason = NULL;
 
 -- name: UpdateProfileVisibility :execrows
 UPDATE profiles SET visibility = $2 WHERE user_id = $1;
