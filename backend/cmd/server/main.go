@@ -23,7 +23,9 @@ import (
 func main() {
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	redis.SetLogger(redisLogger{logger: logger})
-	if err := runServer(logger, env.ToMap(os.Environ())); err != nil {
+	environment := env.ToMap(os.Environ())
+	applyDefaultMemoryLimit(environment)
+	if err := runServer(logger, environment); err != nil {
 		logger.Error("server stopped", "error", err)
 		os.Exit(1)
 	}
