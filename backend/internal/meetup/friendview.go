@@ -18,7 +18,10 @@ func (s *Service) GetSharedMeetup(ctx context.Context, caller auth.Caller, share
 	if err != nil {
 		return api.SharedMeetup{}, err
 	}
-	participant := row.MeetupParticipant
+	return s.loadSharedMeetup(ctx, row.MeetupParticipant)
+}
+
+func (s *Service) loadSharedMeetup(ctx context.Context, participant database.MeetupParticipant) (api.SharedMeetup, error) {
 	sender, err := friend.GetSender(ctx, s.DB.Queries, participant.UserID)
 	if err != nil {
 		return api.SharedMeetup{}, err

@@ -2,6 +2,7 @@ package meetup
 
 import (
 	"context"
+	"maps"
 	"time"
 
 	"github.com/google/uuid"
@@ -18,6 +19,8 @@ import (
 const (
 	maxPlaceLength       = 160
 	maxPartnerNameLength = 40
+	// previewToken stands for the token, which differs for each friend.
+	previewToken = "…"
 )
 
 // messageDraft holds the inputs of the SMS that tells friends about a plan. The preview and the send share it.
@@ -28,7 +31,19 @@ type messageDraft struct {
 	sharesPartnerName bool
 }
 
-// PreviewMessage returns the exact SMS that saving a plan would send.
+// message is an SMS that lacks only its recipient's link.
+type message struct {
+	locale, messageID string
+	data              i18n.Data
+}
+
+func (m message) formatText(link string) string {
+	data := maps.Clone(m.data)
+	data["Link"] = link
+	return i18n.Translate(m.locale, m.messageID, data)
+}
+
+// PreviewMessage returns the SMS that saving a plan would send, with previewToken in its link.
 func (s *Service) PreviewMessage(ctx context.Context, caller auth.Caller, params api.PreviewMeetupMessageParams) (api.MeetupMessage, error) {
 	requested, err := parsePlan(api.MeetupPlan{StartsAt: params.StartsAt, VenueID: params.VenueID, PlaceText: params.PlaceText})
 	if err != nil {
@@ -43,8 +58,11 @@ func (s *Service) PreviewMessage(ctx context.Context, caller auth.Caller, params
 		return api.MeetupMessage{}, err
 	}
 	draft := messageDraft{participant: participant, plan: requested, sharesPartnerName: params.SharesPartnerName}
-	text, err := draft.composePlanText(ctx, s.DB.Queries, len(sharesByFriendID) > 0)
-	return api.MeetupMessage{Text: text}, err
+	sms, err := draft.composePlanMessage(ctx, s.DB.Queries, len(sharesByFriendID) > 0)
+	if err != nil {
+		return api.MeetupMessage{}, err
+	}
+	return api.MeetupMessage{Text: sms.formatText(s.buildPageURL(previewToken))}, nil
 }
 
 // loadPreviewParticipant returns the caller's side of the named meetup, or the side that a new meetup would have.
@@ -57,7 +75,7 @@ func (s *Service) loadPreviewParticipant(ctx context.Context, caller auth.Caller
 	return database.MeetupParticipant{UserID: caller.ID, PartnerName: &partner.DisplayName}, err
 }
 
-// PreviewCancellation returns the exact SMS that CancelMeetup would send.
+// PreviewCancellation returns the SMS that CancelMeetup would send, with previewToken in its link.
 func (s *Service) PreviewCancellation(ctx context.Context, caller auth.Caller, meetupID uuid.UUID) (api.MeetupMessage, error) {
 	row, err := loadMemberMeetup(ctx, s.DB.Queries, caller.ID, meetupID)
 	if err != nil {
@@ -66,51 +84,55 @@ func (s *Service) PreviewCancellation(ctx context.Context, caller auth.Caller, m
 	if !hasConfirmedPlan(row.MeetupParticipant) {
 		return api.MeetupMessage{}, errClosed
 	}
-	text, err := composeCancellationText(ctx, s.DB.Queries, row.MeetupParticipant)
-	return api.MeetupMessage{Text: text}, err
+	sms, err := composeCancellationMessage(ctx, s.DB.Queries, row.MeetupParticipant)
+	if err != nil {
+		return api.MeetupMessage{}, err
+	}
+	return api.MeetupMessage{Text: sms.formatText(s.buildPageURL(previewToken))}, nil
 }
 
 func (d messageDraft) isChanged() bool {
 	return d.plan != getConfirmedPlan(d.participant) || d.sharesPartnerName != d.participant.SharesPartnerName
 }
 
-func (d messageDraft) composePlanText(ctx context.Context, queries *database.Queries, hasNotifiedFriends bool) (string, error) {
+func (d messageDraft) composePlanMessage(ctx context.Context, queries *database.Queries, hasNotifiedFriends bool) (message, error) {
 	if hasNotifiedFriends && d.isChanged() {
-		return d.composeText(ctx, queries, "meetup.sms.changed")
+		return d.composeMessage(ctx, queries, "meetup.sms.changed")
 	}
-	return d.composeText(ctx, queries, "meetup.sms.planned")
+	return d.composeMessage(ctx, queries, "meetup.sms.planned")
 }
 
-// composeCancellationText names the confirmed version, which is the one that the friends know.
-func composeCancellationText(ctx context.Context, queries *database.Queries, participant database.MeetupParticipant) (string, error) {
-	return messageDraft{participant: participant, plan: getConfirmedPlan(participant)}.composeText(ctx, queries, "meetup.sms.cancelled")
+// composeCancellationMessage names the confirmed version, which is the one that the friends know.
+func composeCancellationMessage(ctx context.Context, queries *database.Queries, participant database.MeetupParticipant) (message, error) {
+	return messageDraft{participant: participant, plan: getConfirmedPlan(participant)}.composeMessage(ctx, queries, "meetup.sms.cancelled")
 }
 
-func (d messageDraft) composeText(ctx context.Context, queries *database.Queries, messageID string) (string, error) {
+func (d messageDraft) composeMessage(ctx context.Context, queries *database.Queries, messageID string) (message, error) {
 	sender, err := friend.GetSender(ctx, queries, d.participant.UserID)
 	if err != nil {
-		return "", err
+		return message{}, err
 	}
 	place, err := d.plan.loadPlace(ctx, queries)
 	if err != nil {
-		return "", err
+		return message{}, err
 	}
 	if place.Address != nil {
 		place.Name += ", " + *place.Address
 	}
 	data := i18n.Data{
 		"Name":    sender.Name,
-		"Time":    formatStart(sender.Locale, d.plan.startsAt),
+		"Time":    FormatStart(sender.Locale, d.plan.startsAt),
 		"Place":   smstext.Sanitize(place.Name, maxPlaceLength),
 		"Partner": "",
 	}
 	if d.sharesPartnerName {
 		data["Partner"] = smstext.Sanitize(getValue(d.participant.PartnerName), maxPartnerNameLength)
 	}
-	return i18n.Translate(sender.Locale, messageID, data), nil
+	return message{locale: sender.Locale, messageID: messageID, data: data}, nil
 }
 
-func formatStart(locale string, startsAt time.Time) string {
+// FormatStart returns the weekday, date and time in Munich.
+func FormatStart(locale string, startsAt time.Time) string {
 	localStart := startsAt.In(calendar.Berlin)
 	return i18n.Translate(locale, "meetup.weekday."+localStart.Weekday().String(), nil) +
 		localStart.Format(i18n.Translate(locale, "meetup.startLayout", nil))

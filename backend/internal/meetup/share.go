@@ -33,7 +33,7 @@ func (s *Service) sharePlan(ctx context.Context, tx *database.Tx, draft messageD
 	if err != nil {
 		return err
 	}
-	text, err := draft.composePlanText(ctx, tx.Queries, len(sharesByFriendID) > 0)
+	content, err := draft.composePlanMessage(ctx, tx.Queries, len(sharesByFriendID) > 0)
 	if err != nil {
 		return err
 	}
@@ -43,7 +43,7 @@ func (s *Service) sharePlan(ctx context.Context, tx *database.Tx, draft messageD
 		if isKnown && !draft.isChanged() && previous.Status != string(api.NotifiedFriendStatusFailed) {
 			continue
 		}
-		if err := s.sendToFriend(ctx, tx, draft.participant, recipient, previous.MeetupShare, text); err != nil {
+		if err := s.sendToFriend(ctx, tx, draft.participant, recipient, previous.MeetupShare, content); err != nil {
 			return err
 		}
 	}
@@ -69,12 +69,12 @@ func (s *Service) shareCancellation(ctx context.Context, tx *database.Tx, partic
 	if err != nil {
 		return err
 	}
-	text, err := composeCancellationText(ctx, tx.Queries, participant)
+	content, err := composeCancellationMessage(ctx, tx.Queries, participant)
 	if err != nil {
 		return err
 	}
 	for _, recipient := range recipients {
-		if err := s.sendToFriend(ctx, tx, participant, recipient, sharesByFriendID[recipient.ID].MeetupShare, text); err != nil {
+		if err := s.sendToFriend(ctx, tx, participant, recipient, sharesByFriendID[recipient.ID].MeetupShare, content); err != nil {
 			return err
 		}
 	}
@@ -93,11 +93,16 @@ func loadShares(ctx context.Context, queries *database.Queries, participant data
 }
 
 // sendToFriend replaces the messages of previous, which is the zero value for a friend who is told for the first time.
-func (s *Service) sendToFriend(ctx context.Context, tx *database.Tx, participant database.MeetupParticipant, recipient database.ListMeetupRecipientsRow, previous database.MeetupShare, text string) error {
+func (s *Service) sendToFriend(ctx context.Context, tx *database.Tx, participant database.MeetupParticipant, recipient database.ListMeetupRecipientsRow, previous database.MeetupShare, content message) error {
 	if err := s.cancelMessages(ctx, tx, previous); err != nil {
 		return err
 	}
-	sms := notification.SMS{Queue: notification.DefaultQueue, SenderID: participant.UserID, Phone: recipient.Phone, Text: text}
+	// The ID outlives a change, so the link of an older message shows the newer plan.
+	shareID := cmp.Or(previous.ID, uuid.New())
+	sms := notification.SMS{
+		Queue: notification.DefaultQueue, SenderID: participant.UserID, Phone: recipient.Phone,
+		Text: content.formatText(s.buildPageURL(s.derivePageToken(shareID))),
+	}
 	if recipient.MemberID != nil {
 		sms.Delay = smsFallbackDelay
 	}
@@ -106,7 +111,7 @@ func (s *Service) sendToFriend(ctx context.Context, tx *database.Tx, participant
 		return err
 	}
 	params := database.UpsertMeetupShareParams{
-		ID: cmp.Or(previous.ID, uuid.New()), MeetupID: participant.MeetupID, UserID: participant.UserID,
+		ID: shareID, MeetupID: participant.MeetupID, UserID: participant.UserID,
 		FriendID: recipient.ID, SmsNotificationID: smsID,
 	}
 	if recipient.MemberID != nil {

@@ -10,6 +10,8 @@ async function openQrPage() {
     const venue = await server.post("/dev/venues", {});
     const page = await openPage("about:blank");
     await page.clock.install();
+    // Older tablets lack it.
+    await page.addInitScript("delete AbortSignal.timeout");
     await page.goto(venue.qrPageUrl);
     await page.locator("#digits").waitFor();
     return { venue, page };

@@ -13,9 +13,11 @@ WHERE s.meetup_id = ANY(@meetup_ids::uuid[]) AND s.user_id = @user_id
 ORDER BY f.created_at, f.name;
 
 -- name: ListMeetupRecipients :many
+-- Each SMS locks its number's quota row, so a fixed order keeps two senders from deadlocking.
 SELECT f.id, f.phone, f.member_id, u.locale AS member_locale
 FROM trusted_friends f LEFT JOIN users u ON u.id = f.member_id
-WHERE f.owner_id = @owner_id AND f.id = ANY(@friend_ids::uuid[]) AND f.opted_out_at IS NULL;
+WHERE f.owner_id = @owner_id AND f.id = ANY(@friend_ids::uuid[]) AND f.opted_out_at IS NULL
+ORDER BY f.phone;
 
 -- name: UpsertMeetupShare :exec
 INSERT INTO meetup_shares (id, meetup_id, user_id, friend_id, sms_notification_id, push_notification_id)
@@ -35,3 +37,10 @@ WHERE s.id = @id AND f.member_id = sqlc.arg(member_id)::uuid AND f.opted_out_at 
 
 -- name: MarkMeetupShareOpened :exec
 UPDATE meetup_shares SET is_opened = true WHERE id = $1;
+
+-- name: GetMeetupShareSender :one
+SELECT p.*
+FROM meetup_shares s
+JOIN trusted_friends f ON f.id = s.friend_id
+JOIN meetup_participants p ON p.meetup_id = s.meetup_id AND p.user_id = s.user_id
+WHERE s.id = @id AND f.opted_out_at IS NULL AND p.confirmed_starts_at > sqlc.arg(started_after)::timestamptz;

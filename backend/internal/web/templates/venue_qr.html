@@ -73,8 +73,11 @@ function showCode(code) {
 }
 
 async function refreshCode() {
+  // Tablets before iPadOS 16 lack AbortSignal.timeout.
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), requestTimeoutMs);
   try {
-    const response = await fetch(location.pathname + "/code", { signal: AbortSignal.timeout(requestTimeoutMs) });
+    const response = await fetch(location.pathname + "/code", { signal: controller.signal });
     if (response.status === 404 || response.status === 410) {
       location.reload();
       return;
