@@ -43,6 +43,7 @@ export function buildConfig(assetDirectory: string): ExpoConfig {
         scheme: "isara",
         version: "1.0.0",
         platforms: ["ios", "android"],
+        updates: { enabled: false },
         orientation: "portrait",
         userInterfaceStyle: "automatic",
         icon: `${assetDirectory}/icon.png`,

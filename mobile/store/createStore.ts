@@ -64,5 +64,3 @@ export function createStore(services: Services) {
     );
     return { store, rehydration };
 }
-
-export type AppStore = ReturnType<typeof createStore>["store"];

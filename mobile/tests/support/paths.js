@@ -5,10 +5,12 @@ const buildDirectory = path.join(
     repositoryDirectory,
     "node_modules/.cache/isara",
 );
+const devServerPath = path.join(buildDirectory, "dev-server");
+const previewDirectory = path.join(buildDirectory, "preview");
 
 module.exports = {
     repositoryDirectory,
     buildDirectory,
-    devServerPath: path.join(buildDirectory, "dev-server"),
-    previewDirectory: path.join(buildDirectory, "preview"),
+    devServerPath,
+    previewDirectory,
 };
