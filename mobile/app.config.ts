@@ -64,6 +64,8 @@ export function buildConfig(assetDirectory: string): ExpoConfig {
         android: {
             package: applicationId,
             allowBackup: false,
+            // Without it, the safety timer's reminder can arrive after the deadline.
+            permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
             adaptiveIcon: {
                 foregroundImage: markImage,
                 monochromeImage: markImage,

@@ -107,6 +107,7 @@ describe("native manifests", () => {
             "INTERNET",
             "READ_CONTACTS",
             "RECORD_AUDIO",
+            "SCHEDULE_EXACT_ALARM",
             "VIBRATE",
         ]);
     });
