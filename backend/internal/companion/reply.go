@@ -46,7 +46,7 @@ func (s *Service) StreamReply(ctx context.Context, caller auth.Caller, sessionID
 	if err != nil {
 		return err
 	}
-	modelErr := s.callModel(ctx, messages, writeText)
+	modelErr := s.callModel(ctx, messages, newPhoneFilter(helplines, writeText))
 	// The durable write follows the reply, so that it does not delay the first token.
 	touchErr := s.DB.TouchCompanionSession(context.WithoutCancel(ctx), database.TouchCompanionSessionParams{ID: session.ID, Now: s.Clock.Now()})
 	if touchErr != nil {
@@ -71,13 +71,16 @@ func (s *Service) admitReply(ctx context.Context, caller auth.Caller, sessionID 
 	return session, nil
 }
 
-func (s *Service) callModel(ctx context.Context, messages []Message, writeText func(text string) error) error {
+func (s *Service) callModel(ctx context.Context, messages []Message, filter *phoneFilter) error {
 	if s.model == nil {
 		return errUnavailable
 	}
 	modelCtx, cancel := context.WithTimeout(ctx, replyTimeout)
 	defer cancel()
-	err := s.model.StreamReply(modelCtx, messages, writeText)
+	err := s.model.StreamReply(modelCtx, messages, filter.filterText)
+	if err == nil {
+		err = filter.flushText()
+	}
 	if err == nil {
 		return nil
 	}
