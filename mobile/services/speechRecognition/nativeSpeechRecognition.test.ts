@@ -120,3 +120,12 @@ test("the late end of an aborted recognition does not end the next one", async (
 test("a permission that the system no longer asks for is blocked", async () => {
     expect(await nativeSpeechRecognition.requestPermission()).toBe("blocked");
 });
+
+test("a refusal without an end event rejects", async () => {
+    const recognition = recognizeUtterance();
+    await waitForStartCount(1);
+
+    recognizer.emit("error", { error: "not-allowed" });
+
+    await expect(recognition).rejects.toThrow("not-allowed");
+});

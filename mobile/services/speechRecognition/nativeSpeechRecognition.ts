@@ -53,21 +53,26 @@ function runRecognition(
             }),
             recognizer.addListener("error", ({ error }) => {
                 errorCode = silenceErrors.includes(error) ? errorCode : error;
-            }),
-            recognizer.addListener("end", () => {
-                subscriptions.forEach((subscription) => subscription.remove());
-                signal.removeEventListener("abort", abortRecognition);
-                if (signal.aborted) {
-                    resolve("");
-                } else if (errorCode && !transcript) {
-                    reject(
-                        new Error(`speech recognition failed: ${errorCode}`),
-                    );
-                } else {
-                    resolve(transcript);
+                // iOS sends no "end" when it cannot create its recogniser.
+                if (error === "not-allowed") {
+                    finishRecognition();
                 }
             }),
+            recognizer.addListener("end", finishRecognition),
         ];
+
+        function finishRecognition() {
+            subscriptions.forEach((subscription) => subscription.remove());
+            signal.removeEventListener("abort", abortRecognition);
+            if (signal.aborted) {
+                resolve("");
+            } else if (errorCode && !transcript) {
+                reject(new Error(`speech recognition failed: ${errorCode}`));
+            } else {
+                resolve(transcript);
+            }
+        }
+
         signal.addEventListener("abort", abortRecognition);
         recognizer.start({
             lang: languageTag,

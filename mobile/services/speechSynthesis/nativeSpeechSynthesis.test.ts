@@ -3,6 +3,9 @@ import { nativeSpeechSynthesis } from "./nativeSpeechSynthesis";
 
 jest.mock("expo-speech", () => ({ speak: jest.fn(), stop: jest.fn() }));
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function startSpeech() {
     jest.clearAllMocks();
     const controller = new AbortController();
@@ -49,4 +52,20 @@ test("an abort stops the voice, also if the engine starts only afterwards", () =
     options.onStart();
 
     expect(Speech.stop).toHaveBeenCalledTimes(2);
+});
+
+test("resolves when the engine has not started within 5 seconds", async () => {
+    const { speech } = startSpeech();
+
+    jest.advanceTimersByTime(5000);
+
+    await expect(speech).resolves.toBeUndefined();
+});
+
+test("a sentence that has started may take longer than the start timeout", () => {
+    startSpeech().options.onStart();
+
+    jest.advanceTimersByTime(60_000);
+
+    expect(Speech.stop).not.toHaveBeenCalled();
 });

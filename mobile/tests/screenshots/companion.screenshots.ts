@@ -6,6 +6,7 @@ import {
     waitForText,
 } from "../browser/support/browser";
 import { captureScreen } from "./capture";
+import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
 
@@ -18,11 +19,6 @@ async function openHome(options = {}) {
     );
     await waitForText(page, "Hi, Lena");
     return page;
-}
-
-async function captureAfterText(page, text, stateName) {
-    await waitForText(page, text);
-    await captureScreen(page, stateName);
 }
 
 async function sendToMona(page, text) {

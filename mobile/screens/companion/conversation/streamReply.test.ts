@@ -4,10 +4,13 @@ import { streamReply } from "./streamReply";
 
 const textEvent = 'data: {"type":"text","text":"Grüß dich"}\n\n';
 
+let requestSignal;
+
 /** Answers the request with `body`, one byte at a time, and returns the received texts and the error code. */
 async function receiveReply(body, { shouldClose = true } = {}) {
-    network.interceptor = async ({ signal }) =>
-        new Response(
+    network.interceptor = async ({ signal }) => {
+        requestSignal = signal;
+        return new Response(
             new ReadableStream({
                 start(stream) {
                     Buffer.from(body).forEach((byte) =>
@@ -22,6 +25,7 @@ async function receiveReply(body, { shouldClose = true } = {}) {
                 },
             }),
         );
+    };
     const texts = [];
     const errorCode = await streamReply("http://127.0.0.1/reply", "token", {
         request: { messages: [] },
@@ -47,6 +51,12 @@ test("a stream that ends without its final event has failed", async () => {
         texts: ["Grüß dich"],
         errorCode: "companion_unavailable",
     });
+});
+
+test("a malformed event closes the stream", async () => {
+    await receiveReply("data: <html>\n\n", { shouldClose: false });
+
+    expect(requestSignal.aborted).toBe(true);
 });
 
 test("a stream that stalls for 15 seconds times out", async () => {

@@ -54,11 +54,12 @@ export async function streamReply(
             onText(text);
         });
     } catch (error) {
-        throw error instanceof ReplyError
-            ? error
-            : new ReplyError(
-                  controller.signal.aborted ? "TIMEOUT_ERROR" : "FETCH_ERROR",
-              );
+        const status = controller.signal.aborted
+            ? "TIMEOUT_ERROR"
+            : "FETCH_ERROR";
+        // After a malformed event the stream is still open.
+        abortRequest();
+        throw error instanceof ReplyError ? error : new ReplyError(status);
     } finally {
         clearTimeout(stallTimer);
         signal.removeEventListener("abort", abortRequest);
