@@ -4,6 +4,7 @@ import { AppNavigation } from "@/navigation/AppNavigation";
 import type { Services } from "@/services/Services";
 import { ServicesContext } from "@/services/ServicesContext";
 import { StoreProvider } from "@/store/StoreProvider";
+import { AlarmQueueTasks } from "@/tasks/AlarmQueueTasks";
 import { SystemThemeScope } from "@/theme/ThemeScope";
 import { useAppFonts } from "@/theme/useAppFonts";
 import { ErrorBoundary } from "react-error-boundary";
@@ -21,6 +22,7 @@ export function App({ services }: { services: Services }) {
                         <SystemThemeScope>
                             <StoreProvider>
                                 <ToastProvider>
+                                    {areFontsReady && <AlarmQueueTasks />}
                                     <ErrorBoundary
                                         FallbackComponent={CrashScreen}
                                         onError={() =>

@@ -1,7 +1,7 @@
+import { SheetHost } from "@/components/Sheet/SheetHost";
 import { useServices } from "@/services/ServicesContext";
 import { BackgroundTasks } from "@/tasks/BackgroundTasks";
 import { useColors, usePaletteName } from "@/theme";
-import { PortalProvider } from "@gorhom/portal";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useState } from "react";
 import { RootNavigator } from "./RootNavigator";
@@ -30,10 +30,10 @@ export function AppNavigation() {
             theme={{ ...DefaultTheme, dark: isDark, colors }}
             onReady={handleReady}
         >
-            <PortalProvider>
+            <SheetHost>
                 <RootNavigator />
                 {isReady && <BackgroundTasks />}
-            </PortalProvider>
+            </SheetHost>
         </NavigationContainer>
     );
 }

@@ -1,5 +1,6 @@
 import { selectAccountStage } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
+import { useReducedMotion } from "react-native-reanimated";
 import { renderAccountScreens } from "./accountRoutes";
 import { renderAlarmScreens } from "./alarmRoutes";
 import { renderChatScreens } from "./chatRoutes";
@@ -19,9 +20,14 @@ import { renderVenueScreens } from "./venueRoutes";
  */
 export function RootNavigator() {
     const stage = useAppSelector(selectAccountStage);
+    const isMotionReduced = useReducedMotion();
     return (
         <Stack.Navigator
-            screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+            screenOptions={{
+                headerShown: false,
+                cardStyle: { flex: 1 },
+                animation: isMotionReduced ? "fade" : undefined,
+            }}
         >
             {stage === "active" && (
                 <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -51,6 +51,8 @@ export function TabBar({
                                 : t(labelKey)
                         }
                         aria-selected={isSelected}
+                        accessibilityShowsLargeContentViewer
+                        accessibilityLargeContentTitle={t(labelKey)}
                         onPress={() => navigation.navigate(route.name)}
                         style={styles.tab}
                     >

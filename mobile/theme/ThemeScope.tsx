@@ -8,11 +8,16 @@ import {
 import { type Colors, type PaletteName, palettes } from "./colors";
 
 const PaletteContext = createContext<PaletteName>("light");
+const SystemPaletteContext = createContext<PaletteName>("light");
 
 /** The root scope, and the app's only subscription to the system's colour scheme. */
 export function SystemThemeScope({ children }: { children: ReactNode }) {
     const palette = useColorScheme() === "dark" ? "dark" : "light";
-    return <PaletteContext value={palette}>{children}</PaletteContext>;
+    return (
+        <SystemPaletteContext value={palette}>
+            <PaletteContext value={palette}>{children}</PaletteContext>
+        </SystemPaletteContext>
+    );
 }
 
 /** Fixes the palette of a subtree. Without `palette`, it keeps the surrounding one. */
@@ -33,6 +38,11 @@ export function ThemeScope({
 
 export function usePaletteName(): PaletteName {
     return useContext(PaletteContext);
+}
+
+/** Ignores every surrounding ThemeScope. */
+export function useSystemPaletteName(): PaletteName {
+    return useContext(SystemPaletteContext);
 }
 
 export function useColors(): Colors {

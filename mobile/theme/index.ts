@@ -4,6 +4,7 @@ export {
     createThemedStyles,
     useColors,
     usePaletteName,
+    useSystemPaletteName,
 } from "./ThemeScope";
 export * from "./tokens";
 export * from "./tones";

@@ -2,6 +2,7 @@ import { Icon, type IconName } from "@/components/Icon/Icon";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { radii, sizes, spacing, type Tone, tones, useColors } from "@/theme";
 import { StyleSheet, View } from "react-native";
 
@@ -20,9 +21,16 @@ export function Banner({
     action,
 }: BannerProps) {
     const { fill, content } = tones[tone];
+    const hasLargeText = useHasLargeText();
     useAnnouncement(tone === "danger" ? message : undefined);
     return (
-        <View style={[styles.banner, { backgroundColor: useColors()[fill] }]}>
+        <View
+            style={[
+                styles.banner,
+                hasLargeText && styles.wrappingBanner,
+                { backgroundColor: useColors()[fill] },
+            ]}
+        >
             <Icon name={icon} size={20} color={content} />
             <Text variant="label" color={content} style={styles.message}>
                 {message}
@@ -31,7 +39,7 @@ export function Banner({
                 <Touchable
                     label={action.label}
                     onPress={action.onPress}
-                    style={styles.action}
+                    style={hasLargeText ? styles.actionOnOwnRow : styles.action}
                 >
                     <Text
                         variant="labelStrong"
@@ -55,7 +63,9 @@ const styles = StyleSheet.create({
         paddingHorizontal: 14,
         borderRadius: radii.input,
     },
+    wrappingBanner: { flexWrap: "wrap", rowGap: 0 },
     message: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
     action: { maxWidth: "45%", justifyContent: "center" },
+    actionOnOwnRow: { width: "100%", paddingBottom: spacing.md },
     actionLabel: { textAlign: "right", textDecorationLine: "underline" },
 });

@@ -2,8 +2,10 @@ import { ConfirmSheet } from "@/components/ConfirmSheet/ConfirmSheet";
 import { useTranslation } from "@/localization/useTranslation";
 import {
     type NavigationAction,
+    StackActions,
     useNavigation,
     usePreventRemove,
+    useRoute,
 } from "@react-navigation/native";
 import { useState } from "react";
 
@@ -11,8 +13,15 @@ import { useState } from "react";
 export function DiscardGuard({ isEnabled }: { isEnabled: boolean }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const route = useRoute();
     const [pendingAction, setPendingAction] = useState<NavigationAction>();
-    usePreventRemove(isEnabled, ({ data }) => setPendingAction(data.action));
+    usePreventRemove(isEnabled, ({ data }) => {
+        setPendingAction(data.action);
+        // A screen above can remove this one too, and the sheet shows only above its own screen.
+        if (!navigation.isFocused()) {
+            navigation.dispatch(StackActions.popTo(route.name, route.params));
+        }
+    });
     return (
         pendingAction && (
             <ConfirmSheet

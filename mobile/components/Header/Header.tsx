@@ -1,5 +1,6 @@
 import { IconButton } from "@/components/IconButton/IconButton";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { useGoBack } from "@/navigation/useGoBack";
 import { EmergencyButton } from "@/screens/alarm/EmergencyButton";
@@ -31,32 +32,50 @@ export function Header({
     const { width, fontScale } = useWindowDimensions();
     const tabTitleVariant =
         width / fontScale < largeTitleMinWidth ? "heading" : "title";
-    return (
-        <View style={[styles.header, hasBackButton && styles.withBackButton]}>
-            {hasBackButton && (
-                <IconButton
-                    icon="arrow-back"
-                    label={t("common.back")}
-                    onPress={goBack}
-                />
+    const isTitleOnOwnRow =
+        useHasLargeText() &&
+        hasEmergencyButton &&
+        (title !== undefined || leading !== undefined);
+    const titleContent = (
+        <>
+            {leading}
+            {title !== undefined && (
+                <Text
+                    variant={hasBackButton ? "section" : tabTitleVariant}
+                    numberOfLines={hasBackButton ? 2 : 1}
+                    adjustsFontSizeToFit
+                    minimumFontScale={0.7}
+                    style={styles.title}
+                >
+                    {title}
+                </Text>
             )}
-            <View style={styles.titleRow}>
-                {leading}
-                {title !== undefined && (
-                    <Text
-                        variant={hasBackButton ? "section" : tabTitleVariant}
-                        numberOfLines={hasBackButton ? 2 : 1}
-                        adjustsFontSizeToFit
-                        minimumFontScale={0.7}
-                        style={styles.title}
-                    >
-                        {title}
-                    </Text>
+        </>
+    );
+    return (
+        <>
+            <View
+                style={[styles.header, hasBackButton && styles.withBackButton]}
+            >
+                {hasBackButton && (
+                    <IconButton
+                        icon="arrow-back"
+                        label={t("common.back")}
+                        onPress={goBack}
+                    />
                 )}
+                <View style={[styles.titleRow, styles.inlineTitleRow]}>
+                    {!isTitleOnOwnRow && titleContent}
+                </View>
+                {trailing}
+                {hasEmergencyButton && <EmergencyButton />}
             </View>
-            {trailing}
-            {hasEmergencyButton && <EmergencyButton />}
-        </View>
+            {isTitleOnOwnRow && (
+                <View style={[styles.titleRow, styles.ownTitleRow]}>
+                    {titleContent}
+                </View>
+            )}
+        </>
     );
 }
 
@@ -70,8 +89,9 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.sm,
     },
     withBackButton: { paddingLeft: 6 },
+    inlineTitleRow: { flex: 1 },
+    ownTitleRow: { paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
     titleRow: {
-        flex: 1,
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.sm,

@@ -11,10 +11,17 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useContext } from "react";
-import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { type ReactNode, useContext, useState } from "react";
+import { RefreshControl, StyleSheet, View } from "react-native";
+import {
+    KeyboardAvoidingView,
+    KeyboardAwareScrollView,
+    KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+/** Keeps a field's hint or error in view below the focused input. */
+const fieldNoteClearance = 56;
 
 interface PageProps {
     header?: ReactNode;
@@ -52,6 +59,7 @@ function PageLayout({
     const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
     const bottomInset = isAboveTabBar ? 0 : insets.bottom;
     const refreshControlProps = useRefreshControl(onRefresh);
+    const [footerHeight, setFooterHeight] = useState(0);
     return (
         <View
             style={[
@@ -76,13 +84,17 @@ function PageLayout({
                 <StatusBar style={palette === "light" ? "dark" : "light"} />
             )}
             {header}
+            {/* A fixed page shrinks for the keyboard. A scrolling page scrolls to the input and lifts its footer. */}
             <KeyboardAvoidingView
                 behavior="padding"
-                enabled={isFocused}
+                enabled={isFocused && !isScrollable}
                 style={styles.fill}
             >
                 {isScrollable ? (
-                    <ScrollView
+                    <KeyboardAwareScrollView
+                        bottomOffset={
+                            (footer ? footerHeight : 0) + fieldNoteClearance
+                        }
                         style={styles.fill}
                         contentContainerStyle={styles.content}
                         keyboardShouldPersistTaps="handled"
@@ -93,11 +105,25 @@ function PageLayout({
                         }
                     >
                         {children}
-                    </ScrollView>
+                    </KeyboardAwareScrollView>
                 ) : (
                     <View style={styles.fill}>{children}</View>
                 )}
-                {footer && <View style={styles.footer}>{footer}</View>}
+                {footer && (
+                    <KeyboardStickyView
+                        enabled={isFocused && isScrollable}
+                        offset={{ opened: bottomInset }}
+                        onLayout={({ nativeEvent }) =>
+                            setFooterHeight(nativeEvent.layout.height)
+                        }
+                        style={[
+                            styles.footer,
+                            palette !== "brand" && { backgroundColor },
+                        ]}
+                    >
+                        {footer}
+                    </KeyboardStickyView>
+                )}
             </KeyboardAvoidingView>
         </View>
     );

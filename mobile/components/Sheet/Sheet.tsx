@@ -1,21 +1,14 @@
 import { IconButton } from "@/components/IconButton/IconButton";
 import { Text } from "@/components/Text/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
-import {
-    createThemedStyles,
-    radii,
-    spacing,
-    ThemeScope,
-    usePaletteName,
-} from "@/theme";
+import { spacing, ThemeScope, usePaletteName } from "@/theme";
 import BottomSheet, {
-    BottomSheetBackdrop,
-    type BottomSheetBackdropProps,
     BottomSheetScrollView,
     BottomSheetTextInput,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { type ComponentType, type ReactNode, useEffect } from "react";
+import { type ComponentType, type ReactNode, useEffect, useId } from "react";
 import {
     BackHandler,
     Keyboard,
@@ -25,6 +18,9 @@ import {
 } from "react-native";
 import Animated, { FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useModalAccessibility } from "./SheetHost";
+import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetParts";
+import { useIsSheetVisible } from "./useIsSheetVisible";
 
 export const SheetTextInput: ComponentType<TextInputProps> =
     BottomSheetTextInput;
@@ -39,20 +35,27 @@ interface SheetProps {
 }
 
 /**
- * A modal bottom sheet that is open while it is mounted. Its children render in a portal
- * outside the screen, so they cannot use `useRoute` or a context of the screen.
+ * A modal bottom sheet that is open while it is mounted, and hidden while another screen is on top.
+ * Its children render in a portal, one commit later: they cannot use `useRoute` or a context of the
+ * screen, and a text input needs its own subscription, such as a `Controller`, or its cursor jumps.
  */
-export function Sheet({
+export function Sheet(props: SheetProps) {
+    return useIsSheetVisible() && <VisibleSheet {...props} />;
+}
+
+function VisibleSheet({
     title,
     onClose,
     isContentDraggable = true,
     children,
 }: SheetProps) {
     const { t } = useTranslation();
-    const styles = useStyles();
+    const id = useId();
     const palette = usePaletteName();
     const insets = useSafeAreaInsets();
 
+    useModalAccessibility();
+    useAnnouncement(title);
     useEffect(() => Keyboard.dismiss(), []);
 
     useEffect(() => {
@@ -69,24 +72,27 @@ export function Sheet({
     return (
         <Portal>
             <Animated.View
+                // The portal host renders an array. Without a key, a sheet inherits the position of a closed one.
+                key={id}
                 aria-modal
+                onAccessibilityEscape={onClose}
                 role="dialog"
                 exiting={FadeOut.duration(150)}
                 style={StyleSheet.absoluteFill}
             >
-                <BottomSheet
-                    onClose={onClose}
-                    enablePanDownToClose
-                    enableContentPanningGesture={isContentDraggable}
-                    accessible={false}
-                    topInset={insets.top + spacing.lg}
-                    keyboardBlurBehavior="restore"
-                    backdropComponent={SheetBackdrop}
-                    backgroundStyle={styles.background}
-                    handleIndicatorStyle={styles.handle}
-                >
-                    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                        <ThemeScope palette={palette}>
+                <ThemeScope palette={palette}>
+                    <BottomSheet
+                        onClose={onClose}
+                        enablePanDownToClose
+                        enableContentPanningGesture={isContentDraggable}
+                        accessible={false}
+                        topInset={insets.top + spacing.lg}
+                        keyboardBlurBehavior="restore"
+                        backdropComponent={SheetBackdrop}
+                        backgroundComponent={SheetBackground}
+                        handleComponent={SheetHandle}
+                    >
+                        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                             <View
                                 style={[
                                     styles.content,
@@ -113,32 +119,15 @@ export function Sheet({
                                 </View>
                                 {children}
                             </View>
-                        </ThemeScope>
-                    </BottomSheetScrollView>
-                </BottomSheet>
+                        </BottomSheetScrollView>
+                    </BottomSheet>
+                </ThemeScope>
             </Animated.View>
         </Portal>
     );
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps) {
-    return (
-        <BottomSheetBackdrop
-            {...props}
-            accessible={false}
-            appearsOnIndex={0}
-            disappearsOnIndex={-1}
-            opacity={0.6}
-        />
-    );
-}
-
-const useStyles = createThemedStyles((colors) => ({
-    background: {
-        borderRadius: radii.hero,
-        backgroundColor: colors.background,
-    },
-    handle: { width: 40, backgroundColor: colors.inputBorder },
+const styles = StyleSheet.create({
     content: { gap: spacing.md, paddingHorizontal: spacing.page },
     titleRow: {
         flexDirection: "row",
@@ -146,4 +135,4 @@ const useStyles = createThemedStyles((colors) => ({
         marginRight: -spacing.sm,
     },
     title: { flex: 1 },
-}));
+});

@@ -1,5 +1,4 @@
 import { Text } from "@/components/Text/Text";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { createThemedStyles, radii, spacing } from "@/theme";
 import {
     createContext,
@@ -9,10 +8,13 @@ import {
     useEffect,
     useState,
 } from "react";
+import { AccessibilityInfo } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-const toastDurationMs = 4000;
+const minDurationMs = 4000;
+const readingMsPerCharacter = 100;
 const tabBarClearance = 80;
 
 const ToastContext = createContext<(message: string) => void>(() => {
@@ -27,51 +29,64 @@ export function useToast(): (message: string) => void {
 export function ToastProvider({ children }: { children: ReactNode }) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    // An object, so that repeating a message restarts the timer.
+    // An object, so that repeating a message restarts the timer and announces it again.
     const [toast, setToast] = useState<{ message: string }>();
     const showToast = useCallback(
         (message: string) => setToast({ message }),
         [],
     );
-    useAnnouncement(toast?.message);
 
     useEffect(() => {
         if (!toast) {
             return;
         }
-        const timer = setTimeout(() => setToast(undefined), toastDurationMs);
+        AccessibilityInfo.announceForAccessibility(toast.message);
+        const timer = setTimeout(
+            () => setToast(undefined),
+            Math.max(
+                minDurationMs,
+                toast.message.length * readingMsPerCharacter,
+            ),
+        );
         return () => clearTimeout(timer);
     }, [toast]);
 
     return (
         <ToastContext value={showToast}>
             {children}
-            {toast && (
-                <Animated.View
-                    entering={FadeInDown.duration(180)}
-                    exiting={FadeOut}
-                    style={[
-                        styles.toast,
-                        { bottom: insets.bottom + tabBarClearance },
-                    ]}
-                >
-                    <Text variant="label" color="background">
-                        {toast.message}
-                    </Text>
-                </Animated.View>
-            )}
+            <KeyboardStickyView
+                offset={{ opened: insets.bottom }}
+                style={[
+                    styles.anchor,
+                    { bottom: insets.bottom + tabBarClearance },
+                ]}
+            >
+                {toast && (
+                    <Animated.View
+                        entering={FadeInDown.duration(180)}
+                        exiting={FadeOut}
+                        style={styles.toast}
+                    >
+                        <Text variant="label" color="background">
+                            {toast.message}
+                        </Text>
+                    </Animated.View>
+                )}
+            </KeyboardStickyView>
         </ToastContext>
     );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    toast: {
+    anchor: {
         position: "absolute",
         left: spacing.page,
         right: spacing.page,
+        pointerEvents: "none",
+    },
+    toast: {
         padding: spacing.lg,
         borderRadius: radii.input,
         backgroundColor: colors.text,
-        pointerEvents: "none",
     },
 }));

@@ -24,6 +24,8 @@ export const common: typeof en.common = {
     offlineTitle: "Keine Verbindung",
     crashMessage:
         "In Isara ist ein Fehler aufgetreten. Deine Daten sind noch da.",
+    crashUnsentAlarm:
+        "Dein Alarm ist noch nicht gesendet. Isara versucht es weiter, solange die App offen bleibt.",
     discard: {
         title: "Änderungen verwerfen?",
         message: "Deine Eingaben sind noch nicht gespeichert.",

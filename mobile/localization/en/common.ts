@@ -20,6 +20,8 @@ export const common = {
     errorTitle: "Something went wrong",
     offlineTitle: "No connection",
     crashMessage: "Isara ran into a problem. Your data is still there.",
+    crashUnsentAlarm:
+        "Your alarm hasn't been sent yet. Isara keeps trying while it stays open.",
     discard: {
         title: "Discard your changes?",
         message: "What you've entered hasn't been saved.",

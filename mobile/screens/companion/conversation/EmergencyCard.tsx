@@ -7,7 +7,12 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useCallNumber } from "@/hooks/useCallNumber";
 import { useTranslation } from "@/localization/useTranslation";
 import { useHelplines } from "@/screens/safety/useHelplines";
-import { createThemedStyles, spacing, ThemeScope } from "@/theme";
+import {
+    createThemedStyles,
+    spacing,
+    ThemeScope,
+    useSystemPaletteName,
+} from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { Keyboard, View } from "react-native";
@@ -22,7 +27,7 @@ interface EmergencyCardProps {
 /** Keeps the system's palette on the brand gradient, where it must stand out. */
 export function EmergencyCard(props: EmergencyCardProps) {
     return (
-        <ThemeScope>
+        <ThemeScope palette={useSystemPaletteName()}>
             <CardContent {...props} />
         </ThemeScope>
     );
