@@ -3226,6 +3226,7 @@ components:
           $ref: "#/components/schemas/ReviewStatus"
         rejectionReason:
           type: string
+          description: A PhotoRejectionReason.
     ProfileVisibility:
       type: string
       enum:
@@ -3279,6 +3280,7 @@ components:
           $ref: "#/components/schemas/ReviewStatus"
         rejectionReason:
           type: string
+          description: A RevisionRejectionReason.
         photos:
           type: array
           items:

@@ -1,7 +1,8 @@
 -- The keyed hashes of an account. The row outlives the account while a ban, block or evidence refers to it.
 CREATE TABLE identities (
     user_id uuid PRIMARY KEY,
-    email_hash bytea NOT NULL,
+    -- NULL for an ID that was reported or blocked after its account and hashes were deleted.
+    email_hash bytea,
     person_hash bytea
 );
 CREATE INDEX identities_email_hash_idx ON identities (email_hash);
@@ -11,7 +12,8 @@ CREATE INDEX identities_person_hash_idx ON identities (person_hash);
 CREATE VIEW identity_links AS
 SELECT own.user_id, linked.user_id AS linked_id
 FROM identities own
-JOIN identities linked ON linked.email_hash = own.email_hash OR linked.person_hash = own.person_hash;
+JOIN identities linked
+    ON linked.user_id = own.user_id OR linked.email_hash = own.email_hash OR linked.person_hash = own.person_hash;
 
 CREATE TABLE bans (
     user_id uuid PRIMARY KEY REFERENCES identities,

@@ -1962,6 +1962,7 @@ export type OwnPhoto = {
     /** A signed path that expires. */
     url: string;
     reviewStatus: ReviewStatus;
+    /** A PhotoRejectionReason. */
     rejectionReason?: string;
 };
 export type ProfileVisibility = "verified" | "connections" | "hidden";
@@ -1971,6 +1972,7 @@ export type OwnProfile = {
     interests: string[];
     visibility: ProfileVisibility;
     reviewStatus?: ReviewStatus;
+    /** A RevisionRejectionReason. */
     rejectionReason?: string;
     photos: OwnPhoto[];
 };

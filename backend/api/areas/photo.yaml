@@ -71,4 +71,4 @@ components:
         id: { type: string, format: uuid }
         url: { type: string, description: A signed path that expires. }
         reviewStatus: { $ref: "#/components/schemas/ReviewStatus" }
-        rejectionReason: { type: string }
+        rejectionReason: { type: string, description: A PhotoRejectionReason. }

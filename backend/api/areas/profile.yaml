@@ -84,7 +84,7 @@ components:
         interests: { type: array, items: { type: string } }
         visibility: { $ref: "#/components/schemas/ProfileVisibility" }
         reviewStatus: { $ref: "#/components/schemas/ReviewStatus" }
-        rejectionReason: { type: string }
+        rejectionReason: { type: string, description: A RevisionRejectionReason. }
         photos: { type: array, items: { $ref: "#/components/schemas/OwnPhoto" } }
     MemberProfile:
       type: object

@@ -15,7 +15,7 @@ import (
 	"isara/backend/internal/photo"
 )
 
-const rejectionReason = "Please leave out contact details and other people."
+const rejectionReason = "contactDetails"
 
 // ProfileOptions describes a member's profile. The zero value is approved, visible and has one approved photo.
 type ProfileOptions struct {

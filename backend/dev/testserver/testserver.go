@@ -149,6 +149,13 @@ func (s *Server) ExecSQL(statement string, args ...any) {
 	require.NoError(s.t, err)
 }
 
+// QueryID returns the ID that a query selects.
+func (s *Server) QueryID(query string, args ...any) (id uuid.UUID) {
+	s.t.Helper()
+	require.NoError(s.t, s.DB.QueryRow(s.t.Context(), query, args...).Scan(&id))
+	return id
+}
+
 // CountRows counts the rows of a FROM clause, such as "messages WHERE id = $1".
 func (s *Server) CountRows(fromClause string, args ...any) (rowCount int) {
 	s.t.Helper()

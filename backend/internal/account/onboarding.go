@@ -20,6 +20,9 @@ const (
 // CompleteOnboarding stores the declared date of birth. Repeating it with the same date changes nothing.
 func (s *Service) CompleteOnboarding(ctx context.Context, caller auth.Caller, dateOfBirth time.Time, isDisclaimerAccepted bool) (api.Me, error) {
 	err := s.DB.RunInTransaction(ctx, func(tx *database.Tx) (err error) {
+		if err := tx.LockDecisionsShared(ctx); err != nil {
+			return err
+		}
 		if caller.User, err = tx.LockAccount(ctx, caller.ID); err != nil {
 			return err
 		}

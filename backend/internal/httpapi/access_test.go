@@ -103,7 +103,13 @@ var accessMatrix = []struct {
 	},
 }
 
-type operationRoute struct{ method, path string }
+type operationRoute struct{ method, pathTemplate string }
+
+var parameterPattern = regexp.MustCompile(`\{\w+}`)
+
+func (r operationRoute) buildPath(id uuid.UUID) string {
+	return parameterPattern.ReplaceAllString(r.pathTemplate, id.String())
+}
 
 func TestAccessMatrix(t *testing.T) {
 	t.Parallel()
@@ -135,15 +141,14 @@ func TestAccessMatrix(t *testing.T) {
 	}
 }
 
-// loadOperationRoutes indexes the contract by operationId, with a random ID for each path parameter.
+// loadOperationRoutes indexes the contract by operationId.
 func loadOperationRoutes(t *testing.T) map[string]operationRoute {
 	document, err := contract.Load()
 	require.NoError(t, err)
-	parameterPattern := regexp.MustCompile(`\{\w+}`)
 	routes := map[string]operationRoute{}
 	for path, pathItem := range document.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
-			routes[operation.OperationID] = operationRoute{method, parameterPattern.ReplaceAllString(path, uuid.NewString())}
+			routes[operation.OperationID] = operationRoute{method, path}
 		}
 	}
 	return routes
@@ -151,7 +156,7 @@ func loadOperationRoutes(t *testing.T) map[string]operationRoute {
 
 // getAccessOutcome sends no body. Access is checked first, so a later refusal means that the caller was admitted.
 func getAccessOutcome(client *testserver.Client, route operationRoute) accessOutcome {
-	response := client.SendJSON(route.method, route.path, nil)
+	response := client.SendJSON(route.method, route.buildPath(uuid.New()), nil)
 	outcome := accessOutcome(response.GetProblemCode())
 	isDenial := slices.Contains([]accessOutcome{unauthenticated, unverified, trialExpired, banned, forbidden}, outcome)
 	if isDenial || response.Status == http.StatusInternalServerError {

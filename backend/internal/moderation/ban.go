@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"isara/backend/internal/api"
+	"isara/backend/internal/apperror"
 	"isara/backend/internal/auth"
 	"isara/backend/internal/database"
 	"isara/backend/internal/notification"
@@ -18,15 +19,17 @@ func (s *Service) BanMember(ctx context.Context, moderator auth.Caller, userID u
 		return err
 	}
 	return s.runDecision(ctx, func(tx *database.Tx) error {
-		if err := s.recordMemberIdentity(ctx, tx, userID); err != nil {
-			return err
-		}
 		standing, err := tx.GetMemberStanding(ctx, userID)
-		if err != nil {
+		switch {
+		case err != nil:
 			return err
-		}
-		if standing.IsBanned {
+		case !standing.HasAccount:
+			return apperror.NewNotFound("member")
+		case standing.IsBanned:
 			return errAlreadyDecided
+		}
+		if err := s.recordTargetIdentity(ctx, tx, userID); err != nil {
+			return err
 		}
 		return s.banPerson(ctx, tx, moderator, userID, reason)
 	})
@@ -122,7 +125,7 @@ func (s *Service) setBanReason(ctx context.Context, tx *database.Tx, userID uuid
 	if err := tx.SetUserBan(ctx, database.SetUserBanParams{ID: userID, Reason: reason}); err != nil {
 		return err
 	}
-	return s.notifyMember(ctx, tx, userID, notification.PushData{Type: "account", ResourceID: userID.String()})
+	return s.notifyMember(ctx, tx, userID, notification.PushData{Type: "accountState", ResourceID: userID.String()})
 }
 
 func toBan(row database.ListBansRow) api.Ban {

@@ -5,12 +5,14 @@ import (
 	"net/url"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"isara/backend/dev/testserver"
 	"isara/backend/internal/api"
+	"isara/backend/internal/database"
 )
 
 func TestBanAppliesToNextRequest(t *testing.T) {
@@ -29,6 +31,35 @@ func TestBanReachesOpenSocket(t *testing.T) {
 	f.banMember(f.jonas)
 
 	require.Equal(t, api.Event{Type: api.EventTypeAccount, ResourceID: f.jonas.ID}, socket.ReadEvent())
+}
+
+func TestBanPushIsNotAnIDResult(t *testing.T) {
+	f := newFixture(t)
+	f.jonas.Put("/me/push-token", testserver.JSON{"platform": "ios", "token": "token-of-jonas"}).RequireSuccess()
+
+	f.banMember(f.jonas)
+
+	require.Equal(t, 1, f.CountRows("notifications WHERE user_id = $1 AND payload::text LIKE '%accountState%'", f.jonas.ID))
+}
+
+func TestIDResultWaitsForConcurrentBan(t *testing.T) {
+	f := newFixture(t)
+	oldAccount := f.createPersonAccount("person-1")
+	reportMember(f.lena, oldAccount)
+	deleteAccount(oldAccount)
+	newAccount := make(chan client, 1)
+
+	require.NoError(t, f.DB.RunInTransaction(t.Context(), func(tx *database.Tx) error {
+		require.NoError(t, tx.LockDecisions(t.Context()))
+		go func() { newAccount <- f.createPersonAccount("person-1") }()
+		require.Eventually(t, func() bool {
+			return len(newAccount) > 0 || f.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'") > 0
+		}, time.Minute, 10*time.Millisecond)
+		_, err := tx.CreateBan(t.Context(), database.CreateBanParams{UserID: oldAccount.ID, OriginID: oldAccount.ID, Reason: "fake"})
+		return err
+	}))
+
+	require.Equal(t, api.AccountStateBanned, getAccountState(<-newAccount))
 }
 
 func TestBannedMemberSendsAlarm(t *testing.T) {

@@ -187,6 +187,28 @@ func TestBlockBanAndDeletionLookIdentical(t *testing.T) {
 	require.Equal(t, viewsByCause["block"], viewsByCause["deletion"])
 }
 
+func TestBlockBanAndDeletionLookIdenticalWithoutConnection(t *testing.T) {
+	t.Parallel()
+	viewsByCause := map[string]string{}
+	for cause, hideMember := range endingCauses {
+		f := startFixture(t)
+		hideMember(f)
+		viewsByCause[cause] = recordMemberRoutes(f)
+	}
+
+	require.Equal(t, viewsByCause["block"], viewsByCause["ban"])
+	require.Equal(t, viewsByCause["block"], viewsByCause["deletion"])
+}
+
+// recordMemberRoutes returns lena's responses from the routes that take the ID of jonas.
+func recordMemberRoutes(f fixture) string {
+	memberID := f.jonas.ID.String()
+	return formatResponses(
+		getProfile(f.lena, f.jonas), f.lena.Put("/likes/"+memberID, nil), f.lena.Put("/passes/"+memberID, nil),
+		f.lena.Post("/reports", testserver.JSON{"memberId": memberID}), f.lena.Put("/blocks/"+memberID, nil), f.lena.Get("/blocks"),
+	)
+}
+
 // recordViewAfter returns every event and response that lena gets about jonas, with the IDs masked.
 func recordViewAfter(f fixture, endConnection func(f fixture)) string {
 	chatPath := f.createChat("Hi")
@@ -205,15 +227,20 @@ func recordViewAfter(f fixture, endConnection func(f fixture)) string {
 	for len(events) > 0 {
 		fmt.Fprintln(&view, (<-events).Type)
 	}
-	for _, response := range []testserver.Response{
-		f.lena.Get("/chats"), f.lena.Get(chatPath), sendMessage(f.lena, chatPath, "Hello?"), getProfile(f.lena, f.jonas),
-		f.lena.Get("/meetups"), f.lena.Get("/past-connections"), f.lena.Put("/likes/"+f.jonas.ID.String(), nil),
-		f.lena.Post("/reports", testserver.JSON{"memberId": f.jonas.ID}),
-		f.lena.Put("/blocks/"+f.jonas.ID.String(), nil), f.lena.Get("/blocks"),
-	} {
-		fmt.Fprintln(&view, response.Status, string(response.Body))
+	view.WriteString(formatResponses(
+		f.lena.Get("/chats"), f.lena.Get(chatPath), sendMessage(f.lena, chatPath, "Hello?"),
+		f.lena.Get("/meetups"), f.lena.Get("/past-connections"),
+	))
+	return view.String() + recordMemberRoutes(f)
+}
+
+// formatResponses returns each status and body, with the IDs masked.
+func formatResponses(responses ...testserver.Response) string {
+	var text strings.Builder
+	for _, response := range responses {
+		fmt.Fprintln(&text, response.Status, string(response.Body))
 	}
-	return uuidPattern.ReplaceAllString(view.String(), "ID")
+	return uuidPattern.ReplaceAllString(text.String(), "ID")
 }
 
 var uuidPattern = regexp.MustCompile(`[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}`)

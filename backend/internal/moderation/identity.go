@@ -9,7 +9,7 @@ import (
 )
 
 // ApplyIdentityRestrictions carries bans and blocks over from accounts with the same email or person hash.
-// Call it after onboarding and after an ID result is stored.
+// Call it after onboarding and after an ID result is stored, in a transaction that began with LockDecisionsShared.
 func (s *Service) ApplyIdentityRestrictions(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
 	user, err := tx.GetUser(ctx, userID)
 	if err != nil {

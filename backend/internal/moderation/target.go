@@ -27,12 +27,11 @@ func (s *Service) runOnTarget(ctx context.Context, caller auth.Caller, targetID 
 		if err := s.recorder.RecordIdentity(ctx, tx, caller.User); err != nil {
 			return err
 		}
-		// A past connection stays a target after the account is deleted.
-		targetName, err := tx.GetPastPartnerName(ctx, database.GetPastPartnerNameParams{MemberID: caller.ID, PartnerID: targetID})
-		if database.IsNoRows(err) {
-			err = s.recordMemberIdentity(ctx, tx, targetID)
+		if err := s.recordTargetIdentity(ctx, tx, targetID); err != nil {
+			return err
 		}
-		if err != nil {
+		targetName, err := tx.GetPastPartnerName(ctx, database.GetPastPartnerNameParams{MemberID: caller.ID, PartnerID: targetID})
+		if err != nil && !database.IsNoRows(err) {
 			return err
 		}
 		if summary, isVisible := summaries[targetID]; isVisible {
@@ -42,11 +41,11 @@ func (s *Service) runOnTarget(ctx context.Context, caller auth.Caller, targetID 
 	})
 }
 
-// recordMemberIdentity returns a NotFound error unless the account exists.
-func (s *Service) recordMemberIdentity(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
+// recordTargetIdentity accepts an ID without an account, because a refusal would tell a deletion from a block.
+func (s *Service) recordTargetIdentity(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
 	user, err := tx.GetUser(ctx, userID)
 	if database.IsNoRows(err) {
-		return apperror.NewNotFound("member")
+		return tx.CreateIdentity(ctx, database.CreateIdentityParams{UserID: userID})
 	}
 	if err != nil {
 		return err

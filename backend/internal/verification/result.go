@@ -33,6 +33,9 @@ func (s *Service) ReceiveCallback(ctx context.Context, header http.Header, body 
 	}
 	result.OccurredAt = result.OccurredAt.Truncate(time.Microsecond) // The precision of id_checks.decided_at.
 	return s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
+		if err := tx.LockDecisionsShared(ctx); err != nil {
+			return err
+		}
 		user, err := tx.LockIDCheckUser(ctx, result.Reference)
 		switch {
 		case database.IsNoRows(err):

@@ -112,6 +112,22 @@ export const moderation: typeof en.moderation = {
         contactDetails: "Kontaktdaten",
         advertising: "Werbung",
     },
+    photoRejectionMessages: {
+        noFace: "Dein Gesicht ist auf diesem Foto nicht gut zu erkennen.",
+        otherPerson: "Dieses Foto scheint eine andere Person zu zeigen.",
+        minor: "Dieses Foto zeigt eine minderjährige Person.",
+        explicit: "Dieses Foto zeigt Nacktheit, Gewalt oder Hasssymbole.",
+        contactDetails: "Dieses Foto enthält Kontaktdaten oder Werbung.",
+    },
+    revisionRejectionMessages: {
+        name: "Bitte verwende deinen echten Vornamen oder deinen üblichen Spitznamen.",
+        offensive:
+            "Dein Profil enthält beleidigende oder sexuelle Formulierungen.",
+        contactDetails:
+            "Bitte entferne Telefonnummern, Adressen und Social-Media-Namen.",
+        advertising:
+            "Dein Profil enthält Werbung oder ein gewerbliches Angebot.",
+    },
     unbanReasons: {
         appealUpheld: "Einspruch berechtigt",
         mistake: "Versehentlich gesperrt",

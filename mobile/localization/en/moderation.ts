@@ -109,6 +109,20 @@ export const moderation = {
         contactDetails: "Contact details",
         advertising: "Advertising",
     },
+    photoRejectionMessages: {
+        noFace: "Your face can't be seen clearly in this photo.",
+        otherPerson: "This photo seems to show someone else.",
+        minor: "This photo shows a child or teenager.",
+        explicit: "This photo shows nudity, violence or hateful symbols.",
+        contactDetails: "This photo contains contact details or advertising.",
+    },
+    revisionRejectionMessages: {
+        name: "Please use your real first name or a nickname that you go by.",
+        offensive: "Your profile contains offensive or sexual wording.",
+        contactDetails:
+            "Please remove phone numbers, addresses and social media names.",
+        advertising: "Your profile contains advertising or a commercial offer.",
+    },
     unbanReasons: {
         appealUpheld: "Appeal upheld",
         mistake: "Banned by mistake",

@@ -8,7 +8,9 @@ export type ReasonGroup =
     | "unbanReasons"
     | "dismissalReasons"
     | "photoRejectionReasons"
-    | "revisionRejectionReasons";
+    | "photoRejectionMessages"
+    | "revisionRejectionReasons"
+    | "revisionRejectionMessages";
 
 export type Reason<Group extends ReasonGroup> =
     keyof (typeof moderation)[Group] & string;

@@ -6,6 +6,7 @@ import { IconTile } from "@/components/IconTile/IconTile";
 import { Text } from "@/components/Text/Text";
 import { useIsVerified } from "@/hooks/useIsVerified";
 import { useTranslation } from "@/localization/useTranslation";
+import { formatReason } from "@/screens/moderation/reasons";
 import { useAppSelector } from "@/store/hooks";
 import { selectSavedProfile } from "@/store/profileSlice";
 import { spacing } from "@/theme";
@@ -68,7 +69,13 @@ export function ProfileStatusCard() {
                 </View>
             </View>
             {profile.rejectionReason && (
-                <RejectionNote reason={profile.rejectionReason} />
+                <RejectionNote
+                    reason={formatReason(
+                        t,
+                        "revisionRejectionMessages",
+                        profile.rejectionReason,
+                    )}
+                />
             )}
             {status === "unverified" && (
                 <Button

@@ -1,6 +1,7 @@
 import { getErrorMessage } from "@/api/errors";
 import type { ReviewStatus } from "@/api/generated";
 import type { Translate } from "@/localization/translator";
+import { formatReason } from "@/screens/moderation/reasons";
 import { isUpload, type ProfilePhoto } from "@/store/profileChanges";
 
 export type PhotoState = ReviewStatus | "uploading" | "waiting" | "refused";
@@ -32,5 +33,6 @@ export function describePhotoProblem(
 ): string | undefined {
     return isUpload(photo)
         ? photo.refusalCode && describeRefusal(t, photo.refusalCode)
-        : photo.rejectionReason;
+        : photo.rejectionReason &&
+              formatReason(t, "photoRejectionMessages", photo.rejectionReason);
 }

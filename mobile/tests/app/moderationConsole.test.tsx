@@ -63,7 +63,7 @@ test("a rejection gives the member its reason", async () => {
 
     await screen.findByRole("tab", { name: "Photos, 0 waiting" });
     const { photos } = await members[0].get("/me/profile");
-    expect(photos[0].rejectionReason).toMatch(/Your face/);
+    expect(photos[0].rejectionReason).toBe("noFace");
 });
 
 test("a moderator reads the evidence and bans the member", async () => {

@@ -125,6 +125,8 @@ test("a rejection shows the reason and the operator's address", async () => {
         await server.createUser({ reviewStatus: "rejected" }),
     );
 
-    expect(screen.getByText(/^Reason: Please leave out/)).toBeOnTheScreen();
+    expect(
+        screen.getByText(/^Reason: Please remove phone numbers/),
+    ).toBeOnTheScreen();
     expect(screen.getByText(/support@isara.test/)).toBeOnTheScreen();
 });

@@ -48,6 +48,16 @@ test("a result that arrives later replaces the pending status", async () => {
     expect(await screen.findByText("You're verified")).toBeOnTheScreen();
 });
 
+test("the provider's return link opens the result on a cold start", async () => {
+    await launchApp({
+        user: await server.createUser(),
+        prepareServices: ({ links }) =>
+            (links.initialUrl = "isara://verification?session=1"),
+    });
+
+    expect(await screen.findByText("You're verified")).toBeOnTheScreen();
+});
+
 test("a failed check can be repeated", async () => {
     const links = await openVerification();
     await runCheck(links, "Start ID check", { status: "failed" });

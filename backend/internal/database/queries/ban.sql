@@ -2,6 +2,10 @@
 -- One lock serves every report, ban and unban, because a ban updates several reports and accounts.
 SELECT pg_advisory_xact_lock(hashtextextended('moderation decisions', 0));
 
+-- name: LockDecisionsShared :exec
+-- Orders a ban and the linking of an account, so that the later one sees the earlier. Take it before any row lock.
+SELECT pg_advisory_xact_lock_shared(hashtextextended('moderation decisions', 0));
+
 -- name: CreateBan :execrows
 INSERT INTO bans (user_id, origin_id, reason, created_at) VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING;
 
