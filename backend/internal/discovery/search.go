@@ -26,8 +26,8 @@ type Search struct {
 	ViewerID uuid.UUID
 	Origin   geo.Cell
 	RadiusKm float64
-	// filter holds the parameters that are the same for every ring.
-	filter database.ListCandidatesInCellsParams
+	// Filter holds the parameters that are the same for every ring.
+	Filter database.ListCandidatesInCellsParams
 }
 
 // Candidate is a search result, and the key of the page after it.
@@ -56,13 +56,13 @@ func (s *Service) LoadSearch(ctx context.Context, viewerID uuid.UUID) (Search, e
 	if viewer.MaxAge < unlimitedAge {
 		filter.BornAfter = computeLatestBirthDate(viewer.MaxAge+1, now)
 	}
-	return Search{ViewerID: viewerID, Origin: geo.Cell(*viewer.CellID), RadiusKm: float64(viewer.DistanceKm), filter: filter}, nil
+	return Search{ViewerID: viewerID, Origin: geo.Cell(*viewer.CellID), RadiusKm: float64(viewer.DistanceKm), Filter: filter}, nil
 }
 
 // ListCandidates returns up to PageSize members, ordered by distance, cell and user ID. after is nil for the first page.
 func (s *Service) ListCandidates(ctx context.Context, search Search, after *Candidate) ([]Candidate, error) {
 	ring := geo.Ring{Origin: search.Origin.GetCenter()}
-	params := search.filter
+	params := search.Filter
 	if after != nil {
 		ring.InnerKm = geo.ComputeDistanceKm(ring.Origin, after.Cell.GetCenter())
 		params.AfterCellID, params.AfterUserID = int32(after.Cell), after.UserID
