@@ -40,6 +40,9 @@ func (o *Outbox) DeliverNotification(ctx context.Context, id uuid.UUID) error {
 	if err != nil {
 		return err
 	}
+	if now.After(row.ExpiresAt) {
+		return o.completeRow(ctx, row, StatusFailed)
+	}
 	if sendErr := o.sendToGateway(ctx, row); sendErr != nil {
 		return o.recordFailedAttempt(ctx, row, sendErr)
 	}

@@ -45,6 +45,8 @@ type SMS struct {
 	Text     string
 	// IsRealAlarm selects the alarm quota, which no other message consumes.
 	IsRealAlarm bool
+	// IsQuotaExempt skips the quotas. It is for the follow-up to an SMS that passed them.
+	IsQuotaExempt bool
 	// Delay postpones the first attempt.
 	Delay time.Duration
 }
@@ -93,6 +95,7 @@ func NewOutbox(options Options) *Outbox {
 }
 
 // AddSMS stores an SMS and returns its ID. Past a daily quota the row is stored as failed, without an error.
+// It locks the counter of sms.Phone, so a transaction with several recipients must add them in the order of their numbers.
 func (o *Outbox) AddSMS(ctx context.Context, tx *database.Tx, sms SMS) (uuid.UUID, error) {
 	row := o.newRow(sms.Queue, channelSMS, sms.SenderID)
 	row.NextAttemptAt = row.NextAttemptAt.Add(sms.Delay)

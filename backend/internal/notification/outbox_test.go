@@ -169,6 +169,52 @@ func TestSMSPastDestinationQuotaIsStoredAsFailed(t *testing.T) {
 	assert.Equal(t, notification.StatusFailed, f.getStatus(id))
 }
 
+func TestQuotaExemptSMSIsSentPastDestinationQuota(t *testing.T) {
+	f := startFixture(t)
+	for range 20 {
+		f.addSMS(notification.SMS{Queue: notification.DefaultQueue, Phone: phone})
+	}
+
+	id := f.addSMS(notification.SMS{Queue: notification.DefaultQueue, Phone: phone, IsQuotaExempt: true})
+	f.RunDueWork()
+
+	assert.Equal(t, notification.StatusAccepted, f.getStatus(id))
+}
+
+func TestRowThatExpiredDuringOutageIsNotSent(t *testing.T) {
+	f := startFixture(t)
+	id := f.addAlarmSMS(phone)
+
+	f.AdvanceClock(24*time.Hour + time.Second)
+
+	assert.Equal(t, notification.StatusFailed, f.getStatus(id))
+	assert.Empty(t, f.Fakes.Outbox.ListMessagesTo(phone))
+}
+
+func TestHangingDeviceDoesNotBlockPushToOtherDevice(t *testing.T) {
+	f := startFixture(t)
+	_, err := f.Services.Auth.CreateSession(t.Context(), f.memberID)
+	require.NoError(t, err)
+	f.ExecSQL("INSERT INTO push_tokens SELECT id, 'ios', id FROM sessions WHERE user_id = $1", f.memberID)
+	var sendCount atomic.Int32
+	secondSendStarted := make(chan struct{})
+	f.Fakes.Outbox.SetInterceptor(func(ctx context.Context, _ fake.Message) error {
+		if sendCount.Add(1) == 2 {
+			close(secondSendStarted)
+		}
+		select {
+		case <-secondSendStarted:
+		case <-ctx.Done():
+		}
+		return ctx.Err()
+	})
+
+	f.addPush(nil)
+	f.RunDueWork()
+
+	assert.Len(t, f.Fakes.Outbox.ListMessages(), 2)
+}
+
 func TestOtherMessagesDoNotConsumeAlarmQuota(t *testing.T) {
 	f := startFixture(t)
 	for range 61 {

@@ -1,10 +1,13 @@
 package notification
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
+	"slices"
+	"sync"
 
 	"isara/backend/internal/database"
 )
@@ -27,22 +30,30 @@ func (o *Outbox) sendPush(ctx context.Context, row database.Notification) error 
 	if err != nil {
 		return err
 	}
-	isAccepted, lastErr := false, errNoPushDevice
-	for _, device := range devices {
-		message.Platform, message.Token = device.Platform, device.Token
-		switch err := o.options.PushService.Send(ctx, message); {
-		case err == nil:
-			isAccepted = true
-		case errors.Is(err, ErrPushTokenGone):
-			if err := o.options.DB.DeletePushToken(ctx, device.Token); err != nil {
-				lastErr = err
-			}
-		default:
-			lastErr = err
-		}
+	// Concurrent, so that a send that hangs does not use up the timeout of the other devices.
+	sendErrors := make([]error, len(devices))
+	var sends sync.WaitGroup
+	for index, device := range devices {
+		sends.Go(func() { sendErrors[index] = o.sendToDevice(ctx, message, device) })
 	}
-	if isAccepted {
+	sends.Wait()
+	if slices.Contains(sendErrors, nil) {
 		return nil
 	}
-	return lastErr
+	for _, err := range sendErrors {
+		if !errors.Is(err, ErrPushTokenGone) {
+			return err
+		}
+	}
+	return errNoPushDevice
+}
+
+// sendToDevice drops a token that the transport no longer knows.
+func (o *Outbox) sendToDevice(ctx context.Context, message PushMessage, device database.ListPushTokensRow) error {
+	message.Platform, message.Token = device.Platform, device.Token
+	err := o.options.PushService.Send(ctx, message)
+	if errors.Is(err, ErrPushTokenGone) {
+		return cmp.Or(o.options.DB.DeletePushToken(ctx, device.Token), err)
+	}
+	return err
 }

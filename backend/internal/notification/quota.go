@@ -22,6 +22,9 @@ var (
 // consumeSMSQuota counts an alarm's destination per sender. A shared counter would let one
 // member silence another's alarm by exhausting the quota of her friend's number.
 func (o *Outbox) consumeSMSQuota(ctx context.Context, tx *database.Tx, sms SMS) (isWithinQuota bool, err error) {
+	if sms.IsQuotaExempt {
+		return true, nil
+	}
 	sender := sms.SenderID.String()
 	senderLimit, destinationLimit, destination := senderQuota, destinationQuota, sms.Phone
 	if sms.IsRealAlarm {
