@@ -212,7 +212,8 @@ paths:
   /alarms/{id}/end:
     post:
       operationId: endAlarm
-      summary: Cancels the unsent alerts, and tells the friends who were alerted. id may be the ID of a merged request.
+      summary: Ends an alarm and earlier ones of its kind. Unsent alerts are cancelled, and the friends who were alerted are
+        told.
       tags:
         - Alarms
         - Timeline
@@ -224,6 +225,22 @@ paths:
       responses:
         "204":
           description: The alarm has ended.
+        default:
+          $ref: "#/components/responses/Problem"
+  /alarms/{id}/withdrawal:
+    post:
+      operationId: withdrawAlarm
+      summary: Takes back the createAlarm request with this ID. Its alarm ends once all of its requests are withdrawn.
+      tags:
+        - Alarms
+        - Timeline
+      x-access: session
+      x-alarm-path: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: Withdrawn. A request that never arrived gives 404.
         default:
           $ref: "#/components/responses/Problem"
   /alerts/{id}:
@@ -2088,6 +2105,7 @@ components:
         - id
         - name
         - status
+        - isCancelled
       properties:
         id:
           type: string
@@ -2096,6 +2114,9 @@ components:
           type: string
         status:
           $ref: "#/components/schemas/AlarmDeliveryStatus"
+        isCancelled:
+          type: boolean
+          description: The status is failed because the alarm ended before the alert was sent.
         acceptedChannel:
           type: string
           enum:

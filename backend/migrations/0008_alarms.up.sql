@@ -50,6 +50,8 @@ CREATE TABLE alarm_requests (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     request_id uuid NOT NULL,
     alarm_id uuid NOT NULL REFERENCES alarms ON DELETE CASCADE,
+    -- The member stopped sending this request before her phone saw its response.
+    is_withdrawn boolean NOT NULL DEFAULT false,
     PRIMARY KEY (user_id, request_id)
 );
 CREATE INDEX alarm_requests_alarm_id_idx ON alarm_requests (alarm_id);

@@ -125,6 +125,16 @@ const injectedRtkApi = api
                 }),
                 invalidatesTags: ["Alarms", "Timeline", "Meetups"],
             }),
+            withdrawAlarm: build.mutation<
+                WithdrawAlarmApiResponse,
+                WithdrawAlarmApiArg
+            >({
+                query: (queryArg) => ({
+                    url: `/alarms/${encodeURIComponent(String(queryArg.id))}/withdrawal`,
+                    method: "POST",
+                }),
+                invalidatesTags: ["Alarms", "Timeline"],
+            }),
             getAlert: build.query<GetAlertApiResponse, GetAlertApiArg>({
                 query: (queryArg) => ({
                     url: `/alerts/${encodeURIComponent(String(queryArg.id))}`,
@@ -1026,6 +1036,10 @@ export type EndAlarmApiResponse = unknown;
 export type EndAlarmApiArg = {
     id: string;
 };
+export type WithdrawAlarmApiResponse = unknown;
+export type WithdrawAlarmApiArg = {
+    id: string;
+};
 export type GetAlertApiResponse = /** status 200 The alert. */ Alert;
 export type GetAlertApiArg = {
     id: string;
@@ -1532,6 +1546,8 @@ export type AlarmRecipient = {
     id: string;
     name: string;
     status: AlarmDeliveryStatus;
+    /** The status is failed because the alarm ended before the alert was sent. */
+    isCancelled: boolean;
     /** The gateway that accepted the alert. */
     acceptedChannel?: "sms" | "push";
     acknowledgedAt?: string;
@@ -2129,6 +2145,7 @@ export const {
     useGetAlarmQuery,
     useUpdateAlarmLocationMutation,
     useEndAlarmMutation,
+    useWithdrawAlarmMutation,
     useGetAlertQuery,
     useAcknowledgeAlertMutation,
     useRequestSignInCodeMutation,

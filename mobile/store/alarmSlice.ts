@@ -1,4 +1,4 @@
-import { api, type TrustedFriend } from "@/api/generated";
+import { api } from "@/api/generated";
 import type { Position } from "@/services/location/LocationService";
 import type { PermissionResult } from "@/services/types";
 import {
@@ -10,6 +10,7 @@ import { z } from "zod";
 import type { RootState } from "./createStore";
 import { persistSlice } from "./persistence";
 import { accountDataCleared } from "./sessionActions";
+import { trustedFriendsReducer } from "./trustedFriendsSlice";
 
 const positionSchema = z.object({
     lat: z.number(),
@@ -30,7 +31,7 @@ const deviceAlarmSchema = z.object({
 });
 
 const queueSchema = z.object({
-    /** The open alarms raised on this device, newest first. Only the first can be unsent. */
+    /** The device's latest open alarm. While it is unsent, the sent one before it follows, which a cancellation restores. */
     alarms: z.array(deviceAlarmSchema),
     /** Alarms stopped while queued. The server may have received them, so it must still be told. */
     withdrawnIds: z.array(z.string()),
@@ -45,7 +46,9 @@ interface QueueState extends StoredQueue {
     locationPermission: PermissionResult | null;
 }
 
-const maxStoredCount = 10;
+const maxWithdrawnCount = 10;
+/** The header does not show an open test, so a forgotten one must not keep sharing the position. */
+const testTrackingDurationMs = 10 * 60_000;
 const emptyQueue: QueueState = {
     alarms: [],
     withdrawnIds: [],
@@ -54,7 +57,6 @@ const emptyQueue: QueueState = {
 
 function removeAlarm(state: QueueState, id: string): void {
     state.alarms = state.alarms.filter((alarm) => alarm.id !== id);
-    state.withdrawnIds = state.withdrawnIds.filter((other) => other !== id);
 }
 
 const queueSlice = createSlice({
@@ -74,9 +76,6 @@ const queueSlice = createSlice({
                 phase: "countdown",
                 position: null,
             });
-            state.alarms.splice(maxStoredCount);
-            // The new alarm can merge into a withdrawn one, and a late end request would then end both.
-            state.withdrawnIds = [];
         },
         countdownCancelled({ alarms }) {
             if (alarms[0]?.phase === "countdown") {
@@ -99,28 +98,42 @@ const queueSlice = createSlice({
         ) {
             const [alarm] = state.alarms;
             if (alarm?.id === payload.requestId) {
-                state.alarms.shift();
-                removeAlarm(state, payload.alarmId);
-                state.alarms.unshift({
-                    ...alarm,
-                    id: payload.alarmId,
-                    phase: "sent",
-                });
+                state.alarms = [
+                    { ...alarm, id: payload.alarmId, phase: "sent" },
+                ];
             }
         },
-        positionMeasured({ alarms: [alarm] }, action: PayloadAction<Position>) {
+        positionMeasured(
+            state,
+            { payload: position }: PayloadAction<Position>,
+        ) {
+            const [alarm] = state.alarms;
             if (
-                alarm &&
-                action.payload.measuredAt >= (alarm.position?.measuredAt ?? 0)
+                !alarm ||
+                position.measuredAt < (alarm.position?.measuredAt ?? 0)
             ) {
-                alarm.position = action.payload;
+                return;
+            }
+            if (
+                alarm.isTest &&
+                alarm.phase === "sent" &&
+                position.measuredAt > alarm.triggeredAt + testTrackingDurationMs
+            ) {
+                removeAlarm(state, alarm.id);
+            } else {
+                alarm.position = position;
             }
         },
         alarmWithdrawn(state, { payload: id }: PayloadAction<string>) {
             removeAlarm(state, id);
             state.withdrawnIds = [id, ...state.withdrawnIds].slice(
                 0,
-                maxStoredCount,
+                maxWithdrawnCount,
+            );
+        },
+        withdrawalConfirmed(state, action: PayloadAction<string>) {
+            state.withdrawnIds = state.withdrawnIds.filter(
+                (id) => id !== action.payload,
             );
         },
         /** The server has confirmed that the alarm is not open. */
@@ -146,31 +159,6 @@ const queueSlice = createSlice({
             ),
 });
 
-const friendSchema = z.object({
-    id: z.string(),
-    name: z.string(),
-    phone: z.string(),
-    status: z.enum(["sms", "connectionPending", "connected", "optedOut"]),
-    pendingMemberName: z.string().optional(),
-}) satisfies z.ZodType<TrustedFriend>;
-
-/** null until the first response. */
-const unknownFriends: { items: TrustedFriend[] | null } = { items: null };
-
-/** The friends are stored so that "Text them from my phone" works offline and after the session has expired. */
-const friendsSlice = createSlice({
-    name: "trustedFriends",
-    initialState: unknownFriends,
-    reducers: {},
-    extraReducers: (builder) =>
-        builder
-            .addCase(accountDataCleared, () => unknownFriends)
-            .addMatcher(
-                api.endpoints.listTrustedFriends.matchFulfilled,
-                (_state, action) => ({ items: action.payload }),
-            ),
-});
-
 export const {
     alarmTriggered,
     countdownCancelled,
@@ -179,6 +167,7 @@ export const {
     alarmAccepted,
     positionMeasured,
     alarmWithdrawn,
+    withdrawalConfirmed,
     alarmClosed,
     locationPermissionChecked,
 } = queueSlice.actions;
@@ -189,11 +178,7 @@ export const alarmReducer = combineReducers({
         version: 1,
         schema: queueSchema,
     }),
-    friends: persistSlice(friendsSlice.reducer, {
-        key: "trustedFriends",
-        version: 1,
-        schema: z.object({ items: z.array(friendSchema).nullable() }),
-    }),
+    friends: trustedFriendsReducer,
 });
 
 /** The latest open alarm that was raised on this device. */
@@ -210,6 +195,3 @@ export function selectHasUnsentAlarm(state: RootState): boolean {
     const alarm = selectDeviceAlarm(state);
     return alarm !== undefined && alarm.phase !== "sent";
 }
-
-export const selectStoredFriends = (state: RootState) =>
-    state.alarm.friends.items;

@@ -3,11 +3,11 @@ import { type AlarmLocationInput, api } from "@/api/generated";
 import type { Position } from "@/services/location/LocationService";
 import {
     alarmAccepted,
-    alarmClosed,
     alarmDelayed,
     alarmTriggered,
     alarmWithdrawn,
     selectDeviceAlarm,
+    withdrawalConfirmed,
 } from "./alarmSlice";
 import type { AppThunk } from "./createStore";
 
@@ -98,13 +98,13 @@ export const uploadAlarmPosition =
     };
 
 /** Ends the alarm if one of its attempts did arrive. A 404 means that none did. */
-export const endWithdrawnAlarm =
+export const sendWithdrawal =
     (id: string): AppThunk<Promise<void>> =>
     async (dispatch) => {
         const { error } = await dispatch(
-            api.endpoints.endAlarm.initiate({ id }, untracked),
+            api.endpoints.withdrawAlarm.initiate({ id }, untracked),
         );
         if (!error || isPermanentError(error)) {
-            dispatch(alarmClosed(id));
+            dispatch(withdrawalConfirmed(id));
         }
     };

@@ -59,13 +59,23 @@ paths:
   /alarms/{id}/end:
     post:
       operationId: endAlarm
-      summary: Cancels the unsent alerts, and tells the friends who were alerted. id may be the ID of a merged request.
+      summary: Ends an alarm and earlier ones of its kind. Unsent alerts are cancelled, and the friends who were alerted are told.
       tags: [Alarms, Timeline, Meetups]
       x-access: session
       x-alarm-path: true
       parameters: [{ $ref: "#/components/parameters/ID" }]
       responses:
         "204": { description: The alarm has ended. }
+  /alarms/{id}/withdrawal:
+    post:
+      operationId: withdrawAlarm
+      summary: Takes back the createAlarm request with this ID. Its alarm ends once all of its requests are withdrawn.
+      tags: [Alarms, Timeline]
+      x-access: session
+      x-alarm-path: true
+      parameters: [{ $ref: "#/components/parameters/ID" }]
+      responses:
+        "204": { description: Withdrawn. A request that never arrived gives 404. }
   /alerts/{id}:
     get:
       operationId: getAlert
@@ -133,11 +143,13 @@ components:
     AlarmDeliveryStatus: { type: string, enum: [pending, accepted, failed, acknowledged] }
     AlarmRecipient:
       type: object
-      required: [id, name, status]
+      required: [id, name, status, isCancelled]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
         status: { $ref: "#/components/schemas/AlarmDeliveryStatus" }
+        isCancelled:
+          { type: boolean, description: The status is failed because the alarm ended before the alert was sent. }
         acceptedChannel: { type: string, enum: [sms, push], description: The gateway that accepted the alert. }
         acknowledgedAt: { type: string, format: date-time }
     Alarm:

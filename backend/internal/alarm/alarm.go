@@ -17,9 +17,7 @@ import (
 const (
 	mergeWindow = 2 * time.Minute
 	// alertLifetime exceeds the outbox's 24 hours of retries, so no SMS carries an expired link.
-	alertLifetime     = 48 * time.Hour
-	positionRetention = 30 * 24 * time.Hour
-	maxAccuracyMeters = 1_000_000
+	alertLifetime = 48 * time.Hour
 )
 
 // Service creates, updates and ends alarms.
@@ -44,10 +42,7 @@ func (s *Service) CreateAlarm(ctx context.Context, caller auth.Caller, input api
 	// On a poor connection the client often gives up first. The alarm must be recorded regardless.
 	ctx = context.WithoutCancel(ctx)
 	clock := newDeviceClock(s.Clock.Now(), input.SentAt)
-	err := s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
-		if err := tx.LockAlarms(ctx, caller.ID); err != nil {
-			return err
-		}
+	err := s.runLocked(ctx, caller.ID, func(tx *database.Tx) error {
 		alarm, err := tx.GetOwnAlarm(ctx, database.GetOwnAlarmParams{UserID: caller.ID, ID: input.ID})
 		if database.IsNoRows(err) {
 			alarm, err = s.recordRequest(ctx, tx, caller.ID, input, clock)
@@ -55,7 +50,7 @@ func (s *Service) CreateAlarm(ctx context.Context, caller auth.Caller, input api
 		if err != nil {
 			return err
 		}
-		return storePosition(ctx, tx.Queries, alarm.ID, input.Location, clock, alarm.TriggeredAt)
+		return storePosition(ctx, tx, alarm, input.Location, clock, alarm.TriggeredAt)
 	})
 	if err != nil {
 		return api.Alarm{}, err
@@ -73,47 +68,6 @@ func (s *Service) CreateTimerAlarm(ctx context.Context, tx *database.Tx, timer T
 		return uuid.Nil, err
 	}
 	return alarm.ID, s.alertFriends(ctx, tx, alarm)
-}
-
-// UpdateLocation stores a newer position of an open alarm.
-func (s *Service) UpdateLocation(ctx context.Context, caller auth.Caller, id uuid.UUID, update api.AlarmLocationUpdate) error {
-	alarm, err := findOwnAlarm(ctx, s.DB.Queries, caller.ID, id)
-	if err != nil {
-		return err
-	}
-	if !isOpen(alarm) || s.isExpired(alarm) {
-		return apperror.New(apperror.Gone, "alarm_ended", "alarm %s has ended or expired", alarm.ID)
-	}
-	now := s.Clock.Now()
-	return storePosition(ctx, s.DB.Queries, alarm.ID, update.Location, newDeviceClock(now, update.SentAt), now)
-}
-
-// EndAlarm ends one of the caller's alarms. It is idempotent.
-func (s *Service) EndAlarm(ctx context.Context, caller auth.Caller, id uuid.UUID) error {
-	return s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
-		return s.ResolveInTransaction(ctx, tx, caller.ID, id)
-	})
-}
-
-// ResolveInTransaction cancels the alarm's unsent alerts and tells the friends who were alerted that it has ended.
-func (s *Service) ResolveInTransaction(ctx context.Context, tx *database.Tx, userID, id uuid.UUID) error {
-	if err := tx.LockAlarms(ctx, userID); err != nil {
-		return err
-	}
-	alarm, err := findOwnAlarm(ctx, tx.Queries, userID, id)
-	if err != nil || !isOpen(alarm) {
-		return err
-	}
-	if err := tx.ResolveAlarm(ctx, database.ResolveAlarmParams{ID: alarm.ID, Now: s.Clock.Now()}); err != nil {
-		return err
-	}
-	s.publishEvent(tx, userID, alarm.ID)
-	return s.announceEnd(ctx, tx, alarm)
-}
-
-// DeleteOldPositions removes the coordinates of alarms older than positionRetention.
-func (s *Service) DeleteOldPositions(ctx context.Context) error {
-	return s.DB.DeleteOldAlarmPositions(ctx, s.Clock.Now().Add(-positionRetention))
 }
 
 // recordRequest merges a new request into a recent open alarm or creates one. Either way, every friend has an alert afterwards.
@@ -154,6 +108,16 @@ func (s *Service) insertAlarm(ctx context.Context, tx *database.Tx, params datab
 	})
 }
 
+// runLocked runs work in a transaction that is serialized with the other changes to the member's alarms.
+func (s *Service) runLocked(ctx context.Context, userID uuid.UUID, work func(tx *database.Tx) error) error {
+	return s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
+		if err := tx.LockAlarms(ctx, userID); err != nil {
+			return err
+		}
+		return work(tx)
+	})
+}
+
 func (s *Service) publishEvent(tx *database.Tx, userID, resourceID uuid.UUID) {
 	s.Hub.PublishAfterCommit(tx, userID, api.Event{Type: api.EventTypeAlarm, ResourceID: resourceID})
 }
@@ -172,21 +136,4 @@ func findOwnAlarm(ctx context.Context, queries *database.Queries, userID, id uui
 		return alarm, apperror.NewNotFound("alarm")
 	}
 	return alarm, err
-}
-
-// storePosition ignores an invalid location. defaultTime applies when the location names no time of its own.
-func storePosition(
-	ctx context.Context, queries *database.Queries, alarmID uuid.UUID,
-	location *api.AlarmLocationInput, clock deviceClock, defaultTime time.Time,
-) error {
-	if !hasValidCoordinates(location) {
-		return nil
-	}
-	params := database.UpdateAlarmPositionParams{
-		ID: alarmID, Lat: *location.Lat, Lng: *location.Lng, LocatedAt: clock.correctTime(location.MeasuredAt, defaultTime),
-	}
-	if accuracy := location.AccuracyMeters; accuracy != nil && *accuracy > 0 {
-		params.AccuracyMeters = new(min(*accuracy, maxAccuracyMeters))
-	}
-	return queries.UpdateAlarmPosition(ctx, params)
 }

@@ -143,6 +143,7 @@ func TestAnotherMemberCannotReadOrChangeAlarm(t *testing.T) {
 
 	anna.Get(path).RequireProblem(http.StatusNotFound, "not_found")
 	anna.Post(path+"/end", nil).RequireProblem(http.StatusNotFound, "not_found")
+	anna.Post(path+"/withdrawal", nil).RequireProblem(http.StatusNotFound, "not_found")
 	anna.Put(path+"/location", JSON{"location": JSON{"lat": 1, "lng": 1}}).RequireProblem(http.StatusNotFound, "not_found")
 }
 
@@ -154,6 +155,17 @@ func TestOnlyANewerPositionReplacesTheStoredOne(t *testing.T) {
 
 	f.owner.Put(path, JSON{"location": JSON{"lat": 48.2, "lng": 11.6, "measuredAt": f.Clock.Now()}}).RequireSuccess()
 	f.owner.Put(path, JSON{"location": JSON{"lat": 48.3, "lng": 11.7, "measuredAt": f.Clock.Now().Add(-time.Second)}}).RequireSuccess()
+
+	assert.Contains(t, f.readAlertPage(http.StatusOK), "48.20000, 11.60000")
+}
+
+func TestLinkOfAnEarlierOpenAlarmShowsTheLatestPosition(t *testing.T) {
+	t.Parallel()
+	f := startWithFriends(t)
+	f.sendAlarm(nil)
+	f.AdvanceClock(5 * time.Minute)
+
+	f.postAlarm(JSON{"location": JSON{"lat": 48.2, "lng": 11.6}})
 
 	assert.Contains(t, f.readAlertPage(http.StatusOK), "48.20000, 11.60000")
 }

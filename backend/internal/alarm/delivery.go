@@ -73,61 +73,6 @@ func (s *Service) alertFriend(ctx context.Context, tx *database.Tx, composer com
 	return tx.CreateAlarmRecipient(ctx, alert)
 }
 
-// announceEnd cancels the unsent alerts first, so that the statuses that it then reads are final.
-func (s *Service) announceEnd(ctx context.Context, tx *database.Tx, alarm database.Alarm) error {
-	rows, err := tx.ListAlarmRecipients(ctx, alarm.ID)
-	if err != nil {
-		return err
-	}
-	for _, row := range rows {
-		if err := s.cancelUnsent(ctx, tx, row.AlarmRecipient); err != nil {
-			return err
-		}
-	}
-	composer, err := s.newComposer(ctx, tx, alarm)
-	if err != nil {
-		return err
-	}
-	if rows, err = tx.ListAlarmRecipients(ctx, alarm.ID); err != nil {
-		return err
-	}
-	for _, row := range rows {
-		if err := s.sendEndMessages(ctx, tx, composer, row); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-// sendEndMessages uses each channel on which the friend may have got the alert.
-func (s *Service) sendEndMessages(ctx context.Context, tx *database.Tx, composer composer, row database.ListAlarmRecipientsRow) error {
-	alert := row.AlarmRecipient
-	if isRemovedOrOptedOut := row.Phone == nil; isRemovedOrOptedOut {
-		return nil
-	}
-	if row.SmsStatus == notification.StatusAccepted || row.IsSmsInFlight {
-		_, err := s.Outbox.AddSMS(ctx, tx, notification.SMS{
-			Queue: notification.DefaultQueue, SenderID: composer.alarm.UserID, Phone: *row.Phone, Text: composer.composeEndSMS(),
-		})
-		if err != nil {
-			return err
-		}
-	}
-	if alert.MemberID == nil {
-		return nil
-	}
-	s.publishEvent(tx, *alert.MemberID, alert.ID)
-	if row.PushStatus != notification.StatusAccepted && !row.IsPushInFlight && alert.AcknowledgedAt == nil {
-		return nil
-	}
-	_, err := s.Outbox.AddPush(ctx, tx, notification.Push{
-		Queue:       notification.DefaultQueue,
-		RecipientID: *alert.MemberID,
-		Payload:     composer.composePush(*row.MemberLocale, "alarm.pushEnded.", alert.ID),
-	})
-	return err
-}
-
 func (s *Service) cancelUnsent(ctx context.Context, tx *database.Tx, alert database.AlarmRecipient) error {
 	var ids []uuid.UUID
 	for _, id := range []*uuid.UUID{alert.SmsID, alert.PushID} {

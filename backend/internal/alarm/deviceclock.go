@@ -1,11 +1,6 @@
 package alarm
 
-import (
-	"math"
-	"time"
-
-	"isara/backend/internal/api"
-)
+import "time"
 
 // maxDeviceTimeAge bounds the age of a device time.
 const maxDeviceTimeAge = 30 * 24 * time.Hour
@@ -42,9 +37,4 @@ func parseTime(value *string) (time.Time, bool) {
 	}
 	parsed, err := time.Parse(time.RFC3339, *value)
 	return parsed, err == nil
-}
-
-func hasValidCoordinates(location *api.AlarmLocationInput) bool {
-	return location != nil && location.Lat != nil && location.Lng != nil &&
-		math.Abs(*location.Lat) <= 90 && math.Abs(*location.Lng) <= 180
 }

@@ -62,7 +62,7 @@ func (s *Service) ListOpenAlarms(ctx context.Context, caller auth.Caller) (api.O
 	return result, err
 }
 
-// toAPIRecipient derives the status from the outbox rows. An alert that was cancelled unsent counts as failed.
+// toAPIRecipient derives the status from the outbox rows.
 func toAPIRecipient(row database.ListAlarmRecipientsRow) api.AlarmRecipient {
 	recipient := api.AlarmRecipient{
 		ID: row.AlarmRecipient.ID, Name: row.AlarmRecipient.Name, AcknowledgedAt: row.AlarmRecipient.AcknowledgedAt,
@@ -78,6 +78,7 @@ func toAPIRecipient(row database.ListAlarmRecipientsRow) api.AlarmRecipient {
 		recipient.Status = api.AlarmDeliveryStatusPending
 	default:
 		recipient.Status = api.AlarmDeliveryStatusFailed
+		recipient.IsCancelled = row.SmsStatus == notification.StatusCancelled
 	}
 	return recipient
 }

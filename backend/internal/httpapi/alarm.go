@@ -36,6 +36,10 @@ func (h AlarmHandlers) EndAlarm(ctx context.Context, request EndAlarmRequestObje
 	return EndAlarm204Response{}, h.Alarms.EndAlarm(ctx, getCaller(ctx), request.ID)
 }
 
+func (h AlarmHandlers) WithdrawAlarm(ctx context.Context, request WithdrawAlarmRequestObject) (WithdrawAlarmResponseObject, error) {
+	return WithdrawAlarm204Response{}, h.Alarms.WithdrawRequest(ctx, getCaller(ctx), request.ID)
+}
+
 func (h AlarmHandlers) GetAlert(ctx context.Context, request GetAlertRequestObject) (GetAlertResponseObject, error) {
 	alert, err := h.Alarms.GetMemberAlert(ctx, getCaller(ctx), request.ID)
 	return GetAlert200JSONResponse(alert), err

@@ -16,7 +16,11 @@ const defaultRegion = "DE"
 
 // ParseMobileNumber returns input in E.164 format if it can receive SMS in one of allowedCountries.
 func ParseMobileNumber(input string, allowedCountries []string) (string, error) {
-	input = strings.TrimSpace(strings.Map(normalizeSeparator, input))
+	input = strings.TrimPrefix(strings.TrimSpace(strings.Map(normalizeSeparator, input)), "tel:")
+	// The library reads letters as keypad digits, which can give a stranger's valid number.
+	if strings.ContainsFunc(input, unicode.IsLetter) {
+		return "", apperror.New(apperror.Invalid, "phone_invalid", "phone contains letters")
+	}
 	// Without its plus sign, the library would read a German mobile number as a landline with area code 0491.
 	if strings.HasPrefix(input, "49") {
 		input = "+" + input

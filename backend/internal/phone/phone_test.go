@@ -29,6 +29,7 @@ func TestRefusalNamesTheCause(t *testing.T) {
 	for input, expectedCode := range map[string]string{
 		"":                              "phone_invalid",
 		"Anna":                          "phone_invalid",
+		"0170 1234 Mum":                 "phone_invalid",
 		"112":                           "phone_invalid",
 		"0151 234":                      "phone_invalid",
 		"+4915123456781 +4915123456782": "phone_invalid",

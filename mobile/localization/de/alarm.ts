@@ -30,8 +30,8 @@ export const alarm: typeof en.alarm = {
         recipients: "Sendet deinen Standort an %{names}",
         recipientsWithoutLocation: "Alarmiert %{names}",
         unknownRecipients: "Sendet deinen Standort an deine Vertrauenspersonen",
-        noFriends: "Dein Alarm erreicht noch niemanden.",
-        addFriend: "Ändern",
+        noFriends: "Ohne Vertrauensperson erreicht dein Alarm niemanden.",
+        addFriend: "Eintragen",
     },
     rows: {
         helplines: "%{count} jetzt erreichbar",
@@ -42,7 +42,7 @@ export const alarm: typeof en.alarm = {
     },
     test: {
         title: "Alarm testen",
-        subtitle: "Sieh, was bei ihnen ankommt",
+        subtitle: "Prüfe, ob er ankommt",
         message:
             "Deine Vertrauenspersonen bekommen eine echte Nachricht mit deinem Standort, deutlich als Test markiert. Sag ihnen am besten vorher Bescheid.",
         confirm: "Probealarm senden",
@@ -78,7 +78,7 @@ export const alarm: typeof en.alarm = {
         body: "Öffne Isara, um es weiter zu versuchen. Ruf im Notfall die 112 an.",
     },
     status: {
-        pending: "Alarm geht raus …",
+        pending: "Alarm wird verschickt …",
         accepted: "Gesendet, noch keine Antwort",
         acknowledged: {
             one: "%{names} hat deinen Alarm gesehen",
@@ -90,8 +90,8 @@ export const alarm: typeof en.alarm = {
         unknownMessage: "Wir wissen noch nicht, wer erreicht wurde.",
         noFriends:
             "Dein Alarm ist gespeichert, aber du hast keine Vertrauensperson. Wenn du in Gefahr bist, ruf jetzt die 112 an.",
-        started: "Gestartet um %{time}.",
-        timerStarted: "Dein Sicherheitstimer ist um %{time} abgelaufen.",
+        started: "Gestartet: %{time}.",
+        timerStarted: "Dein Sicherheitstimer ist abgelaufen (%{time}).",
         withLocation: "Standort %{details}.",
         withoutLocation: "Standort nicht verfügbar.",
         keepsUpdating: "Er wird aktualisiert, solange Isara offen ist.",
@@ -105,15 +105,17 @@ export const alarm: typeof en.alarm = {
         sms: "SMS gesendet, noch keine Antwort",
         push: "Mitteilung gesendet, noch keine Antwort",
         failed: "Nicht gesendet",
+        cancelled: "Nicht gesendet, vorher beendet",
         acknowledged: "Bestätigt um %{time}",
     },
     location: {
         title: "Letzter bekannter Standort",
         measuredAt: "von %{time}",
-        age: "vor %{minutes} Min",
+        ageMinutes: "vor %{minutes} Min",
+        ageHours: "vor %{hours} Stunden",
         accuracy: "auf %{meters} m genau",
         openMap: "Karte öffnen",
-        denied: "Ohne Zugriff gehen Alarme ohne deinen Standort raus.",
+        denied: "Isara darf deinen Standort nicht nutzen. Er fehlt dann im Alarm.",
         allow: "Erlauben",
     },
     ownText: {
@@ -130,7 +132,7 @@ export const alarm: typeof en.alarm = {
         label: "Alarm beenden",
         title: "Diesen Alarm beenden?",
         message:
-            "Dein Standort wird dann nicht mehr geteilt. Wer alarmiert wurde, erfährt, dass der Alarm beendet ist. Sag ihnen selbst, wie es dir geht.",
+            "Dein Standort wird dann nicht mehr geteilt. Wer alarmiert wurde, erfährt, dass der Alarm beendet ist. Sag selbst Bescheid, wie es dir geht.",
         confirm: "Ja, beenden",
         keep: "Aktiv lassen",
         unsentMessage:
@@ -174,6 +176,8 @@ export const alarm: typeof en.alarm = {
         endedTitle: "Der Alarm von %{name} wurde beendet",
         endedMessage:
             "%{time}. Der Standort wird nicht mehr geteilt. Wir wissen nicht, wie es %{name} geht. Bitte frag selbst nach.",
+        signedOut:
+            "Melde dich an, um den Alarm zu sehen, oder öffne den Link, den du per SMS bekommst.",
         expiredTitle: "Dieser Alarm ist abgelaufen",
     },
     friends: {
@@ -224,7 +228,7 @@ export const alarm: typeof en.alarm = {
         phoneHint:
             "Außerhalb Deutschlands mit Ländervorwahl, zum Beispiel +43.",
         introduction:
-            "Die Person bekommt eine SMS, die erklärt, worum es geht. Von Dating steht dort nichts, und sie kann sich abmelden.",
+            "Die Person bekommt eine SMS, die erklärt, worum es geht. Dating wird nicht erwähnt, und sie kann jederzeit ablehnen.",
         submit: "Eintragen",
         added: "%{name} ist jetzt deine Vertrauensperson.",
     },
@@ -276,7 +280,7 @@ export const alarmErrors: typeof en.alarmErrors = {
     friend_opted_out:
         "Diese Person hat sich von deinen Nachrichten abgemeldet.",
     friend_link_expired:
-        "Dieser Link ist abgelaufen oder wurde schon benutzt. Bitte um einen neuen.",
+        "Dieser Link ist abgelaufen oder wurde schon benutzt. Lass dir einen neuen schicken.",
     friend_link_own:
         "Diesen Link muss deine Vertrauensperson auf ihrem eigenen Handy öffnen.",
     alarm_ended: "Dieser Alarm ist schon beendet.",

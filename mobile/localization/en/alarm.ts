@@ -87,8 +87,8 @@ export const alarm = {
         unknownMessage: "We don't know yet who has been reached.",
         noFriends:
             "Your alarm is recorded, but you have no trusted friends. If you're in danger, call 112 now.",
-        started: "Started at %{time}.",
-        timerStarted: "Your safety timer ran out at %{time}.",
+        started: "Started: %{time}.",
+        timerStarted: "Your safety timer ran out (%{time}).",
         withLocation: "Location %{details}.",
         withoutLocation: "Location unavailable.",
         keepsUpdating: "It keeps updating while Isara is open.",
@@ -102,12 +102,14 @@ export const alarm = {
         sms: "Text sent, no reply yet",
         push: "Notification sent, no reply yet",
         failed: "Not sent",
+        cancelled: "Not sent, the alarm ended first",
         acknowledged: "Confirmed at %{time}",
     },
     location: {
         title: "Last known location",
         measuredAt: "from %{time}",
-        age: "%{minutes} min ago",
+        ageMinutes: "%{minutes} min ago",
+        ageHours: "%{hours} hours ago",
         accuracy: "within %{meters} m",
         openMap: "Open map",
         denied: "Isara can't use your location, so alarms go without it.",
@@ -171,6 +173,8 @@ export const alarm = {
         endedTitle: "The alarm from %{name} was ended",
         endedMessage:
             "%{time}. The location is no longer shared. We can't tell how %{name} is, so please check yourself.",
+        signedOut:
+            "Sign in to see this alert, or use the link that you get by text.",
         expiredTitle: "This alert has expired",
     },
     friends: {

@@ -11,17 +11,22 @@ import { Text } from "@/components/Text/Text";
 import { formatDayAndTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
+import { selectIsSignedIn } from "@/store/accountSlice";
+import { useAppSelector } from "@/store/hooks";
 import { useIsFocused } from "@react-navigation/native";
 import { OpenAlertView } from "./OpenAlertView";
+import { SignInBanner } from "./SignInBanner";
 
 const pollingIntervalMs = 5000;
 
 /** A friend's alarm, for a member who is her connected trusted friend. */
 export function AlertScreen({ route }: ScreenProps<"Alert">) {
-    const { t, locale } = useTranslation();
+    const { t } = useTranslation();
+    const isSignedIn = useAppSelector(selectIsSignedIn);
     const query = useGetAlertQuery(
         { id: route.params.alertId },
         {
+            skip: !isSignedIn,
             pollingInterval: useIsFocused() ? pollingIntervalMs : 0,
             skipPollingIfUnfocused: true,
         },
@@ -54,32 +59,27 @@ export function AlertScreen({ route }: ScreenProps<"Alert">) {
                 </>
             }
         >
-            {isExpired ? (
+            {!isSignedIn && (
+                <SignInBanner message={t("alarm.alert.signedOut")} />
+            )}
+            {isExpired && (
                 <StateView
                     icon="link-off"
                     title={t("alarm.alert.expiredTitle")}
                     message={t("errors.alert_expired")}
                 />
-            ) : (
+            )}
+            {!isExpired && (isSignedIn || query.data) && (
                 <QueryView query={query} skeletonHeights={[88, 52, 168]}>
                     {(alert) =>
                         alert.resolvedAt ? (
-                            <StateView
-                                icon="notifications-off"
-                                title={t("alarm.alert.endedTitle", {
-                                    name: alert.senderName,
-                                })}
-                                message={t("alarm.alert.endedMessage", {
-                                    name: alert.senderName,
-                                    time: formatDayAndTime(
-                                        alert.resolvedAt,
-                                        locale,
-                                    ),
-                                })}
+                            <EndedAlertView
+                                name={alert.senderName}
+                                resolvedAt={alert.resolvedAt}
                             />
                         ) : (
                             <>
-                                {query.error && (
+                                {query.error && isSignedIn && (
                                     <Banner
                                         tone="warning"
                                         icon="cloud-off"
@@ -93,5 +93,25 @@ export function AlertScreen({ route }: ScreenProps<"Alert">) {
                 </QueryView>
             )}
         </Page>
+    );
+}
+
+function EndedAlertView({
+    name,
+    resolvedAt,
+}: {
+    name: string;
+    resolvedAt: string;
+}) {
+    const { t, locale } = useTranslation();
+    return (
+        <StateView
+            icon="notifications-off"
+            title={t("alarm.alert.endedTitle", { name })}
+            message={t("alarm.alert.endedMessage", {
+                name,
+                time: formatDayAndTime(resolvedAt, locale),
+            })}
+        />
     );
 }

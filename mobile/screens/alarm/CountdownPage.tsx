@@ -22,6 +22,7 @@ import { StyleSheet, View } from "react-native";
 import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
 import { countdownDurationMs, getRemainingCountdownMs } from "./countdown";
 import { ProgressRing } from "./ProgressRing";
+import { useCountdownBackGuard } from "./useCountdownBackGuard";
 
 const tickIntervalMs = 200;
 
@@ -45,6 +46,7 @@ export function CountdownPage({ alarm }: { alarm: DeviceAlarm }) {
         ? "alarm.hold.noFriends"
         : "alarm.hold.unknownRecipients";
 
+    useCountdownBackGuard();
     useAnnouncement(t("alarm.countdown.announcement"));
     useEffect(
         () => haptics.playFeedback("impact"),

@@ -3,7 +3,7 @@ import { useTranslation } from "@/localization/useTranslation";
 import { useNavigation } from "@react-navigation/native";
 import { useOpenAlarms } from "./useOpenAlarms";
 
-/** The header's control. While a real alarm is open, it leads back to that alarm. */
+/** The header's control. It leads to the hold button even while a sent alarm is open, which may be from an earlier emergency. */
 export function EmergencyButton() {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -17,7 +17,11 @@ export function EmergencyButton() {
             icon={isAlarmOpen ? "notifications-active" : "emergency"}
             label={t(isAlarmOpen ? openLabel : "common.emergency")}
             onPress={() =>
-                navigation.navigate(isAlarmOpen ? "AlarmStatus" : "Emergency")
+                navigation.navigate(
+                    isAlarmOpen && isUnsent ? "AlarmStatus" : "Emergency",
+                    undefined,
+                    { pop: true },
+                )
             }
         />
     );

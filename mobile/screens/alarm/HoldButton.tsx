@@ -18,6 +18,9 @@ const hapticIntervalMs = 400;
 const ringSize = 184;
 const buttonSize = 156;
 
+/** Without blockNativeResponder, Android's scroll view takes the touch from a finger that trembles by 8 points. */
+const responderLock = { cancelable: false, blockNativeResponder: true };
+
 /** It times the hold itself, because React Native cancels a long press when the finger moves by 10 points. */
 export function HoldButton({ onComplete }: { onComplete: () => void }) {
     const { t } = useTranslation();
@@ -67,7 +70,7 @@ export function HoldButton({ onComplete }: { onComplete: () => void }) {
                 onAccessibilityTap={onComplete}
                 onPressIn={() => setIsHeld(true)}
                 onPressOut={() => setIsHeld(false)}
-                cancelable={false}
+                {...responderLock}
                 pressRetentionOffset={60}
                 style={styles.button}
             >

@@ -10,6 +10,7 @@ const statusIcons = {
     pending: { name: "schedule", color: "textMuted" },
     accepted: { name: "check", color: "textMuted" },
     failed: { name: "error-outline", color: "dangerText" },
+    cancelled: { name: "remove", color: "textMuted" },
     acknowledged: { name: "done-all", color: "primary" },
 } as const;
 
@@ -24,11 +25,15 @@ export function RecipientList({
         status,
         acceptedChannel,
         acknowledgedAt,
+        isCancelled,
     }: AlarmRecipient): string {
         if (acknowledgedAt) {
             return t("alarm.delivery.acknowledged", {
                 time: formatTime(acknowledgedAt),
             });
+        }
+        if (isCancelled) {
+            return t("alarm.delivery.cancelled");
         }
         return t(
             `alarm.delivery.${acceptedChannel ?? (status === "failed" ? "failed" : "pending")}`,
@@ -44,7 +49,15 @@ export function RecipientList({
                         leading={<Avatar name={recipient.name} />}
                         title={recipient.name}
                         subtitle={describeDelivery(recipient)}
-                        trailing={<Icon {...statusIcons[recipient.status]} />}
+                        trailing={
+                            <Icon
+                                {...statusIcons[
+                                    recipient.isCancelled
+                                        ? "cancelled"
+                                        : recipient.status
+                                ]}
+                            />
+                        }
                     />
                 ))}
             </ListCard>

@@ -1,14 +1,17 @@
 import { type Alarm, type OpenAlarm, useGetAlarmQuery } from "@/api/generated";
 import { Banner } from "@/components/Banner/Banner";
 import { Skeleton } from "@/components/Skeleton/Skeleton";
-import { formatTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { useGoBack } from "@/navigation/useGoBack";
 import { selectIsSignedIn } from "@/store/accountSlice";
 import { selectDeviceAlarm } from "@/store/alarmSlice";
 import { useAppSelector } from "@/store/hooks";
 import { useIsFocused } from "@react-navigation/native";
-import { describeLocation, summarizeAlarm } from "./describeAlarm";
+import {
+    describeLocation,
+    formatAlarmTime,
+    summarizeAlarm,
+} from "./describeAlarm";
 import { EndAlarmButton } from "./EndAlarmButton";
 import { RecipientList } from "./RecipientList";
 import { SignInBanner } from "./SignInBanner";
@@ -54,7 +57,7 @@ export function SentAlarmPage({ id, kind }: OpenAlarm) {
                 kind === "timer"
                     ? "alarm.status.timerStarted"
                     : "alarm.status.started",
-                { time: formatTime(receivedAt) },
+                { time: formatAlarmTime(receivedAt, translation) },
             ),
             location
                 ? t("alarm.status.withLocation", {

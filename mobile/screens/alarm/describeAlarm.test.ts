@@ -1,5 +1,6 @@
 import { translators } from "@/localization/translator";
-import { summarizeAlarm } from "./describeAlarm";
+import { subDays } from "date-fns/subDays";
+import { describeLocation, summarizeAlarm } from "./describeAlarm";
 
 const names = ["Anna", "Deniz"];
 
@@ -33,3 +34,14 @@ test.each([
         ).toEqual({ title, isUrgent });
     },
 );
+
+test("a position from the day before names its day", () => {
+    const location = {
+        measuredAt: subDays(Date.now(), 1).toISOString(),
+        ageSeconds: 24 * 3600,
+    };
+
+    expect(
+        describeLocation(location, { t: translators.en, locale: "en" }),
+    ).toMatch(/^from Yesterday, \d\d:\d\d, 24 hours ago$/);
+});

@@ -3,8 +3,13 @@ import type {
     AlarmDeliveryStatus,
     AlarmLocation,
 } from "@/api/generated";
-import { formatList, formatTime } from "@/localization/format";
+import {
+    formatDayAndTime,
+    formatList,
+    formatTime,
+} from "@/localization/format";
 import type { useTranslation } from "@/localization/useTranslation";
+import { isToday } from "date-fns/isToday";
 
 type Translation = ReturnType<typeof useTranslation>;
 
@@ -47,17 +52,30 @@ export function summarizeAlarm(
     };
 }
 
-/** "From 21:02, 3 min ago, within 25 m" */
+/** "21:02", with its day unless that is today, because an alarm stays open for two days and a cached fix can be older. */
+export function formatAlarmTime(time: string, { locale }: Translation): string {
+    return isToday(time) ? formatTime(time) : formatDayAndTime(time, locale);
+}
+
+function describeAge(ageSeconds: number, { t }: Translation): string {
+    const minutes = Math.floor(ageSeconds / 60);
+    return minutes < 120
+        ? t("alarm.location.ageMinutes", { minutes })
+        : t("alarm.location.ageHours", { hours: Math.floor(minutes / 60) });
+}
+
+/** "from 21:02, 3 min ago, within 25 m" */
 export function describeLocation(
     location: AlarmLocation,
-    { t }: Translation,
+    translation: Translation,
 ): string {
-    const minutes = Math.floor(location.ageSeconds / 60);
+    const { t } = translation;
     return [
         t("alarm.location.measuredAt", {
-            time: formatTime(location.measuredAt),
+            time: formatAlarmTime(location.measuredAt, translation),
         }),
-        minutes > 0 && t("alarm.location.age", { minutes }),
+        location.ageSeconds >= 60 &&
+            describeAge(location.ageSeconds, translation),
         location.accuracyMeters &&
             t("alarm.location.accuracy", { meters: location.accuracyMeters }),
     ]

@@ -1,7 +1,7 @@
 import { useListTrustedFriendsQuery } from "@/api/generated";
 import { selectIsSignedIn } from "@/store/accountSlice";
-import { selectStoredFriends } from "@/store/alarmSlice";
 import { useAppSelector } from "@/store/hooks";
+import { selectStoredFriends } from "@/store/trustedFriendsSlice";
 
 export const maxFriendCount = 5;
 

@@ -36,6 +36,8 @@ export const nativeLocation: LocationService = {
             {
                 accuracy: Location.Accuracy.High,
                 timeInterval: 5000,
+                // Android's default of 50 m would withhold a better fix from a member who stays in place.
+                distanceInterval: 0,
                 mayShowUserSettingsDialog: false,
             },
             (location) => listener(toPosition(location)),

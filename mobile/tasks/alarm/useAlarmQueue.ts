@@ -8,7 +8,7 @@ import {
     selectHasUnsentAlarm,
     selectWithdrawnAlarmIds,
 } from "@/store/alarmSlice";
-import { endWithdrawnAlarm, sendQueuedAlarm } from "@/store/alarmThunks";
+import { sendQueuedAlarm, sendWithdrawal } from "@/store/alarmThunks";
 import { selectIsForeground, selectIsOnline } from "@/store/deviceSelectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useEffect } from "react";
@@ -69,7 +69,7 @@ export function useAlarmQueue(): void {
     useEffect(() => {
         if (withdrawnId && isSignedIn) {
             return startRepeating(
-                () => dispatch(endWithdrawnAlarm(withdrawnId)),
+                () => dispatch(sendWithdrawal(withdrawnId)),
                 retryDelayMs,
             );
         }

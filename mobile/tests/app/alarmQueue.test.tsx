@@ -16,6 +16,7 @@ import {
 } from "../support/alarmScreen";
 import { pressControl, relaunchApp, server } from "../support/app";
 import { network } from "../support/network";
+import { signIn } from "../support/onboarding";
 
 const isAlarmRequest = ({ method, url }) =>
     method === "POST" && url.endsWith("/alarms");
@@ -165,6 +166,19 @@ test("with an expired session, the alarm stays queued and the screen offers 112 
         },
     ]);
     await waitForStoredAlarms(/queued/);
+});
+
+test("signing in again sends the queued alarm and returns to it", async () => {
+    const { user } = await launchOnSafetyTab();
+    const { email } = await user.get("/me");
+    await startCountdown();
+    await user.delete("/auth/sessions");
+
+    await pressControl("Sign in");
+    await signIn(email);
+
+    await screen.findByText(sentTitle);
+    await expectOneAlertPerFriend();
 });
 
 test("the friends are still known after a relaunch without a connection", async () => {

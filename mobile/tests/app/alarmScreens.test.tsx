@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 import {
     annaPhone,
     connectAnna,
@@ -46,11 +47,53 @@ test("the header leads back to an open alarm, where it can be ended", async () =
     await pressControl("Back");
 
     await pressControl("Alarm open");
+    await pressControl("Show");
     await pressControl("End alarm");
     await pressControl("Yes, end it");
 
     await screen.findByRole("button", { name: "Emergency" });
     expect((await user.get("/alarms")).sent).toEqual([]);
+});
+
+test("the header offers a new alarm while an earlier one is still open", async () => {
+    const user = await createUserWithFriends(server);
+    await postAlarm(user);
+    await server.advanceClock(3600);
+    await launchApp({ user });
+
+    await pressControl("Alarm open");
+    await sendAlarm();
+
+    await screen.findByText(sentTitle);
+    expect((await user.get("/alarms")).sent).toHaveLength(2);
+});
+
+test("Android's back button does not hide the countdown", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await launchOnSafetyTab();
+    await startCountdown();
+
+    act(() => {
+        addListener.mock.calls.findLast(([, handleBack]) => handleBack());
+    });
+
+    expect(screen.queryByTestId("tab-Safety")).toBeNull();
+    expect(screen.getByText("Cancel alarm")).toBeOnTheScreen();
+});
+
+test("the timeline opens a past alarm, which tells a cancelled alert from a failed one", async () => {
+    const user = await createUserWithFriends(server);
+    await server.post("/dev/gateways", { downChannels: ["sms"] });
+    await user.post(`/alarms/${(await postAlarm(user)).id}/end`);
+    await launchApp({ user });
+    await openTab("Safety");
+
+    await pressControl(/^Timeline/);
+    await pressControl(/^Alarm,/);
+
+    expect(
+        await screen.findAllByText("Not sent, the alarm ended first"),
+    ).toHaveLength(2);
 });
 
 test("an alarm stays open when ending it fails", async () => {

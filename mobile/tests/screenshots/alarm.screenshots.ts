@@ -82,7 +82,7 @@ test("a sent alarm", async () => {
         "safety-alarm-open",
     );
 
-    await pressControl(page, "Alarm open");
+    await pressControl(page, "Show");
     await pressControl(page, "End alarm");
     await captureAfterText(page, "End this alarm?", "alarm-end-sheet");
     await pressControl(page, "Yes, end it");

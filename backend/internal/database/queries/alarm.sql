@@ -33,10 +33,23 @@ RETURNING *;
 -- name: CreateAlarmRequest :exec
 INSERT INTO alarm_requests (user_id, request_id, alarm_id) VALUES ($1, $2, $3);
 
--- name: UpdateAlarmPosition :exec
+-- name: WithdrawAlarmRequest :one
+UPDATE alarm_requests SET is_withdrawn = true WHERE user_id = $1 AND request_id = $2 RETURNING alarm_id;
+
+-- name: HasActiveAlarmRequest :one
+SELECT EXISTS (SELECT FROM alarm_requests WHERE alarm_id = $1 AND NOT is_withdrawn);
+
+-- name: ListEarlierOpenAlarms :many
+SELECT * FROM alarms
+WHERE user_id = $1 AND kind = $2 AND state = 'sent' AND received_at < @received_before
+ORDER BY received_at;
+
+-- name: UpdateAlarmPositions :exec
+-- It updates every open alarm of the kind, because a friend may still be reading the link of an earlier one.
 UPDATE alarms
 SET lat = @lat::float8, lng = @lng::float8, accuracy_meters = @accuracy_meters, located_at = @located_at::timestamptz
-WHERE id = @id AND state = 'sent' AND (located_at IS NULL OR located_at <= @located_at::timestamptz);
+WHERE user_id = @user_id AND kind = @kind AND state = 'sent' AND received_at > @received_after
+    AND (located_at IS NULL OR located_at <= @located_at::timestamptz);
 
 -- name: ResolveAlarm :exec
 UPDATE alarms SET state = 'resolved', resolved_at = @now::timestamptz WHERE id = $1;
@@ -46,11 +59,12 @@ UPDATE alarms SET lat = NULL, lng = NULL, accuracy_meters = NULL, located_at = N
 WHERE lat IS NOT NULL AND received_at <= @received_before;
 
 -- name: ListUnalertedFriends :many
--- The lock keeps a concurrent removal from failing the alarm's transaction.
+-- The lock keeps a concurrent removal from failing the alarm's transaction. The order prevents a deadlock on the SMS quotas.
 SELECT sqlc.embed(trusted_friends), users.locale AS member_locale
 FROM trusted_friends LEFT JOIN users ON users.id = trusted_friends.member_id
 WHERE trusted_friends.owner_id = @owner_id AND trusted_friends.opted_out_at IS NULL
     AND NOT EXISTS (SELECT FROM alarm_recipients WHERE alarm_id = @alarm_id AND friend_id = trusted_friends.id)
+ORDER BY trusted_friends.phone
 FOR KEY SHARE OF trusted_friends;
 
 -- name: CreateAlarmRecipient :exec

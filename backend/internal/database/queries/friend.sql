@@ -7,9 +7,6 @@ FROM trusted_friends LEFT JOIN profiles ON profiles.user_id = trusted_friends.pe
 WHERE trusted_friends.owner_id = $1
 ORDER BY trusted_friends.created_at, trusted_friends.name;
 
--- name: ListReachableFriends :many
-SELECT * FROM trusted_friends WHERE owner_id = $1 AND opted_out_at IS NULL ORDER BY created_at, name;
-
 -- name: GetTrustedFriend :one
 SELECT * FROM trusted_friends WHERE id = $1 AND owner_id = $2;
 
