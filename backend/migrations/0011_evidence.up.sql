@@ -59,7 +59,7 @@ CREATE TABLE evidence_profiles (
     age integer,
     captured_at timestamptz NOT NULL
 );
-CREATE INDEX evidence_profiles_pair_idx ON evidence_profiles (user_id, counterpart_id);
+CREATE INDEX evidence_profiles_pair_idx ON evidence_profiles (user_id, counterpart_id, id);
 
 CREATE TABLE evidence_photos (
     evidence_profile_id bigint NOT NULL REFERENCES evidence_profiles ON DELETE CASCADE,

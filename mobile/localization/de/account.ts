@@ -62,7 +62,7 @@ export const account: typeof en.account = {
             verified: "Bestätigt",
             failed: "Nicht bestanden",
         },
-        introductionTitle: "Zeig, dass du du bist",
+        introductionTitle: "Zeig, dass du echt bist",
         introductionMessage:
             "Nach der Prüfung kannst du gesehen werden, liken und chatten.",
         start: {
@@ -180,7 +180,7 @@ export const account: typeof en.account = {
     },
     disclaimer: {
         title: "Sicherheitshinweis",
-        introduction: "Isara macht Treffen sicherer. Bitte kenne die Grenzen.",
+        introduction: "Isara macht Treffen sicherer, hat aber Grenzen.",
     },
     privacy: {
         title: "Datenschutz",

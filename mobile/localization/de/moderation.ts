@@ -9,7 +9,9 @@ export const moderation: typeof en.moderation = {
     blocked: "%{name} ist blockiert und wird nicht benachrichtigt.",
     blockedUnnamed: "Blockiert. Die Person wird nicht benachrichtigt.",
     reportFailed: "Deine Meldung wurde nicht gesendet",
-    blockFailed: "Die Blockierung wurde nicht gespeichert",
+    blockFailed: "Noch nicht blockiert",
+    blockFailedMessage:
+        "Bis es klappt, kann die Person dein Profil weiter sehen und dir schreiben.",
     reportSheet: {
         title: "Meldung gesendet",
         message:
@@ -44,20 +46,20 @@ export const moderation: typeof en.moderation = {
         outcome: {
             open: "Unser Team sieht sich deine Meldung an.",
             actioned:
-                "Wir haben dieses Konto gesperrt. Danke, dass du dich gemeldet hast.",
+                "Wir haben dieses Konto gesperrt. Danke für deinen Hinweis.",
             noViolation:
                 "Wir haben keinen Verstoß gegen die Community-Regeln gefunden. Du kannst die Person trotzdem blockieren.",
             insufficientEvidence:
-                "Die Hinweise haben nicht gereicht. Deine Meldung zählt, falls weitere kommen.",
+                "Die Hinweise haben nicht gereicht. Wenn weitere Meldungen eingehen, berücksichtigen wir deine mit.",
         },
     },
     blockedMembers: {
         title: "Blockierte Mitglieder",
-        intro: "Du und diese Personen könnt euch weder sehen noch schreiben. Sie wurden nicht benachrichtigt.",
+        intro: "Diese Personen können dich weder sehen noch dir schreiben. Sie wurden nicht benachrichtigt.",
         emptyTitle: "Niemand ist blockiert",
         emptyMessage:
-            "Du kannst jede Person mit einem Tipp blockieren, im Profil oder in eurem Chat.",
-        blockedOn: "Blockiert am %{date}",
+            "Du kannst jede Person jederzeit blockieren, im Profil oder in eurem Chat.",
+        blockedSince: "Seit %{date}",
         unblock: "Aufheben",
         unblockMember: "Blockierung von %{name} aufheben",
         confirmTitle: "Blockierung von %{name} aufheben?",
@@ -68,7 +70,7 @@ export const moderation: typeof en.moderation = {
         title: "Frühere Kontakte",
         startedOn: "Vom %{date}",
         endedOn: "Bis %{date}",
-        intro: "Einen früheren Kontakt kannst du 6 Monate lang melden. Unser Team kann euren Chat noch lesen, auch wenn das Konto weg ist.",
+        intro: "Einen früheren Kontakt kannst du 6 Monate lang melden. Unser Team kann euren Chat noch lesen, auch wenn das Konto gelöscht wurde.",
         emptyTitle: "Keine früheren Kontakte",
         emptyMessage:
             "Wenn ein Kontakt endet, bleibt er 6 Monate hier, damit du ihn noch melden kannst.",
@@ -81,8 +83,6 @@ export const moderation: typeof en.moderation = {
         appealMessage:
             "Schreib von deiner Anmeldeadresse an %{email}, dann prüfen wir es noch einmal.",
         appeal: "Einspruch schreiben",
-        mailFailed:
-            "Es ließ sich keine Mail-App öffnen. Bitte schreib an %{email}.",
         safetyTitle: "Weiter für dich da",
         alarm: "Notfallalarm",
         friends: "Vertrauenspersonen",
@@ -149,7 +149,7 @@ export const moderation: typeof en.moderation = {
         ban: "Sperren",
         approveItem: "Freigeben: %{name}",
         rejectItem: "Ablehnen: %{name}",
-        rejectTitle: "Warum lehnst du ab?",
+        rejectTitle: "Grund der Ablehnung",
         banInstead: "Mitglied sperren",
         banTitle: "%{name} sperren?",
         banConfirm: "%{name} sperren",
@@ -157,7 +157,7 @@ export const moderation: typeof en.moderation = {
         banMessage:
             "Das Mitglied liest den Grund. Seine Kontakte enden, und die Sperre gilt für E-Mail und Ausweis.",
         reasonHint: "Das Mitglied liest den Grund in seiner Sprache.",
-        dismissTitle: "Warum weist du ab?",
+        dismissTitle: "Grund der Abweisung",
         dismissMessage: "Die meldende Person liest den Grund.",
         bannedNotice: "%{name} ist gesperrt.",
         dismissedNotice: "Meldung abgewiesen.",
@@ -166,7 +166,6 @@ export const moderation: typeof en.moderation = {
         editedProfile: "Änderung",
         before: "Vorher: %{text}",
         noBio: "Keine Beschreibung",
-        reportCount: { one: "1 Meldung", other: "%{count} Meldungen" },
         accountDeleted: "Konto gelöscht",
         accountBanned: "Gesperrt",
     },
@@ -175,7 +174,8 @@ export const moderation: typeof en.moderation = {
         noNote: "Die meldende Person hat nichts ergänzt.",
         profile: "Profil",
         capturedAt: "Stand: %{date}",
-        noProfile: "Dieses Mitglied hatte kein freigegebenes Profil.",
+        noProfile:
+            "Es liegt kein Profil vor. Es wurde nie freigegeben oder vor der Meldung gelöscht.",
         messages: "Nachrichten",
         noMessages: "Die beiden haben sich nicht geschrieben.",
         showEarlier: "Frühere Nachrichten anzeigen",

@@ -8,6 +8,8 @@ export const moderation = {
     blockedUnnamed: "Blocked. They won't be told.",
     reportFailed: "Your report wasn't sent",
     blockFailed: "The block wasn't saved",
+    blockFailedMessage:
+        "Until it is, this person may still see your profile and write to you.",
     reportSheet: {
         title: "Report sent",
         message:
@@ -46,7 +48,7 @@ export const moderation = {
             noViolation:
                 "We found no breach of the community rules. You can still block this person.",
             insufficientEvidence:
-                "We didn't have enough to act on. Your report counts if there are more.",
+                "We didn't have enough to act on. If others report this person, we'll take yours into account.",
         },
     },
     blockedMembers: {
@@ -55,7 +57,7 @@ export const moderation = {
         emptyTitle: "Nobody is blocked",
         emptyMessage:
             "You can block anyone with one tap, on their profile or in your chat.",
-        blockedOn: "Blocked on %{date}",
+        blockedSince: "Since %{date}",
         unblock: "Unblock",
         unblockMember: "Unblock %{name}",
         confirmTitle: "Unblock %{name}?",
@@ -79,7 +81,6 @@ export const moderation = {
         appealMessage:
             "Write to %{email} from the address you sign in with, and we'll look at it again.",
         appeal: "Write an appeal",
-        mailFailed: "No mail app could be opened. Please write to %{email}.",
         safetyTitle: "Still here for you",
         alarm: "Emergency alarm",
         friends: "Trusted friends",
@@ -161,7 +162,6 @@ export const moderation = {
         editedProfile: "Edit",
         before: "Before: %{text}",
         noBio: "No bio",
-        reportCount: { one: "1 report", other: "%{count} reports" },
         accountDeleted: "Account deleted",
         accountBanned: "Banned",
     },
@@ -170,7 +170,8 @@ export const moderation = {
         noNote: "The reporter added no note.",
         profile: "Profile",
         capturedAt: "As of %{date}",
-        noProfile: "This member had no approved profile.",
+        noProfile:
+            "No profile is on record. It was never approved, or was deleted before the report.",
         messages: "Messages",
         noMessages: "The two have not written to each other.",
         showEarlier: "Show earlier messages",

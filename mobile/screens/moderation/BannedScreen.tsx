@@ -6,7 +6,7 @@ import { ListRow } from "@/components/ListRow/ListRow";
 import { Page } from "@/components/Page/Page";
 import { Section } from "@/components/Section/Section";
 import { Text } from "@/components/Text/Text";
-import { useOpenUrl } from "@/hooks/useOpenUrl";
+import { useComposeEmail } from "@/hooks/useComposeEmail";
 import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import { SafetyTimerCard } from "@/screens/meetups/SafetyTimerCard";
@@ -16,7 +16,7 @@ import { formatReason } from "./reasons";
 
 export function BannedScreen({ navigation }: ScreenProps<"Banned">) {
     const { t } = useTranslation();
-    const openUrl = useOpenUrl();
+    const composeEmail = useComposeEmail();
     const me = useAppSelector(selectMe);
     const { refetch } = useGetMeQuery(undefined, { skip: !me });
     if (!me) {
@@ -44,12 +44,7 @@ export function BannedScreen({ navigation }: ScreenProps<"Banned">) {
                     variant="tonal"
                     icon="mail-outline"
                     label={t("moderation.banned.appeal")}
-                    onPress={() =>
-                        openUrl(
-                            `mailto:${email}`,
-                            t("moderation.banned.mailFailed", { email }),
-                        )
-                    }
+                    onPress={() => composeEmail(email)}
                 />
             </Card>
             <Section title={t("moderation.banned.safetyTitle")}>

@@ -39,7 +39,7 @@ export function BlockedMembersScreen() {
                     <MemberRow
                         name={member.name}
                         details={[
-                            t("moderation.blockedMembers.blockedOn", {
+                            t("moderation.blockedMembers.blockedSince", {
                                 date: formatDate(member.blockedAt, locale),
                             }),
                         ]}

@@ -1,6 +1,7 @@
 import { Button } from "@/components/Button/Button";
 import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { Sheet } from "@/components/Sheet/Sheet";
+import { Text } from "@/components/Text/Text";
 import { useMemberActions } from "@/hooks/useMemberActions";
 import { useTranslation } from "@/localization/useTranslation";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -36,6 +37,11 @@ export function MemberActionSheets() {
             title={t(`moderation.${sheet.kind}`)}
             onClose={closeSheet}
         >
+            {sheet.kind === "blockFailed" && (
+                <Text color="textMuted">
+                    {t("moderation.blockFailedMessage")}
+                </Text>
+            )}
             <ErrorBanner error={sheet.error} />
             <Button
                 label={t("common.retry")}

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     },
     member: {
         flexGrow: 1,
-        flexBasis: 140,
+        flexBasis: 190,
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.md,

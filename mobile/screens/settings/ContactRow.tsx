@@ -1,24 +1,16 @@
 import { ListRow } from "@/components/ListRow/ListRow";
-import { useToast } from "@/components/Toast/ToastProvider";
+import { useComposeEmail } from "@/hooks/useComposeEmail";
 import { useTranslation } from "@/localization/useTranslation";
-import { useServices } from "@/services/ServicesContext";
 
 export function ContactRow({ operatorEmail }: { operatorEmail: string }) {
     const { t } = useTranslation();
-    const { links } = useServices();
-    const showToast = useToast();
-    const openMailApp = () =>
-        links
-            .openUrl(`mailto:${operatorEmail}`)
-            .catch(() =>
-                showToast(t("account.settings.noMailApp", { operatorEmail })),
-            );
+    const composeEmail = useComposeEmail();
     return (
         <ListRow
             icon="mail-outline"
             title={t("account.settings.contact")}
             subtitle={operatorEmail}
-            onPress={openMailApp}
+            onPress={() => composeEmail(operatorEmail)}
         />
     );
 }

@@ -59,6 +59,7 @@ test("a block that failed says so and can be retried", async () => {
     app.setOnline(false);
     await pressControl("Block");
     await screen.findByText("The block wasn't saved");
+    expect(screen.getByText(/may still see your profile/)).toBeOnTheScreen();
     app.setOnline(true);
 
     await pressControl("Try again");

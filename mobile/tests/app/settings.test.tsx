@@ -6,7 +6,7 @@ import {
     sendAlarm,
 } from "../support/alarmScreen";
 import { launchApp, openTab, pressControl, server } from "../support/app";
-import { armSafetyTimer } from "../support/safetyTimer";
+import { createMeetupFixture, getTimeInMinutes } from "../support/meetup";
 
 const welcomeLabel = "Continue with email";
 
@@ -91,9 +91,9 @@ test("an offline sign-out says that it failed and offers to clear the device", a
 });
 
 test("sign-out waits until an armed timer is confirmed", async () => {
-    const user = await server.createUser();
-    await armSafetyTimer(server, user);
-    await openSettings(user);
+    const { lena, planMeetup } = await createMeetupFixture(server);
+    await planMeetup({ timerDeadline: getTimeInMinutes(180) });
+    await openSettings(lena);
 
     await pressControl("Sign out");
 

@@ -8,15 +8,11 @@ import {
     waitForText,
 } from "../browser/support/browser";
 import { decideIdCheck } from "../support/idCheck";
-import { armSafetyTimer } from "../support/safetyTimer";
+import { createMeetupFixture, getTimeInMinutes } from "../support/meetup";
 import { captureScreen, captureWebPage } from "./capture";
+import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
-
-async function captureText(page, text, stateName) {
-    await waitForText(page, text);
-    await captureScreen(page, stateName);
-}
 
 async function enterDateOfBirth(page, date) {
     await pressControl(page, /^Date of birth,/);
@@ -28,19 +24,23 @@ async function enterDateOfBirth(page, date) {
 test("onboarding", async () => {
     const email = "lena.hofmann@example.org";
     const page = await openApp();
-    await captureText(page, "Continue with email", "onboarding-welcome");
+    await captureAfterText(page, "Continue with email", "onboarding-welcome");
     await pressControl(page, "Continue with email");
-    await captureText(page, "What's your email?", "onboarding-email");
+    await captureAfterText(page, "What's your email?", "onboarding-email");
     await page.getByLabel("Email address").fill("lena.hofmann@example");
     await pressControl(page, "Send code");
-    await captureText(page, "doesn't look like", "onboarding-email-invalid");
+    await captureAfterText(
+        page,
+        "doesn't look like",
+        "onboarding-email-invalid",
+    );
     await page.getByLabel("Email address").fill(email);
     await pressControl(page, "Send code");
     const codeField = page.getByLabel("Six-digit code");
     await codeField.fill("482");
     await captureScreen(page, "onboarding-code");
     await codeField.fill("482000");
-    await captureText(
+    await captureAfterText(
         page,
         "That code isn't right",
         "onboarding-code-incorrect",
@@ -49,18 +49,26 @@ test("onboarding", async () => {
     await codeField.fill(
         /\d{6}/.exec((await server.listMessagesTo(email))[0].text)[0],
     );
-    await captureText(page, "can't be reached", "onboarding-code-offline");
+    await captureAfterText(page, "can't be reached", "onboarding-code-offline");
     await page.context().setOffline(false);
     await pressControl(page, "Try again");
-    await captureText(page, "When were you born?", "onboarding-date-of-birth");
+    await captureAfterText(
+        page,
+        "When were you born?",
+        "onboarding-date-of-birth",
+    );
     await enterDateOfBirth(page, "1996-04-12");
-    await captureText(page, "Is that right?", "onboarding-age-confirmation");
+    await captureAfterText(
+        page,
+        "Is that right?",
+        "onboarding-age-confirmation",
+    );
     await pressControl(page, "Yes, that's right");
-    await captureText(page, "Before you start", "onboarding-disclaimer");
+    await captureAfterText(page, "Before you start", "onboarding-disclaimer");
     await pressControl(page, "Back");
     await enterDateOfBirth(page, `${new Date().getFullYear() - 16}-01-01`);
     await pressControl(page, "Yes, that's right");
-    await captureText(page, "for adults only", "onboarding-underage");
+    await captureAfterText(page, "for adults only", "onboarding-underage");
 });
 
 test("verification", async () => {
@@ -70,18 +78,22 @@ test("verification", async () => {
     });
     const page = await openApp(user);
     await openTab(page, "Chats");
-    await captureText(
+    await captureAfterText(
         page,
         "Verify your ID to continue",
         "verification-locked",
     );
     await pressControl(page, "Verify ID");
-    await captureText(page, "Show that you're you", "verification-none");
+    await captureAfterText(page, "Show that you're you", "verification-none");
     await pressControl(page, "Start ID check");
-    await captureText(page, "Your consent", "verification-consent");
+    await captureAfterText(page, "Your consent", "verification-consent");
     await page.evaluate("window.fakeServices.links.onOpen = async () => {}");
     await pressControl(page, "Agree and continue");
-    await captureText(page, "Waiting for your result", "verification-pending");
+    await captureAfterText(
+        page,
+        "Waiting for your result",
+        "verification-pending",
+    );
 
     const url = await page.evaluate("window.fakeServices.links.openedUrls[0]");
     const providerPage = await openPage(url);
@@ -90,14 +102,18 @@ test("verification", async () => {
     await waitForText(providerPage, "selfie video");
     await captureWebPage(providerPage, "id-provider-selfie");
     await pressControl(providerPage, "Record and fail");
-    await captureText(page, "We couldn't verify you", "verification-failed");
+    await captureAfterText(
+        page,
+        "We couldn't verify you",
+        "verification-failed",
+    );
     await decideIdCheck(url, { status: "verified" });
     await page.evaluate("window.fakeServices.lifecycle.emit(true)");
-    await captureText(page, "You're verified", "verification-verified");
+    await captureAfterText(page, "You're verified", "verification-verified");
 
     await user.delete("/auth/sessions");
     await page.evaluate("window.fakeServices.lifecycle.emit(true)");
-    await captureText(
+    await captureAfterText(
         page,
         "You've been signed out",
         "onboarding-session-expired",
@@ -113,7 +129,7 @@ test("settings", async () => {
         }),
     );
     await pressControl(page, "Profile and settings");
-    await captureText(page, "Edit profile", "settings");
+    await captureAfterText(page, "Edit profile", "settings");
     const destinations = [
         [
             "Who can see you",
@@ -135,22 +151,22 @@ test("settings", async () => {
     ];
     for (const [rowLabel, text, stateName, exitLabel] of destinations) {
         await pressControl(page, rowLabel);
-        await captureText(page, text, stateName);
+        await captureAfterText(page, text, stateName);
         await pressControl(page, exitLabel);
     }
     await page.context().setOffline(true);
     await pressControl(page, "Sign out");
     await pressControl(page, "Yes, sign out");
-    await captureText(
+    await captureAfterText(
         page,
         "Clear this phone anyway",
         "settings-sign-out-offline",
     );
     await pressControl(page, "Close");
     await pressControl(page, "Delete account");
-    await captureText(page, "Before you go", "settings-deletion");
+    await captureAfterText(page, "Before you go", "settings-deletion");
     await pressControl(page, "Delete my account");
-    await captureText(
+    await captureAfterText(
         page,
         "Delete for good?",
         "settings-deletion-confirmation",
@@ -158,12 +174,12 @@ test("settings", async () => {
 });
 
 test("sign-out with an armed timer", async () => {
-    const user = await server.createUser({ displayName: "Lena" });
-    await armSafetyTimer(server, user);
-    const page = await openApp(user);
+    const { lena, planMeetup } = await createMeetupFixture(server);
+    await planMeetup({ timerDeadline: getTimeInMinutes(180) });
+    const page = await openApp(lena);
     await pressControl(page, "Profile and settings");
     await pressControl(page, "Sign out");
-    await captureText(
+    await captureAfterText(
         page,
         "Your safety timer is running",
         "settings-sign-out-timer",

@@ -13,6 +13,7 @@ import {
     createReport,
 } from "../support/moderation";
 import { captureScreen } from "./capture";
+import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
 
@@ -22,15 +23,10 @@ async function openSettings(user) {
     return page;
 }
 
-async function captureWithText(page, text, stateName) {
-    await waitForText(page, text);
-    await captureScreen(page, stateName);
-}
-
 /** Opens the screen behind a control, captures it and goes back. */
 async function captureSubscreen(page, controlName, text, stateName) {
     await pressControl(page, controlName);
-    await captureWithText(page, text, stateName);
+    await captureAfterText(page, text, stateName);
     await pressControl(page, "Back");
 }
 
@@ -39,19 +35,19 @@ test("report and block", async () => {
     await openTab(page, "Chats");
     await pressControl(page, /^Jonas, /);
     await pressControl(page, "Report");
-    await captureWithText(page, "Report sent", "report-sheet");
+    await captureAfterText(page, "Report sent", "report-sheet");
 
     await pressControl(page, "Harassment", "checkbox");
     await page
         .getByLabel("What happened? (optional)")
         .fill("He keeps writing after I said no.");
     await pressControl(page, "Close");
-    await captureWithText(page, "isn't sent yet", "report-sheet-unsent");
+    await captureAfterText(page, "isn't sent yet", "report-sheet-unsent");
     await pressControl(page, "Discard");
 
     await page.route(/\/blocks\//, (route) => route.abort());
     await pressControl(page, "Block");
-    await captureWithText(page, "The block wasn't saved", "block-offline");
+    await captureAfterText(page, "The block wasn't saved", "block-offline");
 });
 
 test("a member's lists", async () => {
@@ -100,11 +96,11 @@ test("a member's lists", async () => {
         "past-connections",
     );
     await pressControl(page, /^Blocked members/);
-    await captureWithText(page, "Blocked on", "blocked-members");
+    await captureAfterText(page, "Since", "blocked-members");
     await pressControl(page, "Unblock Jonas");
-    await captureWithText(page, "Unblock Jonas?", "blocked-members-unblock");
+    await captureAfterText(page, "Unblock Jonas?", "blocked-members-unblock");
 
-    await captureWithText(
+    await captureAfterText(
         await openApp(jonas),
         "Your account is suspended",
         "banned",
@@ -114,7 +110,7 @@ test("a member's lists", async () => {
 test("console without items", async () => {
     const page = await openSettings(await createModerator(server));
     await pressControl(page, /^Moderation/);
-    await captureWithText(page, "All clear", "moderation-empty");
+    await captureAfterText(page, "All clear", "moderation-empty");
     await captureSubscreen(
         page,
         "Banned members",
@@ -133,7 +129,7 @@ test("console without items", async () => {
     await captureScreen(page, "moderation-loading");
     await page.route(/\/moderation\/revisions/, (route) => route.abort());
     await pressControl(page, /^Profiles/, "tab");
-    await captureWithText(page, "No connection", "moderation-offline");
+    await captureAfterText(page, "No connection", "moderation-offline");
 });
 
 test("console with items", async () => {
@@ -163,20 +159,20 @@ test("console with items", async () => {
     await createReport(deniz, kim);
     const page = await openSettings(await createModerator(server));
     await pressControl(page, /^Moderation/);
-    await captureWithText(page, "He keeps writing", "moderation-reports");
+    await captureAfterText(page, "He keeps writing", "moderation-reports");
 
     await pressControl(page, /^Photos/, "tab");
-    await captureWithText(page, "Approve", "moderation-photos");
+    await captureAfterText(page, "Approve", "moderation-photos");
     await page.getByRole("button", { name: "Reject: Kimi" }).first().click();
-    await captureWithText(page, "Face not visible", "moderation-reject");
+    await captureAfterText(page, "Face not visible", "moderation-reject");
     await pressControl(page, "Face not visible");
     await pressControl(page, /^Profiles/, "tab");
-    await captureWithText(page, "New in Munich", "moderation-profiles");
+    await captureAfterText(page, "New in Munich", "moderation-profiles");
     await pressControl(page, "Approve: Deniz");
 
     await pressControl(page, /^Reports/, "tab");
     await pressControl(page, "Jonas, Harassment");
-    await captureWithText(page, "I know where you work", "moderation-report");
+    await captureAfterText(page, "I know where you work", "moderation-report");
     await page.getByText("No bio").last().scrollIntoViewIfNeeded();
     await captureScreen(page, "moderation-report-evidence");
     await pressControl(page, "Ban");
