@@ -9,7 +9,9 @@ type NotificationRoute = {
     };
 }[keyof RootStackParams];
 
-type RouteBuilders = Partial<Record<string, (id: string) => NotificationRoute>>;
+type RouteBuilders = Partial<
+    Record<string, (id: string, actionId?: string) => NotificationRoute>
+>;
 
 /** By the `type` of a push. The argument is its `resourceId`. */
 const pushRoutes: RouteBuilders = {
@@ -27,7 +29,10 @@ const pushRoutes: RouteBuilders = {
 /** By the prefix of a reminder's ID, `<prefix>:<argument>`. */
 const reminderRoutes: RouteBuilders = {
     alarm: () => ({ name: "AlarmStatus" }),
-    timer: (meetupId) => ({ name: "MeetupDetail", params: { meetupId } }),
+    timer: (meetupId, reminderActionId) => ({
+        name: "MeetupDetail",
+        params: { meetupId, reminderActionId },
+    }),
 };
 
 const pushDataSchema = z.object({
@@ -39,11 +44,12 @@ const pushDataSchema = z.object({
 export function getNotificationRoute({
     id,
     data,
+    actionId,
 }: NotificationTap): NotificationRoute | undefined {
     const pushData = pushDataSchema.safeParse(data).data;
     if (pushData) {
         return pushRoutes[pushData.type]?.(pushData.resourceId);
     }
     const [prefix = "", argument = ""] = id.split(":");
-    return reminderRoutes[prefix]?.(argument);
+    return reminderRoutes[prefix]?.(argument, actionId);
 }

@@ -12,7 +12,7 @@ export const meetups: typeof en.meetups = {
     },
     card: {
         private: "Nur für dich: %{details}",
-        noFriends: "noch niemand kennt deinen Plan",
+        noFriends: "noch niemand hat deinen Plan",
         friendsOutdated: "deine Vertrauenspersonen haben noch den alten Plan",
         friendsPending: "wird an deine Vertrauenspersonen gesendet",
         friendsFailed: {
@@ -20,8 +20,8 @@ export const meetups: typeof en.meetups = {
             other: "%{count} Personen wurden nicht erreicht",
         },
         friendsSent: {
-            one: "1 Person kennt deinen Plan",
-            other: "%{count} Personen kennen deinen Plan",
+            one: "1 Person hat deinen Plan",
+            other: "%{count} Personen haben deinen Plan",
         },
         cancellationSent:
             "die Absage wurde an deine Vertrauenspersonen gesendet",
@@ -40,12 +40,12 @@ export const meetups: typeof en.meetups = {
         invited:
             "Passt das für dich? Bestätige den Plan und wähle, ob du jemandem Bescheid gibst oder einen Timer stellst.",
         changed:
-            "Der Plan wurde geändert. Bis du bestätigst, gilt für Vertrauenspersonen und Alarme der alte: %{time}, %{place}.",
+            "Der Plan wurde geändert. Bis du bestätigst, nutzen Nachrichten und Alarme den alten: %{time}, %{place}.",
         cancelledUnconfirmed:
-            "Bis du die Absage bestätigst, gilt für Vertrauenspersonen und Alarme dein Plan: %{time}, %{place}.",
+            "Bis du die Absage bestätigst, nutzen Nachrichten und Alarme deinen Plan: %{time}, %{place}.",
         checkedIn: "Ihr habt um %{time} gemeinsam eingecheckt.",
         tellFriends: "Jemandem Bescheid geben",
-        editFriends: "Ändern, wer Bescheid weiß",
+        editFriends: "Empfänger ändern",
         openVenue: "Mehr zu diesem Lokal",
         change: "Zeit oder Ort ändern",
     },
@@ -58,7 +58,7 @@ export const meetups: typeof en.meetups = {
         confirmAction: "Plan bestätigen",
         saved: "Dein Plan ist gespeichert.",
         who: "Mit wem triffst du dich?",
-        noConnectionsTitle: "Noch niemand zum Treffen",
+        noConnectionsTitle: "Noch keine Kontakte",
         noConnectionsMessage:
             "Wenn ihr euch gegenseitig gefallt, könnt ihr hier ein Treffen planen.",
         discover: "Leute in der Nähe ansehen",
@@ -71,6 +71,7 @@ export const meetups: typeof en.meetups = {
         venueBenefit:
             "Partner-Cafés und -Bars, in denen ihr gemeinsam eincheckt",
         venueRequired: "Wähle ein Lokal oder tippe auf „Woanders“.",
+        venueClosed: "Um diese Zeit hat das Lokal normalerweise geschlossen.",
         place: "Ort",
         placeHint:
             "Wähle für ein erstes Treffen einen öffentlichen, belebten Ort.",
@@ -110,7 +111,8 @@ export const meetups: typeof en.meetups = {
         explanation:
             "Bestätigst du nicht rechtzeitig, bekommen alle deine Vertrauenspersonen eine automatische Nachricht, auch wenn dein Handy aus ist. Niemand bei Isara überwacht das.",
         deadline: "Bestätigen bis",
-        reminderHint: "Dein Handy erinnert dich 15 Minuten vorher.",
+        reminderHint:
+            "15 Minuten vorher ist eine Erinnerung geplant. Der Timer läuft auch, wenn sie ausbleibt.",
         confirmBy: "Bestätige bis %{time}",
         armed: "Sonst bekommen deine Vertrauenspersonen eine automatische Nachricht, auch wenn dein Handy aus ist.",
         overdue:
@@ -135,7 +137,7 @@ export const meetups: typeof en.meetups = {
         noReminder:
             "Mitteilungen sind aus, du wirst nicht erinnert. Der Timer läuft trotzdem.",
         reminderTitle: "Alles okay?",
-        reminderBody: "Tippe, um vor %{time} zu bestätigen oder zu verlängern.",
+        reminderBody: "Bitte bestätige oder verlängere vor %{time}.",
     },
     checkIn: {
         title: "Einchecken",
@@ -164,6 +166,9 @@ export const meetups: typeof en.meetups = {
         },
         waitingOffline:
             "Keine Verbindung. Dein Scan zählt, aber die Anzeige ist nicht aktuell.",
+        unknownTitle: "Die 10 Minuten sind um",
+        unknownMessage:
+            "Ohne Verbindung wissen wir nicht, ob der zweite Scan rechtzeitig kam. Sobald du wieder online bist, siehst du es hier.",
         expiredTitle: "Der Check-in ist abgelaufen",
         expiredMessage:
             "Innerhalb von 10 Minuten kam kein zweiter Scan. Scannt noch einmal, wenn ihr beide da seid.",
@@ -172,7 +177,7 @@ export const meetups: typeof en.meetups = {
         cancelledMessage:
             "Ein Check-in ist nicht mehr möglich. Wenn du dich unwohl fühlst, sprich das Personal an.",
         completeTitle: "Ihr seid beide eingecheckt",
-        completeMessage: "Handys weg. Habt eine schöne Zeit.",
+        completeMessage: "Habt eine schöne Zeit.",
     },
     outcome: {
         title: "Wie war's?",

@@ -40,8 +40,8 @@ export const venues: typeof en.venues = {
     verifyToPlan: "Erst Ausweis prüfen",
     safeWord: {
         title: "Codewort",
-        badge: "Codewort möglich",
-        explainBadge: "Codewort möglich. Was heißt das?",
+        badge: "Mit Codewort",
+        explainBadge: "Mit Codewort. Was heißt das?",
         explanation:
             "Hier kannst du um Hilfe bitten, ohne dass es auffällt. Verifizierte Mitglieder finden das Wort auf der Seite des Lokals.",
         gotIt: "Verstanden",
@@ -74,7 +74,7 @@ export const venuesErrors: typeof en.venuesErrors = {
     venue_code_unreadable:
         "Das ist kein Check-in-Code von Isara. Scanne den Code an der Theke oder tippe seine sechs Ziffern ein.",
     venue_code_other_venue:
-        "Dieser Code gehört zu einem anderen Lokal als dein Treffen.",
+        "Dieser Code gehört zu einem anderen Lokal. Euer Treffen ist woanders.",
     venue_code_stale:
         "Dieser Code ist abgelaufen. Er wechselt jede Minute, nimm also den, der jetzt angezeigt wird.",
     venue_code_wrong:

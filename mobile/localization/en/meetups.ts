@@ -67,6 +67,7 @@ export const meetups = {
         chooseVenue: "Choose a venue",
         venueBenefit: "Partner cafés and bars where you check in together",
         venueRequired: "Choose a venue, or tap “Somewhere else”.",
+        venueClosed: "This venue is usually closed at that time.",
         place: "Place",
         placeHint: "For a first meetup, pick somewhere public and busy.",
         friendsTitle: "Tell your friends",
@@ -104,7 +105,8 @@ export const meetups = {
         explanation:
             "If you don't confirm in time, all your trusted friends get an automatic message, even if your phone is off. Nobody at Isara monitors it.",
         deadline: "Confirm by",
-        reminderHint: "Your phone reminds you 15 minutes before.",
+        reminderHint:
+            "A reminder is set for 15 minutes before. The timer runs even if it doesn't appear.",
         confirmBy: "Confirm by %{time}",
         armed: "Otherwise your trusted friends get an automatic message, even if your phone is off.",
         overdue:
@@ -129,7 +131,7 @@ export const meetups = {
         noReminder:
             "Notifications are off, so you won't be reminded. The timer still runs.",
         reminderTitle: "Everything okay?",
-        reminderBody: "Tap to confirm or extend before %{time}.",
+        reminderBody: "Confirm or extend before %{time}.",
     },
     checkIn: {
         title: "Check in",
@@ -157,6 +159,9 @@ export const meetups = {
         },
         waitingOffline:
             "No connection. Your scan still counts, but this screen can't update.",
+        unknownTitle: "The 10 minutes are up",
+        unknownMessage:
+            "Without a connection, we can't tell whether the second scan came in time. This updates once you're back online.",
         expiredTitle: "The check-in expired",
         expiredMessage:
             "There was no second scan within 10 minutes. Scan again when you're both here.",
@@ -165,7 +170,7 @@ export const meetups = {
         cancelledMessage:
             "There's nothing to check in to. If you feel uneasy, talk to the staff.",
         completeTitle: "You're both checked in",
-        completeMessage: "Phones away. Enjoy your time together.",
+        completeMessage: "Enjoy your time together.",
     },
     outcome: {
         title: "How did it go?",

@@ -71,7 +71,7 @@ export const venuesErrors = {
     venue_code_unreadable:
         "That isn't an Isara check-in code. Scan the code at the bar or type its six digits.",
     venue_code_other_venue:
-        "This code belongs to another venue than your meetup's.",
+        "This code is from another venue. Your meetup is somewhere else.",
     venue_code_stale:
         "That code has run out. It changes every minute, so use the one showing now.",
     venue_code_wrong:

@@ -21,7 +21,10 @@ import { MeetupSummary } from "./MeetupSummary";
 import { TimerCard } from "./timer/TimerCard";
 import { useMeetup } from "./useMeetup";
 
-export function MeetupDetailScreen({ route }: ScreenProps<"MeetupDetail">) {
+export function MeetupDetailScreen({
+    route,
+    navigation,
+}: ScreenProps<"MeetupDetail">) {
     const { t } = useTranslation();
     const query = useMeetup(route.params.meetupId);
     const name = query.data?.partner?.name;
@@ -54,6 +57,12 @@ export function MeetupDetailScreen({ route }: ScreenProps<"MeetupDetail">) {
                             <TimerCard
                                 meetupId={meetup.id}
                                 timer={meetup.timer}
+                                reminderActionId={route.params.reminderActionId}
+                                onReminderActionHandled={() =>
+                                    navigation.setParams({
+                                        reminderActionId: undefined,
+                                    })
+                                }
                             />
                         )}
                         <PlanCard meetup={meetup} />

@@ -4,12 +4,14 @@ import { ListCard } from "@/components/Card/Card";
 import { Icon } from "@/components/Icon/Icon";
 import { ListRow } from "@/components/ListRow/ListRow";
 import { Section } from "@/components/Section/Section";
+import { useNow } from "@/hooks/useNow";
 import { useTranslation } from "@/localization/useTranslation";
 import { SafeWordReveal } from "@/screens/venues/SafeWordReveal";
 import { selectAccountStage } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { canArmTimer } from "./meetupRules";
 import { TimerSheet } from "./timer/TimerSheet";
 
 const deliveryIcons = {
@@ -24,6 +26,7 @@ export function MeetupPrecautions({ meetup }: { meetup: Meetup }) {
     const navigation = useNavigation();
     const isActive = useAppSelector(selectAccountStage) === "active";
     const [isTimerSheetOpen, setIsTimerSheetOpen] = useState(false);
+    const now = useNow(60_000);
     const { confirmed, notifiedFriends } = meetup;
     const { venueId, safeWord } = (confirmed ?? meetup).place;
     const isUnderWay =
@@ -53,7 +56,7 @@ export function MeetupPrecautions({ meetup }: { meetup: Meetup }) {
                 }
             />
         ),
-        confirmed && isUnderWay && !meetup.timer && (
+        canArmTimer(meetup, now) && (
             <ListRow
                 key="timer"
                 icon="timer"

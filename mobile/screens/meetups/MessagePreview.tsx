@@ -15,7 +15,7 @@ interface MessagePreviewProps {
     };
 }
 
-/** The server's exact text for the current input. It never shows the text of an earlier input. */
+/** The server's text for the current input. It never shows the text of an earlier input. */
 export function MessagePreview({ query }: MessagePreviewProps) {
     const { t } = useTranslation();
     const styles = useStyles();
@@ -31,7 +31,7 @@ export function MessagePreview({ query }: MessagePreviewProps) {
         return query.error && !query.isFetching ? (
             <ErrorBanner error={query.error} onRetry={query.refetch} />
         ) : (
-            <Skeleton heights={[119]} />
+            <Skeleton heights={[140]} />
         );
     }
 

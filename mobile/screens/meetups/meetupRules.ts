@@ -12,6 +12,18 @@ export function canCheckIn(meetup: Meetup): boolean {
     );
 }
 
+/** Follows the confirmed version, so the other member cannot withdraw the option by cancelling or blocking. */
+export function canArmTimer(
+    { confirmed, timer }: Meetup,
+    now: number,
+): boolean {
+    return (
+        confirmed !== undefined &&
+        timer === undefined &&
+        now - Date.parse(confirmed.startsAt) <= currentAfterStartMs
+    );
+}
+
 export function hasPendingMessages(meetup: Meetup): boolean {
     return meetup.notifiedFriends.some(({ status }) => status === "pending");
 }

@@ -5,9 +5,9 @@ import { IconTile } from "@/components/IconTile/IconTile";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
 import { useTranslation } from "@/localization/useTranslation";
-import { spacing } from "@/theme";
+import { createThemedStyles, spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import {
     categoryIcons,
     formatOpenState,
@@ -24,6 +24,7 @@ const iconTileSize = 52;
 
 export function VenueCard({ venue, onExplainSafeWord }: VenueCardProps) {
     const { t, locale } = useTranslation();
+    const styles = useStyles();
     const navigation = useNavigation();
     const summary = formatVenueSummary(venue, t, locale);
     const openState = formatOpenState(venue, t);
@@ -70,8 +71,9 @@ export function VenueCard({ venue, onExplainSafeWord }: VenueCardProps) {
     );
 }
 
-const styles = StyleSheet.create({
-    card: { gap: 0, padding: 0 },
+const useStyles = createThemedStyles((colors) => ({
+    // The border separates the card from the dark map.
+    card: { gap: 0, padding: 0, borderWidth: 1, borderColor: colors.divider },
     row: {
         flexDirection: "row",
         alignItems: "center",
@@ -87,4 +89,4 @@ const styles = StyleSheet.create({
         marginLeft: 14 + iconTileSize + spacing.md,
         marginRight: spacing.sm,
     },
-});
+}));

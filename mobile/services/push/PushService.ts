@@ -7,6 +7,8 @@ export interface NotificationTap {
     id: string;
     /** For a push, the unvalidated `data` of its payload. */
     data: unknown;
+    /** The action of a reminder, if the tap was on its button. */
+    actionId?: string;
 }
 
 /** The names under which Android's settings list the notification channels. */

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { nativePush } from "./nativePush";
 
 jest.mock("expo-notifications", () => ({
+    DEFAULT_ACTION_IDENTIFIER: "default",
     AndroidImportance: { HIGH: 6, MAX: 7 },
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
@@ -70,6 +71,21 @@ test("the tap that launched the app is delivered and cleared", () => {
 
     expect(listener.mock.calls).toEqual([[{ id: "id", data }]]);
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test.each([
+    ["confirm", "confirm"],
+    ["default", undefined],
+])("the action %s is reported as %s", (actionIdentifier, expectedActionId) => {
+    Notifications.getLastNotificationResponse.mockReturnValue({
+        notification: buildNotification({}),
+        actionIdentifier,
+    });
+    const listener = jest.fn();
+
+    nativePush.subscribeToTaps(listener);
+
+    expect(listener.mock.lastCall[0].actionId).toBe(expectedActionId);
 });
 
 test("a tap reads data from the top level of an APNs payload", () => {

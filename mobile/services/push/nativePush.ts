@@ -67,10 +67,18 @@ export const nativePush: PushService = {
     subscribeToTaps(listener) {
         function handleResponse({
             notification: { request },
+            actionIdentifier,
         }: Notifications.NotificationResponse) {
             // Otherwise the next subscription would receive this tap again.
             Notifications.clearLastNotificationResponse();
-            listener({ id: request.identifier, data: getData(request) });
+            listener({
+                id: request.identifier,
+                data: getData(request),
+                actionId:
+                    actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER
+                        ? undefined
+                        : actionIdentifier,
+            });
         }
 
         const subscription =

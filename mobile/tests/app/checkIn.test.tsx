@@ -79,3 +79,21 @@ test("an expired attempt can be scanned again", async () => {
 
     expect(await screen.findByText("Waiting for Jonas")).toBeOnTheScreen();
 });
+
+test("offline at the end of the countdown, the result is stated as unknown", async () => {
+    await fixture.scanCode(fixture.lena);
+    const app = await launchIntoCheckIn(fixture.lena);
+    await screen.findByText("Waiting for Jonas");
+    app.setOnline(false);
+    await screen.findByText(/Your scan still counts/);
+
+    const clock = jest
+        .spyOn(Date, "now")
+        .mockReturnValue(Date.now() + 11 * 60_000);
+
+    expect(
+        await screen
+            .findByText("The 10 minutes are up")
+            .finally(() => clock.mockRestore()),
+    ).toBeOnTheScreen();
+});

@@ -42,6 +42,21 @@ test("the friend gets the previewed message, and the chat shows the card", async
     expect(text.replace(/\w+$/, "…")).toBe(preview);
 });
 
+test("a venue that is closed at the chosen time gets a warning", async () => {
+    await server.post("/dev/venues", {
+        name: "Café Morgenröte",
+        openingHours: "Mo-Su 08:00-12:00",
+    });
+    await launchIntoPlanner();
+    await pressControl(/^Choose a venue/);
+
+    await pressControl(/^Café Morgenröte/, "radio");
+
+    expect(
+        await screen.findByText(/usually closed at that time/),
+    ).toBeOnTheScreen();
+});
+
 test("saving without a place names the field", async () => {
     await launchIntoPlanner();
 
@@ -115,6 +130,26 @@ test("the other member's change arrives live and is confirmed from the card", as
     expect(
         (await fixture.lena.get(`/meetups/${meetup.id}`)).confirmed.place.name,
     ).toBe("Englischer Garten");
+});
+
+test("saving while the friend list cannot load keeps the notified friends", async () => {
+    const meetup = await fixture.planMeetup({
+        notifiedFriendIds: [fixture.friend.id],
+    });
+    await fixture.moveMeetup(meetup, "Englischer Garten");
+    network.interceptor = (request, send) =>
+        request.url.endsWith("/trusted-friends")
+            ? Promise.reject(new TypeError("Network request failed"))
+            : send();
+    await launchIntoChat(fixture.lena);
+    await pressControl("Review and confirm");
+
+    await pressControl("Confirm plan");
+
+    await screen.findByText("Your plan is saved.");
+    expect(
+        (await fixture.lena.get(`/meetups/${meetup.id}`)).notifiedFriends,
+    ).toHaveLength(1);
 });
 
 test("the safe word shows offline after a relaunch", async () => {

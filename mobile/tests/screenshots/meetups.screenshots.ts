@@ -1,5 +1,6 @@
 import {
     openApp,
+    openPage,
     openTab,
     pressControl,
     server,
@@ -9,9 +10,11 @@ import {
 import {
     createMeetupFixture,
     friendPhone,
+    getPlanPageUrl,
     getTimeInMinutes,
 } from "../support/meetup";
-import { captureScreen } from "./capture";
+import { captureScreen, captureWebPage } from "./capture";
+import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
 
@@ -22,11 +25,6 @@ async function openChat(user) {
     return page;
 }
 
-async function captureWithText(page, text, stateName) {
-    await waitForText(page, text);
-    await captureScreen(page, stateName);
-}
-
 /** Scrolls the text to the top, where it stays visible at every width. */
 async function captureFromText(page, text, stateName) {
     await page
@@ -34,6 +32,11 @@ async function captureFromText(page, text, stateName) {
         .last()
         .evaluate((element) => element.scrollIntoView());
     await captureScreen(page, stateName);
+}
+
+async function waitForToastToClose(page, text) {
+    await waitForText(page, text);
+    await page.getByText(text).waitFor({ state: "detached" });
 }
 
 function emitPayload(page, payload) {
@@ -51,7 +54,8 @@ function tapPush(page, data) {
 }
 
 test("planner", async () => {
-    const { lena } = await createMeetupFixture(server);
+    const { lena, venue } = await createMeetupFixture(server);
+    await server.post(`/dev/venues/${venue.id}/deactivate`);
     await lena.post("/trusted-friends", {
         name: "Deniz",
         phone: "+4915187654321",
@@ -59,13 +63,20 @@ test("planner", async () => {
     await server.post("/dev/venues/fictional");
     const page = await openChat(lena);
     await pressControl(page, "Plan meetup");
-    await captureWithText(page, "Deniz", "planner-empty");
+    await captureAfterText(page, "Deniz", "planner-empty");
     await pressControl(page, "Somewhere else", "checkbox");
     await pressControl(page, "Save meetup");
-    await captureWithText(page, "Say where you're meeting.", "planner-invalid");
+    await captureAfterText(
+        page,
+        "Say where you're meeting.",
+        "planner-invalid",
+    );
     await pressControl(page, "Safe venue", "checkbox");
     await pressControl(page, /^Choose a venue/);
-    await captureWithText(page, "Café Lindenblatt", "planner-venues");
+    await captureAfterText(page, "Café Lindenblatt", "planner-venues");
+    await pressControl(page, /^Café Morgenröte/, "radio");
+    await captureAfterText(page, "usually closed", "planner-venue-closed");
+    await pressControl(page, /^Café Morgenröte/);
     await pressControl(page, /^Café Lindenblatt/, "radio");
     await pressControl(page, "Anna", "checkbox");
     await pressControl(page, "Deniz", "checkbox");
@@ -79,7 +90,8 @@ test("planner", async () => {
     await captureFromText(page, "Safety timer", "planner-offline");
     await page.unroute("**/meetups");
     await pressControl(page, "Save meetup");
-    await captureWithText(page, "2 friends have your plan", "meetup-card");
+    await waitForToastToClose(page, "Your plan is saved.");
+    await captureAfterText(page, "2 friends have your plan", "meetup-card");
 });
 
 test("planner from a venue", async () => {
@@ -97,7 +109,7 @@ test("planner from a venue", async () => {
         await openTab(page, "Venues");
         await pressControl(page, /^Café Lindenblatt, /);
         await pressControl(page, "Plan meetup here");
-        await captureWithText(page, text, stateName);
+        await captureAfterText(page, text, stateName);
     }
 });
 
@@ -110,24 +122,27 @@ test("detail and timer", async () => {
     );
     const page = await openChat(lena);
     await pressControl(page, /^Meetup planned, /);
-    await captureWithText(page, "Plan sent", "meetup-detail");
+    await captureAfterText(page, "Plan sent", "meetup-detail");
     await pressControl(page, "Cancel meetup");
-    await captureWithText(page, "this plan is cancelled", "meetup-cancel");
+    await captureAfterText(page, "this plan is cancelled", "meetup-cancel");
     await pressControl(page, "Keep meetup");
     await pressControl(page, /^Set a safety timer/);
-    await captureWithText(page, "Set timer for", "timer-arm");
+    await captureAfterText(page, "Set timer for", "timer-arm");
     await pressControl(page, /^Set timer for/);
-    await waitForText(page, "Confirm by");
+    await waitForToastToClose(page, "Your timer is set");
     await moveMeetup(meetup, "Picnic in the Englischer Garten");
     await waitForText(page, "The plan has changed");
-    await captureFromText(page, /^Safety timer · /, "meetup-changed");
+    await page
+        .getByText(/^Safety timer · /)
+        .evaluate((element) => element.scrollIntoView(false));
+    await captureScreen(page, "meetup-changed");
     await page.route("**/timer", (route) => route.abort());
     await pressControl(page, "I'm okay");
-    await captureWithText(page, "Not confirmed", "timer-offline");
+    await captureAfterText(page, "Not confirmed", "timer-offline");
     await jonas.put(`/blocks/${lena.id}`);
     await server.advanceClock(5 * 3600);
     await waitForText(page, "Ran out at");
-    await captureWithText(page, "Confirm cancellation", "timer-fired");
+    await captureAfterText(page, "Confirm cancellation", "timer-fired");
 });
 
 test("check-in and outcome", async () => {
@@ -137,7 +152,7 @@ test("check-in and outcome", async () => {
     const page = await openChat(lena);
     await page.evaluate("fakeServices.scanner.permission = 'blocked'");
     await pressControl(page, "Check in");
-    await captureWithText(page, "The camera is off", "checkin-denied");
+    await captureAfterText(page, "The camera is off", "checkin-denied");
     await pressControl(page, "Type the code");
     await page.getByLabel("Six-digit code").fill("482913");
     await pressControl(page, "Send code");
@@ -147,7 +162,7 @@ test("check-in and outcome", async () => {
     await page.evaluate(
         "fakeServices.scanner.permission = 'granted'; fakeServices.lifecycle.emit(true)",
     );
-    await captureWithText(page, "Scan the venue's code", "checkin-scanner");
+    await captureAfterText(page, "Scan the venue's code", "checkin-scanner");
     await emitPayload(
         page,
         (await server.post("/dev/venues", { name: "Other Bar" })).payload,
@@ -159,19 +174,19 @@ test("check-in and outcome", async () => {
     await emitPayload(page, (await getVenueCode()).payload);
     await waitForText(page, "Waiting for Jonas");
     await server.advanceClock(150);
-    await captureWithText(page, "8 minutes left", "checkin-waiting");
+    await captureAfterText(page, "8 minutes left", "checkin-waiting");
     await server.advanceClock(600);
-    await captureWithText(page, "The check-in expired", "checkin-expired");
+    await captureAfterText(page, "The check-in expired", "checkin-expired");
     await pressControl(page, "Scan again");
     await scanCode(jonas);
     await waitForText(page, "has already scanned");
     await emitPayload(page, (await getVenueCode()).payload);
-    await captureWithText(page, "You're both checked in", "checkin-complete");
+    await captureAfterText(page, "You're both checked in", "checkin-complete");
     await pressControl(page, "Done");
     await pressControl(page, "How did it go?");
-    await captureWithText(page, "Anything on your mind?", "outcome-question");
+    await captureAfterText(page, "Anything on your mind?", "outcome-question");
     await pressControl(page, "I felt uncomfortable", "radio");
-    await captureWithText(page, "not your fault", "outcome-uncomfortable");
+    await captureAfterText(page, "not your fault", "outcome-uncomfortable");
 });
 
 test("opened from a push", async () => {
@@ -195,10 +210,22 @@ test("opened from a push", async () => {
     const page = await openApp(anna);
     await openTab(page, "Safety");
     await tapPush(page, data);
-    await captureWithText(page, "shared a plan with you", "meetup-shared");
+    await captureAfterText(page, "shared a plan with you", "meetup-shared");
 
     await page.route("**/meetups/*", () => {});
     await tapPush(page, { type: "meetup", resourceId: meetup.id });
     await captureScreen(page, "meetup-loading");
-    await captureWithText(page, "No connection", "meetup-error");
+    await captureAfterText(page, "No connection", "meetup-error");
+});
+
+test("plan page", async () => {
+    const { lena, friend, planMeetup } = await createMeetupFixture(server);
+    const meetup = await planMeetup({
+        notifiedFriendIds: [friend.id],
+        sharesPartnerName: true,
+    });
+    const page = await openPage(await getPlanPageUrl(server));
+    await captureWebPage(page, "web-plan");
+    await lena.post(`/meetups/${meetup.id}/cancellation`);
+    await captureWebPage(page, "web-plan-cancelled");
 });

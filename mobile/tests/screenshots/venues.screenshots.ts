@@ -5,9 +5,9 @@ import {
     pressControl,
     server,
     setUpBrowser,
-    waitForText,
 } from "../browser/support/browser";
 import { captureScreen, captureWebPage } from "./capture";
+import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
 
@@ -22,27 +22,24 @@ async function openVenues(userOptions = {}) {
 test("list, map and detail", async () => {
     await server.post("/dev/venues/fictional");
     const page = await openVenues();
-    await waitForText(page, "Café Lindenblatt");
-    await captureScreen(page, "venues-list");
+    await captureAfterText(page, "Café Lindenblatt", "venues-list");
     await page
         .getByRole("button", { name: /What does that mean/ })
         .first()
         .click();
-    await waitForText(page, "Got it");
-    await captureScreen(page, "venues-badge-explanation");
+    await captureAfterText(page, "Got it", "venues-badge-explanation");
     await pressControl(page, "Got it");
     await page.getByLabel("Search venues").fill("Biergarten");
+    await page.getByLabel("Search venues").blur();
     await captureScreen(page, "venues-no-match");
     await pressControl(page, "Show all venues");
     await pressControl(page, "Show map");
     await pressControl(page, "Kaffeehaus Föhnwind");
     await captureScreen(page, "venues-map");
     await pressControl(page, /^Kaffeehaus Föhnwind, /);
-    await waitForText(page, "Plan meetup here");
-    await captureScreen(page, "venue-detail");
+    await captureAfterText(page, "Plan meetup here", "venue-detail");
     await pressControl(page, /Safe word at this venue/);
-    await waitForText(page, "Kardamom-Kakao");
-    await captureScreen(page, "venue-safe-word");
+    await captureAfterText(page, "Kardamom-Kakao", "venue-safe-word");
     await page.getByText("Sunday", { exact: true }).scrollIntoViewIfNeeded();
     await captureScreen(page, "venue-hours");
 });
@@ -54,19 +51,32 @@ test("loading, offline, empty, denied and trial", async () => {
     await page.route("**/venues", () => {});
     await openTab(page, "Venues");
     await captureScreen(page, "venues-loading");
-    await waitForText(page, "Try again");
-    await captureScreen(page, "venues-offline");
+    await captureAfterText(page, "Try again", "venues-offline");
     await page.unroute("**/venues");
     await pressControl(page, "Try again");
-    await waitForText(page, "No safe venues yet");
-    await captureScreen(page, "venues-empty");
+    await captureAfterText(page, "No safe venues yet", "venues-empty");
     await server.post("/dev/venues/fictional");
     await page.evaluate("window.fakeServices.lifecycle.emit(true)");
-    await waitForText(page, "Allow location");
-    await captureScreen(page, "venues-location-denied");
+    await captureAfterText(page, "Allow location", "venues-location-denied");
     await pressControl(page, /^Bar Nachtfalter/);
-    await waitForText(page, "Verify ID to meet here");
-    await captureScreen(page, "venue-detail-trial");
+    await captureAfterText(
+        page,
+        "Verify ID to meet here",
+        "venue-detail-trial",
+    );
+});
+
+test("no longer a partner", async () => {
+    const venue = await server.post("/dev/venues", {});
+    const page = await openVenues();
+    await page.getByText(venue.name).waitFor();
+    await server.post(`/dev/venues/${venue.id}/deactivate`);
+    await pressControl(page, /^Café Lindenblatt, /);
+    await captureAfterText(
+        page,
+        "no longer a partner",
+        "venue-detail-inactive",
+    );
 });
 
 test("locked", async () => {

@@ -11,6 +11,15 @@ export function getTimeInMinutes(minutes) {
     ).toISOString();
 }
 
+/** Returns the link in the plan SMS to Anna. */
+export async function getPlanPageUrl(server) {
+    await server.advanceClock(0);
+    const texts = (await server.listMessagesTo(friendPhone)).map(
+        ({ text }) => text,
+    );
+    return /http\S+\/p\/\w+/.exec(texts.join("\n"))[0];
+}
+
 /** Creates Lena and Jonas, connected, a safe venue, and Anna as Lena's trusted friend. */
 export async function createMeetupFixture(server) {
     const { lena, jonas, chatId } = await createChat(server);

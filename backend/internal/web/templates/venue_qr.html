@@ -20,7 +20,7 @@ progress::-moz-progress-bar { background: var(--primary); }
 #connection-notice h2 { font-size: 1.5em; }
 @media (orientation: landscape) and (min-width: 700px) {
   .columns { grid-template-columns: 1fr 1fr; }
-  .code-panel { width: min(100%, 62vh); }
+  .code-panel { width: min(100%, 58vh); }
 }
 </style>
 {{end}}

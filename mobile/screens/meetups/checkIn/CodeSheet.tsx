@@ -19,13 +19,23 @@ export function CodeSheet({
     onClose: () => void;
 }) {
     const { t } = useTranslation();
+    return (
+        <Sheet title={t("meetups.checkIn.typeCode")} onClose={onClose}>
+            <CodeForm flow={flow} />
+        </Sheet>
+    );
+}
+
+/** Holds the digits inside the sheet's portal, which would otherwise pass them to the input one commit late. */
+function CodeForm({ flow }: { flow: CheckInFlow }) {
+    const { t } = useTranslation();
     const [digits, setDigits] = useState("");
     const { error } = flow;
     const errorMessage = isConnectionError(error)
         ? t("meetups.checkIn.offline")
         : getErrorMessage(error, t);
     return (
-        <Sheet title={t("meetups.checkIn.typeCode")} onClose={onClose}>
+        <>
             <TextField
                 InputComponent={SheetTextInput}
                 label={t("meetups.checkIn.codeLabel")}
@@ -45,7 +55,7 @@ export function CodeSheet({
                 isLoading={flow.isSubmitting}
                 onPress={() => flow.submitCode(digits)}
             />
-        </Sheet>
+        </>
     );
 }
 

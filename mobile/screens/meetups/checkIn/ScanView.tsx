@@ -8,8 +8,8 @@ import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { usePermission } from "../usePermission";
 import { CodeSheet } from "./CodeSheet";
-import { useCameraPermission } from "./useCameraPermission";
 import type { CheckInFlow } from "./useCheckIn";
 import { Viewfinder } from "./Viewfinder";
 
@@ -23,7 +23,7 @@ export function ScanView({
     const { t } = useTranslation();
     const { scanner, links, haptics } = useServices();
     const isFocused = useIsFocused();
-    const { permission, requestPermission } = useCameraPermission();
+    const { permission, requestPermission } = usePermission(scanner);
     const [hasCameraFailed, setHasCameraFailed] = useState(false);
     const [isTyping, setIsTyping] = useState(false);
     const { error, meetup } = flow;

@@ -35,6 +35,15 @@ export function WaitingView({
         Math.max(Math.floor((expiresAt - useNow(1000)) / 1000), 0),
         scanWindowSeconds,
     );
+    if (isUpdateFailing && remainingSeconds === 0) {
+        return (
+            <StateView
+                icon="cloud-off"
+                title={t("meetups.checkIn.unknownTitle")}
+                message={t("meetups.checkIn.unknownMessage")}
+            />
+        );
+    }
     return (
         <>
             {isUpdateFailing && (

@@ -1,4 +1,5 @@
 import { useGetVenueQuery } from "@/api/generated";
+import { Banner } from "@/components/Banner/Banner";
 import { ListCard } from "@/components/Card/Card";
 import { Chip, ChipGroup } from "@/components/Chip/Chip";
 import { DateField } from "@/components/DateField/DateField";
@@ -8,6 +9,7 @@ import { Text } from "@/components/Text/Text";
 import { TextField } from "@/components/TextField/TextField";
 import { useNow } from "@/hooks/useNow";
 import { useTranslation } from "@/localization/useTranslation";
+import { isOpenAt } from "@/screens/venues/openingHours";
 import { VenuePicker } from "@/screens/venues/VenuePicker";
 import { spacing } from "@/theme";
 import { useState } from "react";
@@ -72,7 +74,7 @@ export function PlanFields() {
                     />
                 </ChipGroup>
                 {placeKind.value === "venue" ? (
-                    <VenueField />
+                    <VenueField startsAt={startsAt.field.value} />
                 ) : (
                     <PlaceTextField />
                 )}
@@ -81,7 +83,7 @@ export function PlanFields() {
     );
 }
 
-function VenueField() {
+function VenueField({ startsAt }: { startsAt: Date }) {
     const { t } = useTranslation();
     const { field, fieldState } = useController<PlannerValues, "venueId">({
         name: "venueId",
@@ -106,6 +108,13 @@ function VenueField() {
                     onPress={() => setIsPickerOpen(true)}
                 />
             </ListCard>
+            {venue && !isOpenAt(venue.openingHours, startsAt) && (
+                <Banner
+                    tone="warning"
+                    icon="schedule"
+                    message={t("meetups.planner.venueClosed")}
+                />
+            )}
             {fieldState.error && (
                 <Text variant="caption" color="dangerText">
                     {translateFieldError(fieldState.error, t)}
@@ -148,4 +157,4 @@ function PlaceTextField() {
     );
 }
 
-const styles = StyleSheet.create({ place: { gap: spacing.sm } });
+const styles = StyleSheet.create({ place: { gap: spacing.md } });

@@ -29,7 +29,7 @@ export function usePlannerForm({
     initialVenueId,
 }: PlannerOptions) {
     const { generateId } = useServices();
-    const { reachableFriends } = useTrustedFriends();
+    const { reachableFriends, isLoaded } = useTrustedFriends();
     const [newMeetupId] = useState(generateId);
     const [defaultValues] = useState(() =>
         getInitialValues(meetup, initialVenueId, Date.now()),
@@ -43,8 +43,10 @@ export function usePlannerForm({
     });
 
     async function saveValues(values: PlannerValues) {
-        const friendIds = values.friendIds.filter((friendId) =>
-            reachableFriends.some(({ id }) => id === friendId),
+        // Filtering by a list that failed to load would deselect every notified friend.
+        const friendIds = values.friendIds.filter(
+            (friendId) =>
+                !isLoaded || reachableFriends.some(({ id }) => id === friendId),
         );
         const body = {
             plan: buildPlan(values),

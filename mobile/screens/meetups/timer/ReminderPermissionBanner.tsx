@@ -1,19 +1,14 @@
 import { Banner } from "@/components/Banner/Banner";
 import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
-import { useEffect, useState } from "react";
+import { usePermission } from "../usePermission";
 
 /** Asks for the notification permission when it mounts, and warns if the timer's reminder cannot appear. */
 export function ReminderPermissionBanner() {
     const { t } = useTranslation();
-    const { reminders, links } = useServices();
-    const [isDenied, setIsDenied] = useState(false);
-
-    useEffect(() => {
-        void reminders
-            .requestPermission()
-            .then((permission) => setIsDenied(permission !== "granted"));
-    }, [reminders]);
+    const { push, links } = useServices();
+    const { permission } = usePermission(push);
+    const isDenied = permission !== undefined && permission !== "granted";
 
     return (
         isDenied && (

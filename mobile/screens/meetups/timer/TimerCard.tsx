@@ -13,15 +13,19 @@ import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
 import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { NoFriendsBanner } from "./NoFriendsBanner";
 import { TimerErrorBanner } from "./TimerErrorBanner";
+import { formatActionId } from "./timerReminder";
 import { TimerSheet } from "./TimerSheet";
 
 interface TimerCardProps {
     meetupId: string;
     timer: SafetyTimer;
+    /** The reminder's button that the member pressed. The card runs it like its own. */
+    reminderActionId?: string;
+    onReminderActionHandled?: () => void;
 }
 
 export function TimerCard(props: TimerCardProps) {
@@ -32,7 +36,12 @@ export function TimerCard(props: TimerCardProps) {
     );
 }
 
-function ArmedTimerCard({ meetupId, timer }: TimerCardProps) {
+function ArmedTimerCard({
+    meetupId,
+    timer,
+    reminderActionId,
+    onReminderActionHandled,
+}: TimerCardProps) {
     const { t, locale } = useTranslation();
     const { haptics } = useServices();
     const showToast = useToast();
@@ -51,6 +60,25 @@ function ArmedTimerCard({ meetupId, timer }: TimerCardProps) {
     function handleExtend() {
         reset();
         setIsSheetOpen(true);
+    }
+
+    const isExtendRequested =
+        reminderActionId === formatActionId("extend", timer.deadline);
+    const isConfirmRequested =
+        reminderActionId === formatActionId("confirm", timer.deadline);
+    const confirmFromReminder = useEffectEvent(() => {
+        onReminderActionHandled?.();
+        void handleConfirm();
+    });
+    useEffect(() => {
+        if (isConfirmRequested) {
+            confirmFromReminder();
+        }
+    }, [isConfirmRequested]);
+
+    function closeSheet() {
+        onReminderActionHandled?.();
+        setIsSheetOpen(false);
     }
 
     return (
@@ -81,12 +109,12 @@ function ArmedTimerCard({ meetupId, timer }: TimerCardProps) {
                     style={styles.action}
                 />
             </View>
-            {isSheetOpen && (
+            {(isSheetOpen || isExtendRequested) && (
                 <TimerSheet
                     meetupId={meetupId}
                     mode="extend"
                     from={timer.deadline}
-                    onClose={() => setIsSheetOpen(false)}
+                    onClose={closeSheet}
                 />
             )}
         </Card>

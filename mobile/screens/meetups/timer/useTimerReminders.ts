@@ -1,11 +1,10 @@
 import type { Meetup } from "@/api/generated";
-import { formatTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
-import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
+import { selectIsForeground } from "@/store/deviceSelectors";
+import { useAppSelector } from "@/store/hooks";
 import { useEffect, useRef } from "react";
-
-const reminderLeadMs = minutesToMilliseconds(15);
+import { buildTimerReminder } from "./timerReminder";
 
 /**
  * Keeps one local reminder per armed timer. It has no effect cleanup, because Android can
@@ -14,6 +13,7 @@ const reminderLeadMs = minutesToMilliseconds(15);
 export function useTimerReminders(meetups: Meetup[]): void {
     const { t } = useTranslation();
     const { reminders } = useServices();
+    const isForeground = useAppSelector(selectIsForeground);
     const scheduledDeadlines = useRef(new Map<string, string>());
 
     useEffect(() => {
@@ -35,17 +35,9 @@ export function useTimerReminders(meetups: Meetup[]): void {
             if (previousDeadlines.has(id)) {
                 await reminders.cancelReminder(id);
             }
-            const dueAt = deadline ? Date.parse(deadline) - reminderLeadMs : 0;
-            if (deadline && dueAt > Date.now()) {
-                const body = t("meetups.timer.reminderBody", {
-                    time: formatTime(deadline),
-                });
-                await reminders.scheduleReminder({
-                    id,
-                    dueAt,
-                    title: t("meetups.timer.reminderTitle"),
-                    body,
-                });
+            const reminder = deadline && buildTimerReminder(id, deadline, t);
+            if (reminder) {
+                await reminders.scheduleReminder(reminder);
             }
         }
 
@@ -53,7 +45,10 @@ export function useTimerReminders(meetups: Meetup[]): void {
             ...previousDeadlines.keys(),
             ...deadlines.keys(),
         ])) {
-            void updateReminder(id);
+            // iOS can refuse a reminder without the permission. The return from the settings app retries it.
+            updateReminder(id).catch(() =>
+                scheduledDeadlines.current.delete(id),
+            );
         }
-    }, [meetups, reminders, t]);
+    }, [meetups, reminders, t, isForeground]);
 }
