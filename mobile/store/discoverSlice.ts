@@ -1,3 +1,4 @@
+import { getErrorCode } from "@/api/errors";
 import { api, type DiscoverCard } from "@/api/generated";
 import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import type { RootState } from "./createStore";
@@ -7,7 +8,7 @@ import { accountDataCleared } from "./sessionActions";
 
 interface DeckState {
     /** Members who may still be in a cached page but must not be shown. */
-    dismissals: Record<string, "decided" | "blocked">;
+    dismissals: Record<string, "decided" | "blocked" | "unavailable">;
     /** The card of the latest decision, if that was a stored pass. */
     undoableCard?: DiscoverCard;
     /** Shown first after an undo or a failed decision, whether or not a cached page holds it. */
@@ -80,6 +81,15 @@ const discoverSlice = createSlice({
                 api.endpoints.unblockMember.matchFulfilled,
                 ({ deck }, { meta }) => {
                     delete deck.dismissals[meta.arg.originalArgs.id];
+                },
+            )
+            .addMatcher(
+                api.endpoints.getMember.matchRejected,
+                ({ deck }, { payload, meta }) => {
+                    if (getErrorCode(payload) === "not_found") {
+                        deck.dismissals[meta.arg.originalArgs.id] ??=
+                            "unavailable";
+                    }
                 },
             )
             .addMatcher(isFilterChange, ({ deck }) => {

@@ -159,6 +159,11 @@ export const selectQueuedChanges = (state: RootState) =>
 export const selectQueuedText = (state: RootState) =>
     selectQueuedChanges(state).find(({ kind }) => kind === "text");
 
+export const selectIsUploadQueued = (state: RootState) =>
+    selectQueuedChanges(state).some(
+        ({ kind, refusalCode }) => kind === "upload" && !refusalCode,
+    );
+
 export const selectNextChange = (state: RootState) =>
     selectQueuedChanges(state).find(({ refusalCode }) => !refusalCode);
 

@@ -21,6 +21,7 @@ import {
 const maxPhotoCount = 6;
 
 const uploadTimeoutMs = 120_000;
+const uploadCacheKey = "photoUpload";
 const untracked = { track: false };
 
 const syncApi = baseApi.injectEndpoints({
@@ -52,6 +53,7 @@ export const saveProfileText =
         dispatch(profileChangeQueued({ kind: "text", id: generateId(), text }));
     };
 
+/** Aborts a running upload, which could otherwise keep the profile visible for `uploadTimeoutMs`. The upload stays queued. */
 export const saveVisibility =
     (visibility: ProfileVisibility): AppThunk =>
     (dispatch, _getState, { generateId }) => {
@@ -62,6 +64,12 @@ export const saveVisibility =
                 visibility,
             }),
         );
+        dispatch(
+            syncApi.util.getRunningMutationThunk(
+                "uploadPhotoForm",
+                uploadCacheKey,
+            ),
+        )?.abort();
     };
 
 /** Lets the member fill her free photo slots. Returns how many of her choices could not be read. */
@@ -131,11 +139,12 @@ export const syncProfile =
             if (!isSameAccount()) {
                 return;
             }
-            if (!outcome) {
+            if (outcome) {
+                dispatch(outcome);
+            } else if (selectNextChange(getState())?.id === change.id) {
                 dispatch(profileSyncStatusChanged("waiting"));
                 return;
             }
-            dispatch(outcome);
         }
         dispatch(profileSyncStatusChanged("idle"));
     };
@@ -218,7 +227,7 @@ const sendChange =
                     dispatch(
                         syncApi.endpoints.uploadPhotoForm.initiate(
                             { id: change.id, photo },
-                            untracked,
+                            { ...untracked, fixedCacheKey: uploadCacheKey },
                         ),
                     )
                 );

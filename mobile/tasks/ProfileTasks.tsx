@@ -1,4 +1,4 @@
-import { useGetOwnProfileQuery } from "@/api/generated";
+import { api, useGetOwnProfileQuery } from "@/api/generated";
 import { useServerEvent } from "@/hooks/useServerEvent";
 import { useServices } from "@/services/ServicesContext";
 import { selectAccountStage } from "@/store/accountSlice";
@@ -12,10 +12,13 @@ const retryIntervalMs = 15_000;
 
 /** Keeps the stored profile current and sends the queued changes. */
 export function ProfileTasks() {
+    const dispatch = useAppDispatch();
     const stage = useAppSelector(selectAccountStage);
     const isEnabled = stage === "profileSetup" || stage === "active";
-    const { refetch } = useGetOwnProfileQuery(undefined, { skip: !isEnabled });
-    useServerEvent("account", () => isEnabled && refetch());
+    useGetOwnProfileQuery(undefined, { skip: !isEnabled });
+    useServerEvent("account", () =>
+        dispatch(api.util.invalidateTags(["Profile"])),
+    );
     useProfileSync(isEnabled);
     usePhotoFileCleanup();
     return null;

@@ -5,7 +5,11 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+
+	"isara/backend/dev/seed"
 	"isara/backend/dev/testserver"
+	"isara/backend/internal/api"
 )
 
 const day = 24 * time.Hour
@@ -29,6 +33,20 @@ func TestSignOutEverywhereRevokesOtherSessions(t *testing.T) {
 	phone.Delete("/auth/sessions").RequireSuccess()
 
 	tablet.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestSignOutPublishesAccountEvent(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
+	for _, path := range []string{"/auth/session", "/auth/sessions"} {
+		member := server.CreateUser(seed.UserOptions{})
+		events := server.Hub.Subscribe(member.ID)
+
+		member.Delete(path).RequireSuccess()
+
+		assert.Equal(t, api.Event{Type: api.EventTypeAccount, ResourceID: member.ID}, <-events, path)
+	}
 }
 
 func TestSessionExpiresNinetyDaysAfterLastUse(t *testing.T) {

@@ -60,6 +60,16 @@ func TestEmailIgnoresCaseAndSurroundingSpaces(t *testing.T) {
 	assert.Equal(t, existing.ID, me.ID)
 }
 
+func TestPastedEmailIgnoresInvisibleCharactersAndDecomposedUmlauts(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	existing := server.CreateUser(seed.UserOptions{Email: "anna@müller.example"})
+
+	me := testserver.Decode[api.Me](signIn(server, "\u202aanna@mu\u0308ller.example\u202c \u200b").Get("/me"))
+
+	assert.Equal(t, existing.ID, me.ID)
+}
+
 func TestMalformedEmailIsRefused(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

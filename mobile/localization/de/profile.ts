@@ -2,8 +2,6 @@ import type * as en from "../en/profile";
 
 export const profile: typeof en.profile = {
     setup: {
-        progress: "Schritt %{step} von %{stepCount}",
-        settings: "Einstellungen",
         skip: "Erst mal überspringen",
         finish: "Zur Prüfung senden",
         waiting:
@@ -42,13 +40,9 @@ export const profile: typeof en.profile = {
             "Deine Änderungen sind auf diesem Handy gespeichert. Wir senden sie, sobald du wieder online bist.",
         reviewTitle: "Zur Prüfung senden?",
         reviewMessage:
-            "Wir prüfen jede Änderung an Name, Text oder Interessen. Bis dahin erscheinst du nicht unter Entdecken, und deine Verbindungen sehen nur deinen bisherigen Namen. Deine Chats bleiben offen.",
+            "Wir prüfen jede Änderung an Name, Text oder Interessen. Bis dahin erscheinst du nicht unter Entdecken, und deine Kontakte sehen nur deinen bisherigen Namen. Deine Chats bleiben offen.",
         reviewConfirm: "Speichern und senden",
         keepEditing: "Weiter bearbeiten",
-        discardTitle: "Änderungen verwerfen?",
-        discardMessage:
-            "Deine Änderungen an Name, Text und Interessen sind noch nicht gespeichert.",
-        discardConfirm: "Änderungen verwerfen",
     },
     status: {
         live: {
@@ -57,7 +51,7 @@ export const profile: typeof en.profile = {
                 "Verifizierte Mitglieder in der Nähe finden dich unter Entdecken.",
         },
         connections: {
-            title: "Nur Verbindungen sehen dich",
+            title: "Nur deine Kontakte sehen dich",
             message: "Du erscheinst nicht unter Entdecken.",
         },
         hidden: {
@@ -83,7 +77,13 @@ export const profile: typeof en.profile = {
             message:
                 "Dein Profil ist freigegeben. Bestätige deinen Ausweis, um sichtbar zu werden.",
         },
+        needsLocation: {
+            title: "Nur noch ein Schritt",
+            message:
+                "Andere finden dich, sobald du deine Gegend festgelegt hast.",
+        },
         verify: "Ausweis prüfen",
+        chooseLocation: "Festlegen",
     },
     rejection: {
         reason: "Grund: %{reason}",
@@ -171,7 +171,7 @@ export const profile: typeof en.profile = {
                 "Wer nicht verifiziert ist, sieht nur ein unscharfes Foto, dein Alter und deine Interessen.",
         },
         connections: {
-            title: "Nur Verbindungen",
+            title: "Nur meine Isara-Kontakte",
             description:
                 "Du erscheinst nicht unter Entdecken und bekommst keine neuen Likes.",
         },

@@ -1,7 +1,5 @@
 export const profile = {
     setup: {
-        progress: "Step %{step} of %{stepCount}",
-        settings: "Settings",
         skip: "Skip for now",
         finish: "Send for review",
         waiting:
@@ -43,10 +41,6 @@ export const profile = {
             "We check every change to your name, bio or interests. Until then you won't appear in Discover, and your connections see only your previous name. Your chats stay open.",
         reviewConfirm: "Save and send for review",
         keepEditing: "Keep editing",
-        discardTitle: "Discard your changes?",
-        discardMessage:
-            "Your changes to name, bio and interests haven't been saved.",
-        discardConfirm: "Discard changes",
     },
     status: {
         live: {
@@ -78,7 +72,12 @@ export const profile = {
             title: "Nobody can see you yet",
             message: "Your profile is approved. Verify your ID to go live.",
         },
+        needsLocation: {
+            title: "One step left",
+            message: "Others can find you once Discover knows your area.",
+        },
         verify: "Verify ID",
+        chooseLocation: "Set area",
     },
     rejection: {
         reason: "Reason: %{reason}",

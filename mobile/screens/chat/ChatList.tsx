@@ -1,6 +1,7 @@
 import { chatPagesApi } from "@/api/chatPages";
 import type { ChatSummary } from "@/api/generated";
 import { Button } from "@/components/Button/Button";
+import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { NotificationPrompt } from "@/components/NotificationPrompt/NotificationPrompt";
 import { PagedList } from "@/components/PagedList/PagedList";
 import { CoupleIllustration } from "@/components/Portrait/CoupleIllustration";
@@ -33,9 +34,14 @@ export function ChatList() {
     const newChats = chats.filter((chat) => !isStarted(chat));
     const startedChats = chats.filter(isStarted);
     const hasOnlyNewChats = newChats.length > 0 && startedChats.length === 0;
+    // A failed refresh is shown above the rows, since their previews and unread counts may be outdated.
+    const hasRefreshError =
+        query.error !== undefined &&
+        chats.length > 0 &&
+        !query.isFetchNextPageError;
     return (
         <PagedList<StartedChat | typeof hintRow>
-            query={query}
+            query={hasRefreshError ? { ...query, error: undefined } : query}
             items={hasOnlyNewChats ? [hintRow] : startedChats}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) =>
@@ -49,7 +55,14 @@ export function ChatList() {
             emptyState={<NoConnections />}
             ListHeaderComponent={
                 <View style={styles.header}>
-                    <NotificationPrompt message={t("chat.push.prompt")} />
+                    {hasRefreshError ? (
+                        <ErrorBanner
+                            error={query.error}
+                            onRetry={query.refetch}
+                        />
+                    ) : (
+                        <NotificationPrompt message={t("chat.push.prompt")} />
+                    )}
                     {newChats.length > 0 && (
                         <NewConnections
                             chats={newChats}

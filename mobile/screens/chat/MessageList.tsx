@@ -14,6 +14,7 @@ import { DeliveryNote, MessageRow, TimeSeparator } from "./MessageRows";
 import { buildThreadRows, type ThreadRow } from "./threadRows";
 import { useEarlierMessages } from "./useEarlierMessages";
 import { useMeetupsSequence } from "./useMeetupsSequence";
+import { useMessageAnnouncement } from "./useMessageAnnouncement";
 
 /** Within this distance of the end, in points, the list follows new messages. */
 const followDistance = 160;
@@ -38,6 +39,7 @@ export function MessageList({ chatId, partner, messages }: MessageListProps) {
     const outbox = useAppSelector((state) => selectChatOutbox(state, chatId));
     const history = useEarlierMessages(chatId, messages[0]?.sequence ?? 1);
     const meetupsSequence = useMeetupsSequence(messages.at(-1)?.sequence ?? 0);
+    useMessageAnnouncement(partner);
     const rows = useMemo(
         () =>
             buildThreadRows({

@@ -1,34 +1,13 @@
 import { Banner } from "@/components/Banner/Banner";
 import { useTranslation } from "@/localization/useTranslation";
-import type { RootState } from "@/store/createStore";
-import { useAppSelector } from "@/store/hooks";
+import { useProfileStatus } from "@/screens/profile/useProfileStatus";
 import { useNavigation } from "@react-navigation/native";
 
-/** A profile appears only with approved text and one approved photo. */
-function selectReviewState(
-    state: RootState,
-): "pending" | "rejected" | undefined {
-    const profile = state.profile.savedProfile;
-    if (!profile) {
-        return undefined;
-    }
-    const photoStatuses = profile.photos.map((photo) => photo.reviewStatus);
-    const hasApprovedPhoto = photoStatuses.includes("approved");
-    const areAllPhotosRejected =
-        photoStatuses.length > 0 &&
-        photoStatuses.every((status) => status === "rejected");
-    if (profile.reviewStatus === "rejected" || areAllPhotosRejected) {
-        return "rejected";
-    }
-    return profile.reviewStatus === "pending" || !hasApprovedPhoto
-        ? "pending"
-        : undefined;
-}
-
+/** Says why others cannot see the member, unless that is her own choice or the trial. */
 export function ProfileReviewBanner() {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    switch (useAppSelector(selectReviewState)) {
+    switch (useProfileStatus()) {
         case "pending":
             return (
                 <Banner
@@ -37,6 +16,7 @@ export function ProfileReviewBanner() {
                 />
             );
         case "rejected":
+        case "needsPhoto":
             return (
                 <Banner
                     tone="warning"
@@ -44,6 +24,18 @@ export function ProfileReviewBanner() {
                     action={{
                         label: t("companion.home.editProfile"),
                         onPress: () => navigation.navigate("ProfileEdit"),
+                    }}
+                />
+            );
+        case "needsLocation":
+            return (
+                <Banner
+                    icon="near-me"
+                    message={t("profile.status.needsLocation.message")}
+                    action={{
+                        label: t("profile.status.chooseLocation"),
+                        onPress: () =>
+                            navigation.navigate("Tabs", { screen: "Discover" }),
                     }}
                 />
             );

@@ -5,8 +5,11 @@ import { useTranslation } from "@/localization/useTranslation";
 import { selectDeck } from "@/store/discoverSlice";
 import { useAppSelector } from "@/store/hooks";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useDecisions } from "./useDecisions";
+
+/** Below this width, in points at the default text size, a city's name leaves no room for the Filters label. */
+const cityAndLabelMinWidth = 375;
 
 interface DiscoverToolbarProps {
     settings: DiscoverSettings;
@@ -21,6 +24,9 @@ export function DiscoverToolbar({
     const navigation = useNavigation();
     const { sendUndo } = useDecisions();
     const { undoableCard } = useAppSelector(selectDeck);
+    const { width, fontScale } = useWindowDimensions();
+    const FiltersButton =
+        city && width / fontScale < cityAndLabelMinWidth ? IconButton : Chip;
     return (
         <View style={styles.toolbar}>
             <View style={styles.chips}>
@@ -37,7 +43,7 @@ export function DiscoverToolbar({
                         }
                         onPress={onChangeDistance}
                     />
-                    <Chip
+                    <FiltersButton
                         icon={preferences ? "filter-alt" : "tune"}
                         label={t("discover.filters")}
                         onPress={() => navigation.navigate("DiscoverFilters")}

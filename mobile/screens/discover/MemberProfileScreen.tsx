@@ -30,7 +30,11 @@ export function MemberProfileScreen({
     const { sendDecision } = useDecisions();
     const query = useGetMemberQuery({ id: userId });
     const dismissal = useAppSelector(selectDeck).dismissals[userId];
-    const isFinished = card ? dismissal !== undefined : dismissal === "blocked";
+    const isFinished =
+        dismissal === "blocked" ||
+        (card !== undefined && dismissal === "decided");
+    const profile = query.currentData ?? card?.profile;
+    const member = { id: userId, name: profile?.displayName };
     const header = <Header hasBackButton hasEmergencyButton />;
 
     useEffect(() => {
@@ -52,6 +56,7 @@ export function MemberProfileScreen({
                         label={t("discover.goBack")}
                         onPress={navigation.goBack}
                     />
+                    <ReportAndBlockButtons member={member} />
                 </StateView>
             </Page>
         );
@@ -60,22 +65,25 @@ export function MemberProfileScreen({
         <Page
             header={header}
             footer={
-                card && (
-                    <DecisionButtons
-                        onDecide={(decision) =>
-                            !isFinished && sendDecision(card, decision)
-                        }
-                    />
-                )
+                <View>
+                    {card && (
+                        <DecisionButtons
+                            onDecide={(decision) =>
+                                !isFinished && sendDecision(card, decision)
+                            }
+                        />
+                    )}
+                    <ReportAndBlockButtons member={member} />
+                </View>
             }
         >
             <QueryView
-                query={{ ...query, data: query.currentData ?? card?.profile }}
+                query={{ ...query, data: profile }}
                 skeletonHeights={[400, 60, 100]}
             >
-                {(profile) => (
+                {(loadedProfile) => (
                     <ProfileDetails
-                        profile={profile}
+                        profile={loadedProfile}
                         distanceBandKm={card?.distanceBandKm}
                     />
                 )}
@@ -91,7 +99,7 @@ interface ProfileDetailsProps {
 
 function ProfileDetails({ profile, distanceBandKm }: ProfileDetailsProps) {
     const { t } = useTranslation();
-    const { id, displayName, age, bio, interests, photoUrls } = profile;
+    const { displayName, age, bio, interests, photoUrls } = profile;
     return (
         <>
             <View style={styles.photos}>
@@ -117,7 +125,6 @@ function ProfileDetails({ profile, distanceBandKm }: ProfileDetailsProps) {
                     <InterestBadges interests={interests} />
                 </Section>
             )}
-            <ReportAndBlockButtons member={{ id, name: displayName }} />
         </>
     );
 }

@@ -1,11 +1,11 @@
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
 import { Text } from "@/components/Text/Text";
-import { useTranslation } from "@/localization/useTranslation";
-import { createThemedStyles, radii, spacing } from "@/theme";
+import { spacing } from "@/theme";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SettingsButton } from "../settings/SettingsButton";
+import { StepProgress } from "./StepProgress";
 
 const steps = ["email", "code", "dateOfBirth", "disclaimer"] as const;
 
@@ -25,30 +25,13 @@ export function QuestionPage({
     children,
     footer,
 }: QuestionPageProps) {
-    const { t } = useTranslation();
-    const styles = useStyles();
-    const stepIndex = steps.indexOf(step);
     const isFirstSignedInStep = step === "dateOfBirth";
     const progress = (
-        <View
-            accessible
-            role="progressbar"
-            aria-label={t("account.step", {
-                stepNumber: stepIndex + 1,
-                stepCount: steps.length,
-            })}
+        <StepProgress
+            stepIndex={steps.indexOf(step)}
+            stepCount={steps.length}
             style={styles.progress}
-        >
-            {steps.map((name, index) => (
-                <View
-                    key={name}
-                    style={[
-                        styles.segment,
-                        index <= stepIndex && styles.completedSegment,
-                    ]}
-                />
-            ))}
-        </View>
+        />
     );
     return (
         <Page
@@ -70,14 +53,7 @@ export function QuestionPage({
     );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-    progress: { flex: 1, flexDirection: "row", gap: 6 },
-    segment: {
-        flex: 1,
-        height: 4,
-        borderRadius: radii.pill,
-        backgroundColor: colors.divider,
-    },
-    completedSegment: { backgroundColor: colors.primary },
+const styles = StyleSheet.create({
+    progress: { flex: 1 },
     heading: { gap: spacing.sm, marginVertical: spacing.sm },
-}));
+});

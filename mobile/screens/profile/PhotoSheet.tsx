@@ -28,6 +28,7 @@ export function PhotoSheet({ photo, photos, onClose }: PhotoSheetProps) {
     const dispatch = useAppDispatch();
     const [isConfirming, setIsConfirming] = useState(false);
     const index = photos.indexOf(photo);
+    const isMovable = !describePhotoProblem(t, photo);
 
     function moveToIndex(targetIndex: number) {
         dispatch(movePhoto(photo.id, targetIndex));
@@ -69,21 +70,21 @@ export function PhotoSheet({ photo, photos, onClose }: PhotoSheetProps) {
         >
             <PhotoStatus photo={photo} />
             <ListCard>
-                {index > 0 && (
+                {isMovable && index > 0 && (
                     <ListRow
                         icon="star"
                         title={t("profile.photos.makeMain")}
                         onPress={() => moveToIndex(0)}
                     />
                 )}
-                {index > 1 && (
+                {isMovable && index > 1 && (
                     <ListRow
                         icon="arrow-back"
                         title={t("profile.photos.moveEarlier")}
                         onPress={() => moveToIndex(index - 1)}
                     />
                 )}
-                {index < photos.length - 1 && (
+                {isMovable && index < photos.length - 1 && (
                     <ListRow
                         icon="arrow-forward"
                         title={t("profile.photos.moveLater")}

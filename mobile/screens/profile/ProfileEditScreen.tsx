@@ -2,6 +2,7 @@ import { useGetOwnProfileQuery } from "@/api/generated";
 import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
 import { ConfirmSheet } from "@/components/ConfirmSheet/ConfirmSheet";
+import { DiscardGuard } from "@/components/DiscardGuard/DiscardGuard";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
 import { QueryView } from "@/components/QueryView/QueryView";
@@ -30,6 +31,7 @@ export function ProfileEditScreen() {
     const isSyncWaiting = useAppSelector(selectIsSyncWaiting);
     const refusalCode = useAppSelector(selectQueuedText)?.refusalCode;
     const form = useProfileEditForm();
+    const { unconfirmedText } = form;
     return (
         <Page
             header={<Header title={t("profile.edit.title")} hasBackButton />}
@@ -85,17 +87,17 @@ export function ProfileEditScreen() {
                     </>
                 )}
             </QueryView>
-            {form.questionKind && (
+            {unconfirmedText && (
                 <ConfirmSheet
-                    title={t(`profile.edit.${form.questionKind}Title`)}
-                    message={t(`profile.edit.${form.questionKind}Message`)}
-                    confirmLabel={t(`profile.edit.${form.questionKind}Confirm`)}
+                    title={t("profile.edit.reviewTitle")}
+                    message={t("profile.edit.reviewMessage")}
+                    confirmLabel={t("profile.edit.reviewConfirm")}
                     cancelLabel={t("profile.edit.keepEditing")}
-                    isDestructive={form.questionKind === "discard"}
-                    onConfirm={form.confirmQuestion}
-                    onClose={form.closeQuestion}
+                    onConfirm={() => form.saveText(unconfirmedText)}
+                    onClose={form.cancelSave}
                 />
             )}
+            <DiscardGuard isEnabled={form.hasChanges} />
         </Page>
     );
 }

@@ -7,6 +7,8 @@ import { StateView } from "@/components/StateView/StateView";
 import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
+import { StepProgress } from "@/screens/onboarding/StepProgress";
+import { SettingsButton } from "@/screens/settings/SettingsButton";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import {
     selectIsSyncWaiting,
@@ -16,14 +18,12 @@ import {
 } from "@/store/profileSlice";
 import { syncProfile } from "@/store/profileThunks";
 import { spacing } from "@/theme";
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { InterestPicker } from "./InterestPicker";
 import { PhotoGrid } from "./PhotoGrid";
 import { describeRefusal } from "./photoState";
 import { BioField, NameField } from "./ProfileFields";
-import { SetupProgress } from "./SetupProgress";
-import { useProfileSetup } from "./useProfileSetup";
+import { setupSteps, useProfileSetup } from "./useProfileSetup";
 import { VisibilityOptions } from "./VisibilityOptions";
 
 export function ProfileSetupScreen() {
@@ -98,7 +98,11 @@ export function ProfileSetupScreen() {
                 </>
             }
         >
-            <SetupProgress stepIndex={stepIndex} />
+            <StepProgress
+                stepIndex={stepIndex}
+                stepCount={setupSteps.length}
+                style={{ marginBottom: spacing.xs }}
+            />
             <View style={{ gap: spacing.sm }}>
                 <Text variant="title">{title}</Text>
                 <Text color="textMuted">
@@ -137,7 +141,6 @@ export function ProfileSetupScreen() {
 
 function SetupHeader({ onBack }: { onBack?: () => void }) {
     const { t } = useTranslation();
-    const navigation = useNavigation();
     return (
         <Header
             leading={
@@ -151,14 +154,7 @@ function SetupHeader({ onBack }: { onBack?: () => void }) {
                     </View>
                 )
             }
-            trailing={
-                <IconButton
-                    icon="settings"
-                    color="textMuted"
-                    label={t("profile.setup.settings")}
-                    onPress={() => navigation.navigate("Settings")}
-                />
-            }
+            trailing={<SettingsButton />}
             hasEmergencyButton
         />
     );

@@ -1,10 +1,8 @@
-import type { OwnProfile } from "@/api/generated";
 import { Button } from "@/components/Button/Button";
 import { Card } from "@/components/Card/Card";
 import type { IconName } from "@/components/Icon/Icon";
 import { IconTile } from "@/components/IconTile/IconTile";
 import { Text } from "@/components/Text/Text";
-import { useIsVerified } from "@/hooks/useIsVerified";
 import { useTranslation } from "@/localization/useTranslation";
 import { formatReason } from "@/screens/moderation/reasons";
 import { useAppSelector } from "@/store/hooks";
@@ -12,8 +10,8 @@ import { selectSavedProfile } from "@/store/profileSlice";
 import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { isApproved } from "./photoState";
 import { RejectionNote } from "./RejectionNote";
+import { type ProfileStatus, useProfileStatus } from "./useProfileStatus";
 
 const statusIcons = {
     rejected: "error-outline",
@@ -22,36 +20,19 @@ const statusIcons = {
     unverified: "badge",
     hidden: "visibility-off",
     connections: "people",
+    needsLocation: "near-me",
     live: "verified",
-} satisfies Record<string, IconName>;
-
-/** Returns the first thing that keeps the profile out of Discover, or "live". */
-function getProfileStatus(
-    { reviewStatus, photos, visibility }: OwnProfile,
-    isVerified: boolean,
-): keyof typeof statusIcons {
-    if (reviewStatus !== "approved") {
-        return reviewStatus ?? "pending";
-    }
-    if (!photos.some(isApproved)) {
-        return "needsPhoto";
-    }
-    if (!isVerified) {
-        return "unverified";
-    }
-    return visibility === "verified" ? "live" : visibility;
-}
+} satisfies Record<ProfileStatus, IconName>;
 
 /** Says who sees the profile now. It ignores queued changes, which the server does not yet apply. */
 export function ProfileStatusCard() {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const profile = useAppSelector(selectSavedProfile);
-    const isVerified = useIsVerified();
-    if (!profile) {
+    const status = useProfileStatus();
+    if (!profile || !status) {
         return null;
     }
-    const status = getProfileStatus(profile, isVerified);
     return (
         <Card>
             <View style={styles.row}>
@@ -82,6 +63,19 @@ export function ProfileStatusCard() {
                     isCompact
                     label={t("profile.status.verify")}
                     onPress={() => navigation.navigate("Verification")}
+                />
+            )}
+            {status === "needsLocation" && (
+                <Button
+                    isCompact
+                    label={t("profile.status.chooseLocation")}
+                    onPress={() =>
+                        navigation.navigate(
+                            "Tabs",
+                            { screen: "Discover" },
+                            { pop: true },
+                        )
+                    }
                 />
             )}
         </Card>

@@ -4,11 +4,6 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import type { ProfileText } from "@/store/profileChanges";
 import { selectEditedProfile } from "@/store/profileSlice";
 import { saveProfileText } from "@/store/profileThunks";
-import {
-    type NavigationAction,
-    useNavigation,
-    usePreventRemove,
-} from "@react-navigation/native";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import {
@@ -17,18 +12,13 @@ import {
     pickProfileText,
 } from "./profileForm";
 
-type Question =
-    | { kind: "review"; text: ProfileText }
-    | { kind: "discard"; action: NavigationAction };
-
-/** Asks before saving returns the profile to review, and before leaving discards typed text. */
+/** Asks before saving returns an approved profile to review. */
 export function useProfileEditForm() {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
-    const navigation = useNavigation();
     const showToast = useToast();
     const profile = useAppSelector(selectEditedProfile);
-    const [question, setQuestion] = useState<Question>();
+    const [unconfirmedText, setUnconfirmedText] = useState<ProfileText>();
     const { control, handleSubmit, reset } = useForm({
         values: pickProfileText(profile),
         // A refresh from the server must not replace what the member is typing.
@@ -40,23 +30,12 @@ export function useProfileEditForm() {
         name: ["displayName", "bio", "interests"],
     });
     const hasChanges = !hasSameText({ displayName, bio, interests }, profile);
-    usePreventRemove(hasChanges, ({ data }) =>
-        setQuestion({ kind: "discard", action: data.action }),
-    );
 
     function saveText(text: ProfileText) {
+        setUnconfirmedText(undefined);
         dispatch(saveProfileText(text));
         reset(text, { keepDirtyValues: false });
         showToast(t("profile.edit.saved"));
-    }
-
-    function confirmQuestion() {
-        setQuestion(undefined);
-        if (question?.kind === "review") {
-            saveText(question.text);
-        } else if (question) {
-            navigation.dispatch(question.action);
-        }
     }
 
     return {
@@ -64,11 +43,11 @@ export function useProfileEditForm() {
         hasChanges,
         submitForm: handleSubmit((text) =>
             profile.reviewStatus === "approved"
-                ? setQuestion({ kind: "review", text })
+                ? setUnconfirmedText(text)
                 : saveText(text),
         ),
-        questionKind: question?.kind,
-        confirmQuestion,
-        closeQuestion: () => setQuestion(undefined),
+        unconfirmedText,
+        saveText,
+        cancelSave: () => setUnconfirmedText(undefined),
     };
 }

@@ -57,11 +57,13 @@ function preparePicker(uris: string[], size = { width: 800, height: 1000 }) {
 beforeEach(() => {
     mockFileUris.clear();
     mockResize.mockReset().mockReturnThis();
-    mockSave.mockReset().mockResolvedValue({ uri: "cache/converted.jpg" });
+    mockSave
+        .mockReset()
+        .mockResolvedValue({ uri: "file:///cache/converted.jpg" });
 });
 
 test("a HEIC photo is replaced by a JPEG in the documents directory", async () => {
-    preparePicker(["cache/original.heic"]);
+    preparePicker(["file:///cache/original.heic"]);
 
     expect(await nativePhotos.pickPhotos(6)).toEqual({
         fileNames: ["converted.jpg"],
@@ -80,7 +82,7 @@ test.each([
     [{ width: 8000, height: 6000 }, [[{ width: 1600 }]]],
     [{ width: 1600, height: 900 }, []],
 ])("a photo of %j is shrunk only past 1600 px", async (size, expectedCalls) => {
-    preparePicker(["cache/original.jpg"], size);
+    preparePicker(["file:///cache/original.jpg"], size);
 
     await nativePhotos.pickPhotos(6);
 
@@ -88,7 +90,7 @@ test.each([
 });
 
 test("an unreadable photo does not discard the others", async () => {
-    preparePicker(["cache/damaged.jpg", "cache/original.jpg"]);
+    preparePicker(["file:///cache/damaged.jpg", "file:///cache/original.jpg"]);
     mockRender.mockRejectedValueOnce(new Error("cannot decode"));
 
     expect(await nativePhotos.pickPhotos(6)).toEqual({
@@ -107,4 +109,12 @@ test("cancelling the picker returns no photo", async () => {
         fileNames: [],
         unreadableCount: 0,
     });
+});
+
+test("an original that the picker did not copy is not deleted", async () => {
+    preparePicker(["content://documents/original"]);
+
+    await nativePhotos.pickPhotos(6);
+
+    expect(mockFileUris).toContain("content://documents/original");
 });

@@ -50,7 +50,10 @@ async function storeAsJpeg(uri: string): Promise<string> {
         image?.release();
         context.release();
         // The picker's copy in the app's cache still holds the position.
-        deleteIfPresent(new File(uri));
+        // For an unknown media type, Android returns the original's content:// URI instead of a copy.
+        if (uri.startsWith("file://")) {
+            deleteIfPresent(new File(uri));
+        }
     }
 }
 

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { pressControl, relaunchApp, server, typeText } from "../support/app";
 import { createChat } from "../support/chat";
 import {
@@ -35,6 +36,19 @@ test("a message arrives through the socket while every request hangs", async () 
     await chat.sendMessage(chat.jonas, "Coffee first?");
 
     await waitFor(() => expect(listShownTexts()).toEqual(["Coffee first?"]));
+});
+
+test("a screen reader announces a message that arrives in the open chat", async () => {
+    const chat = await createChat(server);
+    await launchIntoChat(chat.lena);
+
+    await chat.sendMessage(chat.jonas, "See you soon");
+
+    await waitFor(() =>
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+            "Jonas: See you soon",
+        ),
+    );
 });
 
 test("reconnecting catches up on more than one page of missed messages, in order", async () => {

@@ -179,3 +179,16 @@ test("blocking from the full profile returns to the next card", async () => {
 
     expect(await screen.findByText("Kim, 30")).toBeOnTheScreen();
 });
+
+test("a member whose profile has become unavailable leaves the deck", async () => {
+    const jonas = await createMemberAt("Jonas", 3);
+    await createMemberAt("Kim", 6);
+    await openDiscover();
+    await screen.findByText("Jonas, 30");
+    await jonas.put("/me/profile/visibility", { visibility: "hidden" });
+
+    await pressControl(/Jonas, 30.*Open profile/);
+    await pressControl("Go back");
+
+    expect(await screen.findByText("Kim, 30")).toBeOnTheScreen();
+});

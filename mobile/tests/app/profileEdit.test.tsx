@@ -7,6 +7,22 @@ import {
     listPhotoIds,
 } from "../support/profileScreen";
 
+/** Resolves when the next upload starts. That request ends only by an abort. */
+function stallNextUpload() {
+    return new Promise((resolve) => {
+        network.interceptor = (request, send) => {
+            if (!request.url.endsWith("/photos")) {
+                return send();
+            }
+            network.interceptor = undefined;
+            resolve();
+            return new Promise((_resolve, reject) =>
+                request.signal.addEventListener("abort", reject),
+            );
+        };
+    });
+}
+
 test("an edit is saved only after the warning that it returns to review", async () => {
     const user = await server.createUser();
     await launchIntoProfile(user);
@@ -93,6 +109,19 @@ test("an upload whose response was lost is stored once", async () => {
     expect(await listPhotoIds(user)).toHaveLength(2);
 });
 
+test("hiding the profile overtakes a stalled upload, which is then sent", async () => {
+    const user = await server.createUser();
+    await launchIntoProfile(user);
+    const stalledUpload = stallNextUpload();
+    await pressControl("Add photo");
+    await stalledUpload;
+
+    await pressControl(/^Hidden/, "radio");
+
+    await screen.findByText("Your profile is hidden");
+    expect(await findPhoto("Photo 2 of 2, In review")).toBeOnTheScreen();
+});
+
 test("a refused upload shows its cause on the photo", async () => {
     const { services } = await launchIntoProfile(await server.createUser());
     services.photos.fileContent = "not an image";
@@ -129,4 +158,15 @@ test("a rejection shows the reason and the operator's address", async () => {
         screen.getByText(/^Reason: Please remove phone numbers/),
     ).toBeOnTheScreen();
     expect(screen.getByText(/support@isara.test/)).toBeOnTheScreen();
+});
+
+test("a rejected photo cannot become the main photo", async () => {
+    await launchIntoProfile(
+        await server.createUser({ photoStatuses: ["approved", "rejected"] }),
+    );
+
+    await pressControl("Photo 2 of 2, Rejected");
+
+    await screen.findByRole("button", { name: "Remove photo" });
+    expect(screen.queryByText("Make main photo")).toBeNull();
 });

@@ -83,3 +83,16 @@ test("setup does not continue without a photo", async () => {
         await screen.findByText("Add at least one photo to continue."),
     ).toBeOnTheScreen();
 });
+
+test.each([
+    ["Settings", "Sign out"],
+    ["Emergency", "Call 112"],
+])("%s opens during setup", async (buttonName, expectedControlName) => {
+    await launchIntoSetup();
+
+    await pressControl(buttonName);
+
+    expect(
+        await screen.findByRole("button", { name: expectedControlName }),
+    ).toBeOnTheScreen();
+});

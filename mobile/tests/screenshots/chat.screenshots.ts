@@ -8,6 +8,7 @@ import {
 } from "../browser/support/browser";
 import { createChat, sendMessage } from "../support/chat";
 import { captureScreen } from "./capture";
+import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
 
@@ -27,8 +28,7 @@ async function connectMember(user, displayName) {
 test("list states", async () => {
     const page = await openApp(await server.createUser());
     await openTab(page, "Chats");
-    await waitForText(page, "No connections yet");
-    await captureScreen(page, "chats-empty");
+    await captureAfterText(page, "No connections yet", "chats-empty");
 
     await page.route(chatListUrl, () => {});
     await page.evaluate("localStorage.removeItem('persist:chatList')");
@@ -39,8 +39,7 @@ test("list states", async () => {
     await page.route(chatListUrl, (route) => route.abort());
     await page.reload();
     await openTab(page, "Chats");
-    await waitForText(page, "No connection");
-    await captureScreen(page, "chats-error");
+    await captureAfterText(page, "No connection", "chats-error");
 
     const lockedPage = await openApp(
         await server.createUser({ state: "expiredTrial" }),
@@ -70,21 +69,18 @@ test("full list", async () => {
     await chat.sendMessage(chat.jonas, "Coffee first?");
     const page = await openApp(chat.lena);
     await openTab(page, "Chats");
-    await waitForText(page, "Coffee first?");
-    await captureScreen(page, "chats-full");
+    await captureAfterText(page, "Coffee first?", "chats-full");
 
     await page.evaluate(`
         fakeServices.push.permission = "denied";
         fakeServices.lifecycle.emit(false);
     `);
     await page.evaluate("fakeServices.lifecycle.emit(true)");
-    await waitForText(page, "Turn on");
-    await captureScreen(page, "chats-notifications-denied");
+    await captureAfterText(page, "Turn on", "chats-notifications-denied");
 
     await page.context().setOffline(true);
     await page.evaluate("fakeServices.network.emit(true)");
-    await waitForText(page, "can't be reached");
-    await captureScreen(page, "chats-offline");
+    await captureAfterText(page, "can't be reached", "chats-offline");
 });
 
 test("thread states", async () => {
@@ -101,11 +97,9 @@ test("thread states", async () => {
             headers: { "Access-Control-Allow-Origin": "*" },
         }),
     );
-    await waitForText(page, "Something went wrong");
-    await captureScreen(page, "chat-error");
+    await captureAfterText(page, "Something went wrong", "chat-error");
     await page.unroute(chatUrl);
-    await waitForText(page, "You and Jonas are connected");
-    await captureScreen(page, "chat-empty");
+    await captureAfterText(page, "You and Jonas are connected", "chat-empty");
 
     await chat.sendMessage(
         chat.jonas,
@@ -125,8 +119,7 @@ test("thread states", async () => {
     });
     await waitForText(page, "Café Lindenblatt");
     await submitMessage(page, "See you there!");
-    await waitForText(page, /^Sent /);
-    await captureScreen(page, "chat-full");
+    await captureAfterText(page, /^Sent /, "chat-full");
 
     await page.route("**/messages", (route) =>
         route.fulfill({
@@ -147,11 +140,9 @@ test("thread states", async () => {
     await page.context().setOffline(true);
     await submitMessage(page, "I'm on the U5.");
     await submitMessage(page, "Five minutes late, sorry!");
-    await waitForText(page, "No connection");
-    await captureScreen(page, "chat-offline");
+    await captureAfterText(page, "No connection", "chat-offline");
     await page.context().setOffline(false);
 
     await chat.jonas.put(`/blocks/${chat.lena.id}`);
-    await waitForText(page, "This chat has ended");
-    await captureScreen(page, "chat-closed");
+    await captureAfterText(page, "This chat has ended", "chat-closed");
 });

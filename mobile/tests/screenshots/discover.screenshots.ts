@@ -4,9 +4,9 @@ import {
     pressControl,
     server,
     setUpBrowser,
-    waitForText,
 } from "../browser/support/browser";
 import { captureScreen } from "./capture";
+import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
 
@@ -32,11 +32,9 @@ test("card, profile, filters and a new connection", async () => {
     const lena = await server.createUser({ displayName: "Lena" });
     await jonas.put(`/likes/${lena.id}`);
     const page = await openDiscover(lena);
-    await waitForText(page, "Jonas, 31");
-    await captureScreen(page, "discover-card");
+    await captureAfterText(page, "Jonas, 31", "discover-card");
     await pressControl(page, "Within 10 km");
-    await waitForText(page, "Show people");
-    await captureScreen(page, "discover-distance");
+    await captureAfterText(page, "Show people", "discover-distance");
     await pressControl(page, "Close");
     await pressControl(page, "Filters");
     await pressControl(page, "A woman", "checkbox");
@@ -47,11 +45,13 @@ test("card, profile, filters and a new connection", async () => {
     await captureScreen(page, "discover-filters-consent-missing");
     await pressControl(page, "Back");
     await pressControl(page, /Open profile/);
-    await waitForText(page, "Interests");
-    await captureScreen(page, "discover-profile");
+    await captureAfterText(page, "Interests", "discover-profile");
     await pressControl(page, "Like");
-    await waitForText(page, "You and Jonas like each other.");
-    await captureScreen(page, "discover-connected");
+    await captureAfterText(
+        page,
+        "You and Jonas like each other.",
+        "discover-connected",
+    );
     await pressControl(page, "Maybe later");
     await captureScreen(page, "discover-empty");
 });
@@ -61,8 +61,7 @@ test("trial preview and locked", async () => {
     const page = await openDiscover(
         await server.createUser({ state: "trial" }),
     );
-    await waitForText(page, "Age 31");
-    await captureScreen(page, "discover-trial");
+    await captureAfterText(page, "Age 31", "discover-trial");
     await captureScreen(
         await openDiscover(await server.createUser({ state: "expiredTrial" })),
         "discover-locked",
@@ -77,14 +76,15 @@ test("location denied, loading, offline and an unavailable profile", async () =>
     await page.waitForFunction("window.fakeServices");
     await page.evaluate(`window.fakeServices.location.permission = "denied"`);
     await openTab(page, "Discover");
-    await waitForText(page, "Or choose a city");
-    await captureScreen(page, "discover-location-denied");
+    await captureAfterText(
+        page,
+        "Or choose a city",
+        "discover-location-denied",
+    );
     await page.route(/\/discover\??$/, () => {});
     await pressControl(page, "Munich", "checkbox");
-    await waitForText(page, "Munich · 10 km");
-    await captureScreen(page, "discover-loading");
-    await waitForText(page, "Try again");
-    await captureScreen(page, "discover-offline");
+    await captureAfterText(page, "Munich · 10 km", "discover-loading");
+    await captureAfterText(page, "Try again", "discover-offline");
     await page.unrouteAll();
     await pressControl(page, "Try again");
     await pressControl(page, "Munich · 10 km");
@@ -97,6 +97,9 @@ test("location denied, loading, offline and an unavailable profile", async () =>
         visibility: "hidden",
     });
     await pressControl(page, /Open profile/);
-    await waitForText(page, "This profile isn't available");
-    await captureScreen(page, "discover-profile-unavailable");
+    await captureAfterText(
+        page,
+        "This profile isn't available",
+        "discover-profile-unavailable",
+    );
 });

@@ -3,9 +3,9 @@ import {
     pressControl,
     server,
     setUpBrowser,
-    waitForText,
 } from "../browser/support/browser";
 import { captureScreen } from "./capture";
+import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
 
@@ -36,8 +36,11 @@ test("profile setup", async () => {
     await captureScreen(page, "profile-setup-name");
 
     await pressControl(page, "Continue");
-    await waitForText(page, "Show who you are");
-    await captureScreen(page, "profile-setup-photos-empty");
+    await captureAfterText(
+        page,
+        "Show who you are",
+        "profile-setup-photos-empty",
+    );
     await page.evaluate("fakeServices.photos.selectionCount = 3");
     await pressControl(page, "Add photo");
     await findPhoto(page, "Photo 3 of 3, In review").waitFor();
@@ -54,13 +57,19 @@ test("profile setup", async () => {
     await captureScreen(page, "profile-setup-interests");
 
     await pressControl(page, "Continue");
-    await waitForText(page, "Who can see you?");
-    await captureScreen(page, "profile-setup-visibility");
+    await captureAfterText(
+        page,
+        "Who can see you?",
+        "profile-setup-visibility",
+    );
 
     await page.context().setOffline(true);
     await pressControl(page, "Send for review");
-    await waitForText(page, "saved on this phone");
-    await captureScreen(page, "profile-setup-offline");
+    await captureAfterText(
+        page,
+        "saved on this phone",
+        "profile-setup-offline",
+    );
 });
 
 test("profile editing", async () => {
@@ -69,12 +78,10 @@ test("profile editing", async () => {
         photoStatuses: ["approved", "approved", "pending", "rejected"],
     });
     const page = await openProfile(user);
-    await waitForText(page, "Your profile is live");
-    await captureScreen(page, "profile-edit");
+    await captureAfterText(page, "Your profile is live", "profile-edit");
 
     await findPhoto(page, "Photo 4 of 4, Rejected").click();
-    await waitForText(page, "Make main photo");
-    await captureScreen(page, "profile-photo-sheet");
+    await captureAfterText(page, "Remove photo", "profile-photo-sheet");
     await pressControl(page, "Close");
 
     await page
@@ -85,13 +92,19 @@ test("profile editing", async () => {
         .evaluate((heading) => heading.scrollIntoView({ block: "end" }));
     await captureScreen(page, "profile-edit-text");
     await pressControl(page, "Save changes");
-    await waitForText(page, "Send for review?");
-    await captureScreen(page, "profile-edit-review-warning");
+    await captureAfterText(
+        page,
+        "Send for review?",
+        "profile-edit-review-warning",
+    );
     await pressControl(page, "Keep editing");
 
     await pressControl(page, "Back");
-    await waitForText(page, "Discard your changes?");
-    await captureScreen(page, "profile-edit-discard");
+    await captureAfterText(
+        page,
+        "Discard your changes?",
+        "profile-edit-discard",
+    );
 });
 
 test("rejected profile, refused photo and offline changes", async () => {
@@ -118,10 +131,16 @@ test("profile loading and error", async () => {
         await page.reload();
         await page.getByTestId("tab-Companion").waitFor();
     });
-    await waitForText(page, "Your profile");
-    await captureScreen(page, "profile-edit-loading");
+    await captureAfterText(page, "Your profile", "profile-edit-loading");
 
     await Promise.all(heldRoutes.map((route) => route.abort()));
-    await waitForText(page, "No connection");
-    await captureScreen(page, "profile-edit-error");
+    await captureAfterText(page, "No connection", "profile-edit-error");
+});
+
+test("profile without a location", async () => {
+    const user = await server.createUser({ ...lena, hasNoLocation: true });
+    const page = await openProfile(user);
+    await captureAfterText(page, "One step left", "profile-edit-no-location");
+    await pressControl(page, "Back");
+    await captureAfterText(page, "Quick topics", "companion-no-location");
 });
