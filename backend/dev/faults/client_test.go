@@ -9,6 +9,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"math/rand/v2"
 	"net/http"
 	"sync/atomic"
 	"time"
@@ -21,6 +22,10 @@ import (
 	"isara/backend/internal/realtime"
 )
 
+// responseLossRate is the share of successful responses that a client discards, as a mobile network would.
+// A fault alone seldom falls between a commit and its response.
+const responseLossRate = 0.05
+
 // The default of 2 idle connections per host would open a connection for most requests.
 var httpClient = &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 100}}
 
@@ -29,7 +34,8 @@ type client struct {
 	seed.User
 	ports         [instanceCount]string
 	instanceIndex int
-	retryCount    atomic.Int64
+	// retryCount counts network errors and 5xx responses.
+	retryCount atomic.Int64
 }
 
 // sendRequest repeats the request on the next instance after a network error or a 5xx, and decodes a 2xx into result.
@@ -40,6 +46,9 @@ func (c *client) sendRequest(ctx context.Context, method, path string, body, res
 	for instanceIndex := c.instanceIndex; ; instanceIndex++ {
 		status, responseBody, err := c.sendAttempt(ctx, method, "http://"+c.getAddress(instanceIndex)+path, body)
 		if err == nil && status < http.StatusBadRequest {
+			if rand.Float64() < responseLossRate {
+				continue
+			}
 			return json.Unmarshal(responseBody, result)
 		}
 		statusErr := fmt.Errorf("%s %s: status %d, expected 2xx: %s", method, path, status, responseBody)
