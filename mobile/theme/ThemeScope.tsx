@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useContext } from "react";
 import {
     type ImageStyle,
+    StyleSheet,
     type TextStyle,
     useColorScheme,
     type ViewStyle,
@@ -54,9 +55,9 @@ export function createThemedStyles<
     Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
 >(buildStyles: (colors: Colors) => Styles): () => Styles {
     const stylesByPalette: Record<PaletteName, Styles> = {
-        light: buildStyles(palettes.light),
-        dark: buildStyles(palettes.dark),
-        brand: buildStyles(palettes.brand),
+        light: StyleSheet.create(buildStyles(palettes.light)),
+        dark: StyleSheet.create(buildStyles(palettes.dark)),
+        brand: StyleSheet.create(buildStyles(palettes.brand)),
     };
     return function useStyles() {
         return stylesByPalette[usePaletteName()];

@@ -2,9 +2,11 @@ import { Icon, type IconName } from "@/components/Icon/Icon";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { radii, sizes, spacing, type Tone, tones, useColors } from "@/theme";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+/** In points at the default text size. With less room beside the action, the action wraps below the message. */
+const minMessageWidth = 150;
 
 interface BannerProps {
     message: string;
@@ -21,51 +23,66 @@ export function Banner({
     action,
 }: BannerProps) {
     const { fill, content } = tones[tone];
-    const hasLargeText = useHasLargeText();
+    const { fontScale } = useWindowDimensions();
     useAnnouncement(tone === "danger" ? message : undefined);
     return (
-        <View
-            style={[
-                styles.banner,
-                hasLargeText && styles.wrappingBanner,
-                { backgroundColor: useColors()[fill] },
-            ]}
-        >
-            <Icon name={icon} size={20} color={content} />
-            <Text variant="label" color={content} style={styles.message}>
-                {message}
-            </Text>
-            {action && (
-                <Touchable
-                    label={action.label}
-                    onPress={action.onPress}
-                    style={hasLargeText ? styles.actionOnOwnRow : styles.action}
+        <View style={[styles.banner, { backgroundColor: useColors()[fill] }]}>
+            <View style={styles.icon}>
+                <Icon name={icon} size={20} color={content} />
+            </View>
+            <View style={styles.body}>
+                <Text
+                    variant="label"
+                    color={content}
+                    style={[
+                        styles.message,
+                        { flexBasis: minMessageWidth * fontScale },
+                    ]}
                 >
-                    <Text
-                        variant="labelStrong"
-                        color={content}
-                        style={styles.actionLabel}
+                    {message}
+                </Text>
+                {action && (
+                    <Touchable
+                        label={action.label}
+                        onPress={action.onPress}
+                        style={styles.action}
                     >
-                        {action.label}
-                    </Text>
-                </Touchable>
-            )}
+                        <Text
+                            variant="labelStrong"
+                            color={content}
+                            style={styles.actionLabel}
+                        >
+                            {action.label}
+                        </Text>
+                    </Touchable>
+                )}
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     banner: {
-        minHeight: sizes.touchTarget,
         flexDirection: "row",
-        alignItems: "center",
         gap: 10,
         paddingHorizontal: 14,
         borderRadius: radii.input,
     },
-    wrappingBanner: { flexWrap: "wrap", rowGap: 0 },
-    message: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
-    action: { maxWidth: "45%", justifyContent: "center" },
-    actionOnOwnRow: { width: "100%", paddingBottom: spacing.md },
-    actionLabel: { textAlign: "right", textDecorationLine: "underline" },
+    icon: { height: sizes.touchTarget, justifyContent: "center" },
+    body: {
+        flex: 1,
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        gap: spacing.sm,
+        paddingVertical: spacing.md,
+    },
+    message: { flexGrow: 1, flexShrink: 1 },
+    // The touch target extends into the body's padding.
+    action: {
+        maxWidth: "100%",
+        justifyContent: "center",
+        marginVertical: -spacing.md,
+    },
+    actionLabel: { textDecorationLine: "underline" },
 });

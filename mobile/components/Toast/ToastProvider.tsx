@@ -9,13 +9,13 @@ import {
     useState,
 } from "react";
 import { AccessibilityInfo } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
+import Animated, { FadeInUp, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const minDurationMs = 4000;
 const readingMsPerCharacter = 100;
-const tabBarClearance = 80;
+/** Below the header, a toast covers neither Emergency nor a footer, and no keyboard covers it. */
+const headerClearance = 72;
 
 const ToastContext = createContext<(message: string) => void>(() => {
     throw new Error("useToast requires a ToastProvider ancestor");
@@ -54,39 +54,32 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return (
         <ToastContext value={showToast}>
             {children}
-            <KeyboardStickyView
-                offset={{ opened: insets.bottom }}
-                style={[
-                    styles.anchor,
-                    { bottom: insets.bottom + tabBarClearance },
-                ]}
-            >
-                {toast && (
-                    <Animated.View
-                        entering={FadeInDown.duration(180)}
-                        exiting={FadeOut}
-                        style={styles.toast}
-                    >
-                        <Text variant="label" color="background">
-                            {toast.message}
-                        </Text>
-                    </Animated.View>
-                )}
-            </KeyboardStickyView>
+            {toast && (
+                <Animated.View
+                    entering={FadeInUp.duration(180)}
+                    exiting={FadeOut}
+                    style={[
+                        styles.toast,
+                        { top: insets.top + headerClearance },
+                    ]}
+                >
+                    <Text variant="label" color="background">
+                        {toast.message}
+                    </Text>
+                </Animated.View>
+            )}
         </ToastContext>
     );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    anchor: {
+    toast: {
         position: "absolute",
         left: spacing.page,
         right: spacing.page,
-        pointerEvents: "none",
-    },
-    toast: {
         padding: spacing.lg,
         borderRadius: radii.input,
         backgroundColor: colors.text,
+        pointerEvents: "none",
     },
 }));

@@ -2,7 +2,7 @@ import type { GuidanceCatalogue } from "../en/companionGuidance";
 
 export const companionGuidance: GuidanceCatalogue = {
     unsafeNow: {
-        intro: "Dein Gefühl ist Grund genug. Bist du in Gefahr, ruf jetzt die 112 an. Das darfst du auch, wenn du nicht sicher bist.",
+        intro: "Dein Gefühl ist Grund genug. Bist du in Gefahr, ruf jetzt die 112 an. Das darfst du auch im Zweifel.",
         steps: [
             {
                 title: "Geh zu anderen Menschen",
@@ -215,7 +215,7 @@ export const companionGuidance: GuidanceCatalogue = {
         ],
     },
     general: {
-        intro: "Was auch los ist, diese drei Dinge gelten immer.",
+        intro: "Was auch los ist, diese drei Dinge helfen.",
         steps: [
             {
                 title: "Vertrau deinem Bauchgefühl",

@@ -224,7 +224,7 @@ export const companionGuidance: GuidanceCatalogue = {
         ],
     },
     general: {
-        intro: "Whatever is going on, these three hold.",
+        intro: "Whatever is going on, these three things help.",
         steps: [
             {
                 title: "Trust your gut",

@@ -3,6 +3,7 @@ import { Button } from "@/components/Button/Button";
 import { IconButton } from "@/components/IconButton/IconButton";
 import { MonaAvatar } from "@/components/MonaAvatar/MonaAvatar";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import {
     brandGradient,
@@ -17,6 +18,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useWindowDimensions, View } from "react-native";
 
 const maxPortraitSize = 280;
+const compactPortraitSize = 72;
 
 export function MonaHero() {
     return (
@@ -30,6 +32,7 @@ function HeroContent() {
     const { t } = useTranslation();
     const styles = useStyles();
     const navigation = useNavigation();
+    const hasLargeText = useHasLargeText();
     const portraitSize = Math.min(
         useWindowDimensions().width * 0.6,
         maxPortraitSize,
@@ -42,26 +45,32 @@ function HeroContent() {
             end={{ x: 0.7, y: 1 }}
             style={styles.hero}
         >
-            <View style={styles.portrait}>
-                <View style={styles.halo} />
-                <MonaAvatar size={portraitSize} isFramed={false} />
-            </View>
+            {!hasLargeText && (
+                <View style={styles.portrait}>
+                    <View style={styles.halo} />
+                    <MonaAvatar size={portraitSize} isFramed={false} />
+                </View>
+            )}
             <View
                 style={[
                     styles.introduction,
-                    { minHeight: portraitSize - spacing.xxl },
+                    !hasLargeText && {
+                        width: "55%",
+                        minHeight: portraitSize - spacing.xxl,
+                    },
                 ]}
             >
+                {hasLargeText && <MonaAvatar size={compactPortraitSize} />}
                 <Badge label={t("companion.role")} />
                 <Text variant="title">{t("companion.name")}</Text>
-                <Text style={styles.tagline}>
+                <Text style={!hasLargeText && styles.tagline}>
                     {t("companion.home.tagline")}
                 </Text>
             </View>
-            <View style={styles.actions}>
+            <View style={hasLargeText ? styles.stackedActions : styles.actions}>
                 <Button
                     label={t("companion.home.startTalk")}
-                    icon="videocam"
+                    icon={hasLargeText ? undefined : "videocam"}
                     onPress={() => navigation.navigate("CompanionTalk")}
                     style={styles.talkButton}
                 />
@@ -93,8 +102,9 @@ const useStyles = createThemedStyles((colors) => ({
         backgroundColor: colors.text,
         opacity: 0.12,
     },
-    introduction: { width: "55%", gap: spacing.sm, padding: spacing.xs },
+    introduction: { gap: spacing.sm, padding: spacing.xs },
     tagline: { maxWidth: "72%" },
     actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-    talkButton: { flex: 1, paddingHorizontal: spacing.sm },
+    stackedActions: { gap: spacing.sm, paddingTop: spacing.sm },
+    talkButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 }));

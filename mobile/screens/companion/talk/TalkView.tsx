@@ -42,6 +42,8 @@ export function TalkView({ conversation, onSwitchToChat }: TalkViewProps) {
     const { emergency, failure } = conversation;
     const { width, height } = useWindowDimensions();
     const status = t(`companion.talk.status.${talk.phase}`);
+    const isInterruptible =
+        talk.phase === "speaking" || talk.phase === "thinking";
     const isCompact = emergency !== undefined || failure !== undefined;
     const portraitSize = isCompact
         ? compactPortraitSize
@@ -69,11 +71,8 @@ export function TalkView({ conversation, onSwitchToChat }: TalkViewProps) {
                 />
             )}
             <Touchable
-                label={t("companion.talk.interrupt")}
-                accessibilityHint={status}
-                disabled={
-                    talk.phase !== "speaking" && talk.phase !== "thinking"
-                }
+                label={isInterruptible ? t("companion.talk.interrupt") : status}
+                disabled={!isInterruptible}
                 onPress={talk.interruptReply}
                 style={isCompact ? styles.compactStage : styles.stage}
             >
