@@ -82,6 +82,7 @@ test("a member's lists", async () => {
     await (
         await createModerator(server)
     ).post(`/moderation/reports/${reportId}/ban`, { reason: "harassment" });
+    await lena.delete("/unread-report-outcomes");
     const page = await openSettings(lena);
     await captureSubscreen(
         page,
