@@ -61,8 +61,27 @@ func newJSONHandler[Request any](handle func(context.Context, Request) (any, err
 }
 
 func (s *Server) advanceClock(ctx context.Context, request clockRequest) (any, error) {
+	// A jump during a delivery would expire its lease, and the message would be sent twice.
+	if err := s.finishDueWork(ctx); err != nil {
+		return nil, err
+	}
 	s.clock.Advance(time.Duration(request.Seconds) * time.Second)
-	return gin.H{"now": s.clock.Now()}, s.RunDueWork(ctx)
+	return gin.H{"now": s.clock.Now()}, s.finishDueWork(ctx)
+}
+
+// finishDueWork runs what is due, then waits for the deliveries that background workers have claimed.
+func (s *Server) finishDueWork(ctx context.Context) error {
+	if err := s.RunDueWork(ctx); err != nil {
+		return err
+	}
+	for {
+		var isDelivering bool
+		err := s.DB.QueryRow(ctx, "SELECT EXISTS (SELECT FROM notifications WHERE lease_expires_at > $1)", s.clock.Now()).Scan(&isDelivering)
+		if err != nil || !isDelivering {
+			return err
+		}
+		time.Sleep(10 * time.Millisecond)
+	}
 }
 
 func (s *Server) createUser(ctx context.Context, options seed.UserOptions) (any, error) {
