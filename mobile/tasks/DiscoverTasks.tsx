@@ -1,4 +1,5 @@
 import { useIsVerified } from "@/hooks/useIsVerified";
+import { useCurrentRoute } from "@/navigation/useCurrentRoute";
 import { ConnectedSheet } from "@/screens/discover/ConnectedSheet";
 import {
     connectionShown,
@@ -6,34 +7,10 @@ import {
     selectPendingConnectionId,
 } from "@/store/discoverSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { NavigationContainerRefContext } from "@react-navigation/native";
-import {
-    useCallback,
-    useContext,
-    useEffect,
-    useSyncExternalStore,
-} from "react";
+import { useEffect } from "react";
 
 /** On any other screen the sheet waits, so that it never covers an alarm, a talk or a form. */
 const interruptibleRouteNames = ["Companion", "Discover", "Chats", "Venues"];
-
-function useCurrentRoute() {
-    const container = useContext(NavigationContainerRefContext);
-    const subscribe = useCallback(
-        (onChange: () => void) =>
-            container?.addListener("state", onChange) ?? (() => {}),
-        [container],
-    );
-    const name = useSyncExternalStore(
-        subscribe,
-        () => container?.getCurrentRoute()?.name,
-    );
-    const params = useSyncExternalStore(
-        subscribe,
-        () => container?.getCurrentRoute()?.params,
-    );
-    return { name, params };
-}
 
 /** Announces each new connection once, to both members. */
 export function DiscoverTasks() {

@@ -113,7 +113,7 @@ export const account: typeof en.account = {
         accountSection: "Konto und Daten",
         routes: {
             BlockedMembers: "Blockierte Mitglieder",
-            PastConnections: "Frühere Verbindungen",
+            PastConnections: "Frühere Kontakte",
             OwnReports: "Deine Meldungen",
             Moderation: "Moderation",
         },

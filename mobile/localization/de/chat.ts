@@ -10,6 +10,7 @@ export const chat: typeof en.chat = {
         newConnectionLabel: "%{name}, neuer Kontakt",
         messages: "Nachrichten",
         noMessages: "Tippe oben auf jemanden und sag Hallo.",
+        outdated: "Neue Nachrichten lassen sich gerade nicht laden.",
         ownMessage: "Du: %{text}",
         draft: "Entwurf: %{text}",
         unsent: "Noch nicht gesendet: %{text}",

@@ -8,6 +8,7 @@ export const chat = {
         newConnectionLabel: "%{name}, new connection",
         messages: "Messages",
         noMessages: "Tap someone above to say hello.",
+        outdated: "We can't load new messages right now.",
         ownMessage: "You: %{text}",
         draft: "Draft: %{text}",
         unsent: "Not sent yet: %{text}",

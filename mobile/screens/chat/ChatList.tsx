@@ -1,7 +1,7 @@
 import { chatPagesApi } from "@/api/chatPages";
 import type { ChatSummary } from "@/api/generated";
+import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
-import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { NotificationPrompt } from "@/components/NotificationPrompt/NotificationPrompt";
 import { PagedList } from "@/components/PagedList/PagedList";
 import { CoupleIllustration } from "@/components/Portrait/CoupleIllustration";
@@ -56,9 +56,10 @@ export function ChatList() {
             ListHeaderComponent={
                 <View style={styles.header}>
                     {hasRefreshError ? (
-                        <ErrorBanner
-                            error={query.error}
-                            onRetry={query.refetch}
+                        <Banner
+                            tone="warning"
+                            icon="cloud-off"
+                            message={t("chat.list.outdated")}
                         />
                     ) : (
                         <NotificationPrompt message={t("chat.push.prompt")} />

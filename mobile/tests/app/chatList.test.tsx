@@ -1,5 +1,12 @@
-import { screen } from "@testing-library/react-native";
-import { launchApp, openTab, pressControl, server } from "../support/app";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen, waitFor } from "@testing-library/react-native";
+import {
+    launchApp,
+    openTab,
+    pressControl,
+    relaunchApp,
+    server,
+} from "../support/app";
 import { createChat } from "../support/chat";
 import { openChat } from "../support/chatScreen";
 
@@ -26,4 +33,22 @@ test("the Chats tab is locked after the trial", async () => {
         await screen.findByRole("button", { name: "Verify ID" }),
     ).toBeOnTheScreen();
     expect(screen.queryByText("No connections yet")).toBeNull();
+});
+
+test("an offline launch shows the stored list and says that it may be outdated", async () => {
+    const chat = await createChat(server);
+    await chat.sendMessage(chat.jonas, "Hello");
+    const { setOnline } = await launchApp({ user: chat.lena });
+    await waitFor(async () =>
+        expect(await AsyncStorage.getItem("persist:chatList")).toContain(
+            "Hello",
+        ),
+    );
+    setOnline(false);
+
+    await relaunchApp();
+    await openTab("Chats");
+
+    await screen.findByText("We can't load new messages right now.");
+    expect(screen.getByText("Hello")).toBeOnTheScreen();
 });

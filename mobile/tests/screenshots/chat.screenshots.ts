@@ -80,7 +80,7 @@ test("full list", async () => {
 
     await page.context().setOffline(true);
     await page.evaluate("fakeServices.network.emit(true)");
-    await captureAfterText(page, "can't be reached", "chats-offline");
+    await captureAfterText(page, "can't load new messages", "chats-offline");
 });
 
 test("thread states", async () => {
