@@ -103,6 +103,7 @@ func (s *Service) sendEndMessages(ctx context.Context, tx *database.Tx, composer
 	if row.SmsStatus == notification.StatusAccepted || row.IsSmsInFlight {
 		_, err := s.Outbox.AddSMS(ctx, tx, notification.SMS{
 			Queue: notification.DefaultQueue, SenderID: composer.alarm.UserID, Phone: *row.Phone, Text: composer.composeEndSMS(),
+			IsQuotaExempt: true,
 		})
 		if err != nil {
 			return err

@@ -28,6 +28,19 @@ func TestEndingTellsAlertedFriendsOnce(t *testing.T) {
 	assert.Contains(t, f.getLatestText(annaPhone), "was ended")
 }
 
+func TestEndingIsAnnouncedPastTheGeneralQuotaOfANumber(t *testing.T) {
+	t.Parallel()
+	f := startWithFriends(t)
+	for range 20 {
+		f.postAlarm(JSON{"isTest": true})
+		f.FakeClock.Advance(2 * time.Minute)
+	}
+
+	f.endAlarm(f.sendAlarm(nil).ID)
+
+	assert.Contains(t, f.getLatestText(annaPhone), "was ended")
+}
+
 func TestEndingCancelsUnsentAlerts(t *testing.T) {
 	t.Parallel()
 	f := startWithFriends(t)

@@ -56,7 +56,8 @@ var accessMatrix = []struct {
 		[]string{
 			"getMe", "completeOnboarding", "setLocale", "exportAccount", "deleteAccount", "revokeSession", "revokeAllSessions",
 			"registerPushToken", "deletePushToken", "openEventSocket",
-			"listOpenAlarms", "createAlarm", "getAlarm", "updateAlarmLocation", "endAlarm", "getAlert", "acknowledgeAlert",
+			"listOpenAlarms", "createAlarm", "getAlarm", "updateAlarmLocation", "endAlarm", "withdrawAlarm",
+			"getAlert", "acknowledgeAlert",
 			"listTrustedFriends", "createTrustedFriend", "deleteTrustedFriend", "resendFriendIntroduction",
 			"decideFriendConnection", "requestFriendConnection",
 			"listOpenMeetups", "getMeetup", "previewMeetupCancellation", "cancelMeetup", "setMeetupOutcome",

@@ -30,6 +30,7 @@ var ownershipCases = map[string]struct {
 }{
 	"getAlarm":                  {createAlarm, nil},
 	"updateAlarmLocation":       {createAlarm, testserver.JSON{"location": testserver.JSON{"lat": 48.1, "lng": 11.5}}},
+	"withdrawAlarm":             {createAlarm, nil},
 	"endAlarm":                  {createAlarm, nil},
 	"getAlert":                  {createAlert, nil},
 	"acknowledgeAlert":          {createAlert, nil},

@@ -30,7 +30,7 @@ export const alarm: typeof en.alarm = {
         recipients: "Sendet deinen Standort an %{names}",
         recipientsWithoutLocation: "Alarmiert %{names}",
         unknownRecipients: "Sendet deinen Standort an deine Vertrauenspersonen",
-        noFriends: "Ohne Vertrauensperson erreicht dein Alarm niemanden.",
+        noFriends: "Dein Alarm erreicht noch niemanden.",
         addFriend: "Eintragen",
     },
     rows: {
@@ -113,9 +113,9 @@ export const alarm: typeof en.alarm = {
         measuredAt: "von %{time}",
         ageMinutes: "vor %{minutes} Min",
         ageHours: "vor %{hours} Stunden",
-        accuracy: "auf %{meters} m genau",
+        accuracy: "auf %{meters}\u00a0m genau",
         openMap: "Karte öffnen",
-        denied: "Isara darf deinen Standort nicht nutzen. Er fehlt dann im Alarm.",
+        denied: "Ohne Zugriff fehlt im Alarm dein Standort.",
         allow: "Erlauben",
     },
     ownText: {
@@ -148,7 +148,7 @@ export const alarm: typeof en.alarm = {
     detail: {
         open: "Noch aktiv",
         ended: "Beendet: %{time}",
-        retention: "Wird 30 Tage nach dem Alarm gelöscht.",
+        retention: "%{time}. Wird 30 Tage nach dem Alarm gelöscht.",
         noLocation:
             "Kein Standort gespeichert. Standorte werden nach 30 Tagen gelöscht.",
     },
@@ -159,7 +159,7 @@ export const alarm: typeof en.alarm = {
             timer: "%{name} hat sich nicht zurückgemeldet",
         },
         summaries: {
-            manual: "%{time}.",
+            manual: "Ausgelöst: %{time}.",
             test: "%{time}. Das ist ein Test. Es gibt keinen Notfall.",
             timer: "Geplant: %{time}. Das ist eine automatische Nachricht: Vielleicht ist nur das Handy aus.",
         },
@@ -175,7 +175,7 @@ export const alarm: typeof en.alarm = {
         safeWord: "Das Personal dort kennt das Codewort „%{safeWord}“.",
         endedTitle: "Der Alarm von %{name} wurde beendet",
         endedMessage:
-            "%{time}. Der Standort wird nicht mehr geteilt. Wir wissen nicht, wie es %{name} geht. Bitte frag selbst nach.",
+            "Beendet: %{time}. Der Standort wird nicht mehr geteilt. Wir wissen nicht, wie es %{name} geht. Bitte frag selbst nach.",
         signedOut:
             "Melde dich an, um den Alarm zu sehen, oder öffne den Link, den du per SMS bekommst.",
         expiredTitle: "Dieser Alarm ist abgelaufen",
@@ -222,7 +222,7 @@ export const alarm: typeof en.alarm = {
         decline: "Nicht verbinden",
     },
     addFriend: {
-        title: "Vertrauensperson eintragen",
+        title: "Person eintragen",
         name: "Name",
         phone: "Handynummer",
         phoneHint:

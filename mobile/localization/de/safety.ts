@@ -9,7 +9,7 @@ export const safety: typeof en.safety = {
         closed: "Gerade geschlossen",
     },
     taxi: {
-        title: "Taxi nach Hause",
+        title: "Taxi",
         bookTitle: "Hier abholen lassen",
         bookHint:
             "Öffnet den Taxidienst mit deinem aktuellen Standort. Die Fahrt bestätigst du dort.",
@@ -17,7 +17,7 @@ export const safety: typeof en.safety = {
         offline:
             "Online bestellen geht gerade nicht. Du kannst ein Taxi anrufen.",
         permissionDenied:
-            "Zum Bestellen braucht es deinen Standort. Du kannst auch anrufen.",
+            "Zum Bestellen brauchen wir deinen Standort. Du kannst auch anrufen.",
         positionUnavailable:
             "Dein Standort ist gerade nicht zu finden. Versuche es an einem Fenster oder ruf ein Taxi an.",
         callTitle: "Taxi anrufen",
@@ -28,7 +28,7 @@ export const safety: typeof en.safety = {
     timeline: {
         title: "Verlauf",
         privacy: "Nur du siehst deinen Verlauf.",
-        emptyTitle: "Noch nichts passiert",
+        emptyTitle: "Noch keine Einträge",
         emptyMessage:
             "Hier erscheinen deine Treffen, Check-ins, Alarme und Gespräche mit Mona. Nur du siehst sie.",
         meetup: "Treffen",
@@ -37,7 +37,7 @@ export const safety: typeof en.safety = {
         alarm: "Alarm",
         testAlarm: "Probealarm",
         timerAlarm: "Sicherheitstimer abgelaufen",
-        alarmOpen: "Noch offen",
+        alarmOpen: "Noch aktiv",
         alarmEnded: "Beendet",
         companion: "Gespräch mit Mona",
         duration: { one: "1 Minute", other: "%{count} Minuten" },

@@ -110,7 +110,7 @@ export const alarm = {
         measuredAt: "from %{time}",
         ageMinutes: "%{minutes} min ago",
         ageHours: "%{hours} hours ago",
-        accuracy: "within %{meters} m",
+        accuracy: "within %{meters}\u00a0m",
         openMap: "Open map",
         denied: "Isara can't use your location, so alarms go without it.",
         allow: "Allow",
@@ -145,7 +145,7 @@ export const alarm = {
     detail: {
         open: "Still open",
         ended: "Ended: %{time}",
-        retention: "Deleted 30 days after the alarm.",
+        retention: "%{time}. Deleted 30 days after the alarm.",
         noLocation:
             "No location is stored. Locations are deleted after 30 days.",
     },
@@ -156,7 +156,7 @@ export const alarm = {
             timer: "%{name} missed a confirmation",
         },
         summaries: {
-            manual: "%{time}.",
+            manual: "Raised: %{time}.",
             test: "%{time}. This is a test. There is no emergency.",
             timer: "Due: %{time}. This is an automatic message: the phone may just be off.",
         },
@@ -172,7 +172,7 @@ export const alarm = {
         safeWord: "Staff at this venue know the safe word “%{safeWord}”.",
         endedTitle: "The alarm from %{name} was ended",
         endedMessage:
-            "%{time}. The location is no longer shared. We can't tell how %{name} is, so please check yourself.",
+            "Ended: %{time}. The location is no longer shared. We can't tell how %{name} is, so please check yourself.",
         signedOut:
             "Sign in to see this alert, or use the link that you get by text.",
         expiredTitle: "This alert has expired",

@@ -62,11 +62,16 @@ export function AlarmDetailScreen({ route }: ScreenProps<"AlarmDetail">) {
                         </Section>
                         <LocationCard
                             location={location}
-                            caption={t(
+                            caption={
                                 location
-                                    ? "alarm.detail.retention"
-                                    : "alarm.detail.noLocation",
-                            )}
+                                    ? t("alarm.detail.retention", {
+                                          time: formatDayAndTime(
+                                              location.measuredAt,
+                                              locale,
+                                          ),
+                                      })
+                                    : t("alarm.detail.noLocation")
+                            }
                         />
                     </>
                 )}

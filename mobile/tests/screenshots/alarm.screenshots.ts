@@ -147,3 +147,34 @@ test("the friend's alert in the app and on the web", async () => {
     await captureAfterText(appPage, "has expired", "alert-expired");
     await captureWebPage(webPage, "web-alert-expired");
 });
+
+test("requests without an answer, and an alert without a session", async () => {
+    const lena = await createUserWithFriends(server);
+    const anna = await server.createUser();
+    await connectAnna(server, lena, anna);
+    const page = await openApp(anna);
+    for (const pattern of ["**/alarms/*", "**/alerts/*", "**/taxi"]) {
+        await page.route(pattern, () => {});
+    }
+    await openTab(page, "Safety");
+    await pressControl(page, /^Taxi home/);
+    await captureAfterText(page, "Call a taxi", "taxi-loading");
+    await pressControl(page, "Back");
+
+    await postAlarm(anna);
+    await pressControl(page, /^Timeline/);
+    await pressControl(page, /^Alarm,/);
+    await captureScreen(page, "alarm-detail-loading");
+    await pressControl(page, "Back");
+    await pressControl(page, "Alarm open");
+    await captureAfterText(page, "is still open", "emergency-alarm-open");
+    await pressControl(page, "Show");
+    await captureAfterText(page, "We don't know yet", "alarm-loading");
+    await pressControl(page, "Back");
+
+    await postAlarm(lena);
+    await captureAfterText(page, "have not been contacted", "alert-loading");
+    await anna.delete("/auth/sessions");
+    await page.unroute("**/alerts/*");
+    await captureAfterText(page, "Sign in to see", "alert-signed-out");
+});

@@ -4,9 +4,9 @@ import {
     pressControl,
     server,
     setUpBrowser,
-    waitForText,
 } from "../browser/support/browser";
 import { captureScreen } from "./capture";
+import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
 
@@ -19,24 +19,28 @@ async function openSafetyTab(user) {
 test("helplines and taxi", async () => {
     const page = await openSafetyTab(await server.createUser());
     await pressControl(page, /^Helplines/);
-    await waitForText(page, "Notruf");
-    await captureScreen(page, "helplines");
+    await captureAfterText(page, "Notruf", "helplines");
     await pressControl(page, "Back");
 
     await page.route("**/taxi", (route) => route.abort());
     await pressControl(page, /^Taxi home/);
-    await waitForText(page, "Booking online isn't possible");
-    await captureScreen(page, "taxi-offline");
+    await captureAfterText(
+        page,
+        "Booking online isn't possible",
+        "taxi-offline",
+    );
 
     await page.unroute("**/taxi");
     await pressControl(page, "Try again");
-    await waitForText(page, "Get picked up here");
-    await captureScreen(page, "taxi");
+    await captureAfterText(page, "Get picked up here", "taxi");
 
     await page.evaluate(`fakeServices.location.permission = "blocked"`);
     await pressControl(page, "Book a taxi");
-    await waitForText(page, "Booking needs your location");
-    await captureScreen(page, "taxi-location-denied");
+    await captureAfterText(
+        page,
+        "Booking needs your location",
+        "taxi-location-denied",
+    );
 });
 
 test("timeline", async () => {
@@ -49,13 +53,11 @@ test("timeline", async () => {
     await captureScreen(page, "timeline-loading");
 
     await (await heldRequest).abort();
-    await waitForText(page, "No connection");
-    await captureScreen(page, "timeline-offline");
+    await captureAfterText(page, "No connection", "timeline-offline");
 
     await page.unroute("**/timeline*");
     await pressControl(page, "Try again");
-    await waitForText(page, "Nothing here yet");
-    await captureScreen(page, "timeline-empty");
+    await captureAfterText(page, "Nothing here yet", "timeline-empty");
     await pressControl(page, "Back");
 
     const connectionId = await server.createConnection(
@@ -77,10 +79,8 @@ test("timeline", async () => {
     });
     await user.post(`/companion/session/${session.id}/end`);
     await pressControl(page, /^Timeline/);
-    await waitForText(page, "Talk with Mona");
-    await captureScreen(page, "timeline");
+    await captureAfterText(page, "Talk with Mona", "timeline");
 
     await pressControl(page, /^Talk with Mona/);
-    await waitForText(page, "never what was said");
-    await captureScreen(page, "timeline-talk");
+    await captureAfterText(page, "never what was said", "timeline-talk");
 });
