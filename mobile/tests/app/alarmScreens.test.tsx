@@ -13,6 +13,7 @@ import {
     launchOnSafetyTab,
     sendAlarm,
     sentTitle,
+    startCountdown,
 } from "../support/alarmScreen";
 import { launchApp, openTab, pressControl, server } from "../support/app";
 
