@@ -35,6 +35,9 @@ export const venues: typeof en.venues = {
         saturday: "Samstag",
         sunday: "Sonntag",
     },
+    inactiveMessage:
+        "Du kannst hier nicht einchecken, und das Personal kennt vielleicht kein Codewort.",
+    findAnother: "Anderes Lokal finden",
     planMeetup: "Treffen hier planen",
     checkIn: "Einchecken",
     verifyToPlan: "Erst Ausweis prüfen",

@@ -32,6 +32,9 @@ export const venues = {
         saturday: "Saturday",
         sunday: "Sunday",
     },
+    inactiveMessage:
+        "You can't check in here, and its staff may not know a safe word.",
+    findAnother: "Find another venue",
     planMeetup: "Plan meetup here",
     checkIn: "Check in",
     verifyToPlan: "Verify ID to meet here",

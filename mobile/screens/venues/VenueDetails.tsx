@@ -1,6 +1,7 @@
 import type { Venue } from "@/api/generated";
 import { Badge } from "@/components/Badge/Badge";
 import { Banner } from "@/components/Banner/Banner";
+import { Button } from "@/components/Button/Button";
 import { ListCard } from "@/components/Card/Card";
 import { ChipGroup } from "@/components/Chip/Chip";
 import { ListRow } from "@/components/ListRow/ListRow";
@@ -42,8 +43,31 @@ export function VenueDetails({ venue }: { venue: Venue }) {
             {venue.isActive ? (
                 <PartnerDetails venue={venue} />
             ) : (
-                <Banner tone="warning" message={t("errors.venue_inactive")} />
+                <InactiveNotice />
             )}
+        </>
+    );
+}
+
+function InactiveNotice() {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <>
+            <Banner tone="warning" message={t("errors.venue_inactive")} />
+            <Text color="textMuted">{t("venues.inactiveMessage")}</Text>
+            <Button
+                variant="tonal"
+                icon="storefront"
+                label={t("venues.findAnother")}
+                onPress={() =>
+                    navigation.navigate(
+                        "Tabs",
+                        { screen: "Venues" },
+                        { pop: true },
+                    )
+                }
+            />
         </>
     );
 }
