@@ -10,7 +10,9 @@ import { restoreSession } from "./sessionThunks";
 /** Renders its children once the stored state and the token are loaded. It waits for no network request. */
 export function StoreProvider({ children }: { children: ReactNode }) {
     const services = useServices();
-    const [{ store, rehydration }] = useState(() => createStore(services));
+    const [{ store, persistor, rehydration }] = useState(() =>
+        createStore(services),
+    );
     const [isRestored, setIsRestored] = useState(false);
     const deviceLanguage = useLocales().find(
         ({ languageCode }) => languageCode === "de" || languageCode === "en",
@@ -32,6 +34,19 @@ export function StoreProvider({ children }: { children: ReactNode }) {
             store.dispatch(baseApi.util.resetApiState());
         };
     }, [store, rehydration]);
+
+    // redux-persist writes on a timer, and timers stop in the background.
+    useEffect(() => {
+        persistor.persist();
+        const unsubscribe = services.lifecycle.subscribe(
+            () => void persistor.flush(),
+        );
+        return () => {
+            unsubscribe();
+            void persistor.flush();
+            persistor.pause();
+        };
+    }, [persistor, services]);
 
     useEffect(() => {
         const { onFocus, onFocusLost, onOnline, onOffline } =

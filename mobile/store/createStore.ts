@@ -59,8 +59,11 @@ export function createStore(services: Services) {
                 .prepend(createListenerMiddleware().middleware)
                 .concat(baseApi.middleware),
     });
+    const persistor = persistStore(store);
     const rehydration = new Promise<void>((resolve) =>
-        persistStore(store, null, resolve),
+        persistor.subscribe(
+            () => persistor.getState().bootstrapped && resolve(),
+        ),
     );
-    return { store, rehydration };
+    return { store, persistor, rehydration };
 }
