@@ -178,6 +178,7 @@ export const alarm: typeof en.alarm = {
             "Beendet: %{time}. Der Standort wird nicht mehr geteilt. Wir wissen nicht, wie es %{name} geht. Bitte frag selbst nach.",
         signedOut:
             "Melde dich an, um den Alarm zu sehen, oder öffne den Link, den du per SMS bekommst.",
+        signedOutTitle: "Jemand hat dich alarmiert",
         expiredTitle: "Dieser Alarm ist abgelaufen",
     },
     friends: {

@@ -175,6 +175,7 @@ export const alarm = {
             "Ended: %{time}. The location is no longer shared. We can't tell how %{name} is, so please check yourself.",
         signedOut:
             "Sign in to see this alert, or use the link that you get by text.",
+        signedOutTitle: "A friend sent you an alert",
         expiredTitle: "This alert has expired",
     },
     friends: {

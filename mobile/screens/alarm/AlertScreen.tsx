@@ -2,6 +2,7 @@ import { getErrorCode } from "@/api/errors";
 import { useGetAlertQuery } from "@/api/generated";
 import { Badge } from "@/components/Badge/Badge";
 import { Banner } from "@/components/Banner/Banner";
+import { Button } from "@/components/Button/Button";
 import { Call112Button } from "@/components/Call112Button/Call112Button";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
@@ -20,7 +21,7 @@ import { SignInBanner } from "./SignInBanner";
 const pollingIntervalMs = 5000;
 
 /** A friend's alarm, for a member who is her connected trusted friend. */
-export function AlertScreen({ route }: ScreenProps<"Alert">) {
+export function AlertScreen({ route, navigation }: ScreenProps<"Alert">) {
     const { t } = useTranslation();
     const isSignedIn = useAppSelector(selectIsSignedIn);
     const query = useGetAlertQuery(
@@ -59,8 +60,20 @@ export function AlertScreen({ route }: ScreenProps<"Alert">) {
                 </>
             }
         >
-            {!isSignedIn && (
+            {!isSignedIn && query.data && (
                 <SignInBanner message={t("alarm.alert.signedOut")} />
+            )}
+            {!isSignedIn && !query.data && (
+                <StateView
+                    icon="notifications-active"
+                    title={t("alarm.alert.signedOutTitle")}
+                    message={t("alarm.alert.signedOut")}
+                >
+                    <Button
+                        label={t("alarm.signIn")}
+                        onPress={() => navigation.navigate("Welcome")}
+                    />
+                </StateView>
             )}
             {isExpired && (
                 <StateView
