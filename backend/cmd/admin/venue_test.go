@@ -61,7 +61,7 @@ func TestVenueCreateNamesTheInvalidValue(t *testing.T) {
 	for expectedMessage, flags := range flagsByExpectedMessage {
 		_, err := runVenueCommand(t, server, slices.Concat(createVenueArgs, flags)...)
 
-		assert.ErrorContains(t, err, expectedMessage)
+		require.ErrorContains(t, err, expectedMessage)
 	}
 	assert.Zero(t, server.CountRows("venues"))
 }

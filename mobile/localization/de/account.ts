@@ -1,4 +1,5 @@
 import type * as en from "../en/account";
+import { policyPoints } from "./policyPoints";
 
 export const account: typeof en.account = {
     chooseDate: "Datum wählen",
@@ -187,96 +188,7 @@ export const account: typeof en.account = {
         introduction:
             "Keine Werbung, kein Tracking. Das speichern wir, und so ist es geschützt.",
     },
-    points: {
-        call112: {
-            title: "Im Notfall: 112 anrufen",
-            text: "Isara überwacht keine Alarme und verständigt keine Rettungsdienste.",
-        },
-        alarmLimits: {
-            title: "Der Alarm geht an deine Vertrauten",
-            text: "Er braucht eine Verbindung, und wir können nicht versprechen, dass ihn jemand rechtzeitig sieht.",
-        },
-        idLimits: {
-            title: "Ein Ausweis ist keine Garantie",
-            text: "Er bestätigt, wer jemand ist, nicht wie sich die Person verhält. Triff dich öffentlich und hör auf dein Gefühl.",
-        },
-        companionLimits: {
-            title: "Mona ist eine KI",
-            text: "Sie kann zuhören und Rat geben, sich aber irren und keine Hilfe schicken.",
-        },
-        beYourself: {
-            title: "Sei du selbst",
-            text: "Ein Konto pro Person, mit eigenen, aktuellen Fotos und wahren Angaben.",
-        },
-        adultsOnly: {
-            title: "Nur Erwachsene",
-            text: "Niemand unter 18, auch nicht auf Fotos. Melde Personen, die jünger wirken.",
-        },
-        respect: {
-            title: "Nein heißt Nein",
-            text: "Akzeptiere ein Nein oder Schweigen beim ersten Mal. Nichts Sexuelles ohne klare Zustimmung.",
-        },
-        noAbuse: {
-            title: "Kein Hass, keine Drohungen",
-            text: "Dazu zählen Belästigung, Stalking, Druck und jede Abwertung von Menschen.",
-        },
-        noMoney: {
-            title: "Kein Geld, keine Werbung",
-            text: "Bitte nie um Geld, wirb nicht und biete keine bezahlten Dienste an.",
-        },
-        discretion: {
-            title: "Privates bleibt privat",
-            text: "Veröffentliche keine Fotos, Nachrichten oder Aufenthaltsorte anderer.",
-        },
-        enforcement: {
-            title: "Verstöße haben Folgen",
-            text: "Unser Team prüft Meldungen, und wer meldet, bleibt anonym. Eine Sperre gilt für die Person, nicht nur für das Konto.",
-        },
-        privateFields: {
-            title: "E-Mail und Geburtsdatum",
-            text: "Wir nutzen sie für die Anmeldung und dein Alter. Andere Mitglieder sehen sie nie.",
-        },
-        location: {
-            title: "Dein Standort bleibt ungefähr",
-            text: "Wir runden ihn vor dem Speichern auf etwa 1 km. Nur ein Alarm enthält deine genaue Position, für 30 Tage.",
-        },
-        idPrivacy: {
-            title: "Wir sehen deinen Ausweis nie",
-            text: "Ein externer Anbieter prüft ihn. Wir speichern weder Bilder noch deinen vollen Namen.",
-        },
-        companionPrivacy: {
-            title: "Kein Protokoll mit Mona",
-            text: "Stimme und Kamera bleiben auf deinem Handy. Deine Worte gehen als Text an die KI; wir speichern nur Thema und Zeit.",
-        },
-        friendsPrivacy: {
-            title: "Dein Adressbuch bleibt bei dir",
-            text: "Wir speichern nur Namen und Nummern der Vertrauenspersonen, die du auswählst.",
-        },
-        evidence: {
-            title: "Beweise bleiben 6 Monate",
-            text: "Nach einer Meldung oder dem Ende einer Verbindung bleiben Nachrichten und beide Profile für die Moderation erhalten, auch wenn ein Konto gelöscht wird.",
-        },
-        dataControl: {
-            title: "Du entscheidest",
-            text: "In den Einstellungen kannst du jederzeit deine Daten herunterladen oder dein Konto löschen.",
-        },
-        idDocument: {
-            title: "1. Ausweis scannen",
-            text: "Personalausweis, Reisepass oder Aufenthaltstitel.",
-        },
-        idSelfie: {
-            title: "2. Kurzes Selfie-Video aufnehmen",
-            text: "Es zeigt, dass der Ausweis dir gehört.",
-        },
-        deletedData: {
-            title: "Dein Konto wird gelöscht",
-            text: "Dazu gehören Profil, Fotos, Likes, Vertrauenspersonen, Alarme und Verlauf. Deine Chats werden geschlossen und geplante Treffen abgesagt.",
-        },
-        retainedHashes: {
-            title: "Sperren bleiben bestehen",
-            text: "Dafür, für Blockierungen und für Ablehnungen unter 18 behalten wir einen Code, aus dem sich weder E-Mail noch Ausweis ablesen lässt.",
-        },
-    },
+    points: policyPoints,
     trial: {
         daysLeft: {
             one: "Noch 1 Tag zum Umsehen",

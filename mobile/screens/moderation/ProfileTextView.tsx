@@ -1,9 +1,7 @@
 import type { ProfileText } from "@/api/generated";
-import { Badge } from "@/components/Badge/Badge";
-import { ChipGroup } from "@/components/Chip/Chip";
 import { Text } from "@/components/Text/Text";
 import { useTranslation } from "@/localization/useTranslation";
-import { formatInterest, getInterestIcon } from "@/screens/profile/interests";
+import { InterestBadges } from "@/screens/discover/InterestBadges";
 
 export function ProfileTextView({
     text: { bio, interests },
@@ -16,17 +14,7 @@ export function ProfileTextView({
             <Text color={bio ? "text" : "textMuted"}>
                 {bio || t("moderation.console.noBio")}
             </Text>
-            {interests.length > 0 && (
-                <ChipGroup>
-                    {interests.map((interest) => (
-                        <Badge
-                            key={interest}
-                            icon={getInterestIcon(interest)}
-                            label={formatInterest(t, interest)}
-                        />
-                    ))}
-                </ChipGroup>
-            )}
+            {interests.length > 0 && <InterestBadges interests={interests} />}
         </>
     );
 }
