@@ -47,3 +47,12 @@ func TestFullQueueRefusesWithoutWaiting(t *testing.T) {
 		require.ErrorIs(t, queue.runDecode(context.Background(), 1, func() error { return nil }), errQueueFull)
 	})
 }
+
+func TestDecodeIsRefusedAfterMaxQueueWait(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		queue := newDecodeQueue()
+		startBlockedDecodes(t, queue, 1, maxPixelCount)
+
+		require.ErrorIs(t, queue.runDecode(context.Background(), 1, func() error { return nil }), errQueueFull)
+	})
+}
