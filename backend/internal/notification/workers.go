@@ -2,6 +2,8 @@ package notification
 
 import (
 	"context"
+	"encoding/json"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,6 +14,8 @@ const (
 	deliveryTaskType  = "notification:deliver"
 	workerCount       = 32
 	taskCheckInterval = 50 * time.Millisecond
+	// maxTaskRowCount bounds the attempts in flight at workerCount times this value.
+	maxTaskRowCount = 16
 )
 
 // runWorkers is the fast path for first attempts: an asynq server for one queue, fed with committed row IDs.
@@ -23,10 +27,9 @@ func (o *Outbox) runWorkers(ctx context.Context, queue Queue) {
 		logger.ErrorContext(ctx, "asynq cannot parse REDIS_URL; only the sweep delivers")
 		return
 	}
-	queueName := o.options.RedisPrefix + ":" + string(queue)
 	server := asynq.NewServer(redisOptions, asynq.Config{
 		Concurrency:       workerCount,
-		Queues:            map[string]int{queueName: 1},
+		Queues:            map[string]int{o.getQueueName(queue): 1},
 		TaskCheckInterval: taskCheckInterval,
 		ShutdownTimeout:   leaseDuration,
 		LogLevel:          asynq.FatalLevel,
@@ -45,19 +48,41 @@ func (o *Outbox) runWorkers(ctx context.Context, queue Queue) {
 		case <-ctx.Done():
 			return
 		case id := <-o.committedIDs[queue]:
-			task := asynq.NewTask(deliveryTaskType, id[:], asynq.Queue(queueName), asynq.MaxRetry(0))
-			if _, err := client.EnqueueContext(ctx, task); err != nil && ctx.Err() == nil {
-				logger.WarnContext(ctx, "enqueue failed; the sweep delivers the row", "notificationId", id, "error", err)
+			if err := o.enqueueTask(ctx, client, queue, id); err != nil && ctx.Err() == nil {
+				logger.WarnContext(ctx, "enqueue failed; the sweep delivers the rows", "error", err)
 			}
 		}
 	}
 }
 
-func (o *Outbox) handleDeliveryTask(ctx context.Context, task *asynq.Task) error {
-	id, err := uuid.FromBytes(task.Payload())
+func (o *Outbox) getQueueName(queue Queue) string {
+	return o.options.RedisPrefix + ":" + string(queue)
+}
+
+// enqueueTask puts firstID and the IDs that wait behind it into one task. asynq enqueues and dequeues
+// one task per round trip, so a task for each row falls behind on a saturated server.
+func (o *Outbox) enqueueTask(ctx context.Context, client *asynq.Client, queue Queue, firstID uuid.UUID) error {
+	ids := []uuid.UUID{firstID}
+	for range min(len(o.committedIDs[queue]), maxTaskRowCount-1) {
+		ids = append(ids, <-o.committedIDs[queue])
+	}
+	payload, err := json.Marshal(ids)
 	if err != nil {
 		return err
 	}
-	o.deliverAndLog(ctx, id)
+	_, err = client.EnqueueContext(ctx, asynq.NewTask(deliveryTaskType, payload), asynq.Queue(o.getQueueName(queue)), asynq.MaxRetry(0))
+	return err
+}
+
+func (o *Outbox) handleDeliveryTask(ctx context.Context, task *asynq.Task) error {
+	var ids []uuid.UUID
+	if err := json.Unmarshal(task.Payload(), &ids); err != nil {
+		return err
+	}
+	var attempts sync.WaitGroup
+	for _, id := range ids {
+		attempts.Go(func() { o.deliverAndLog(ctx, id) })
+	}
+	attempts.Wait()
 	return nil
 }
