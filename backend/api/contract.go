@@ -3,6 +3,7 @@ package contract
 
 import (
 	_ "embed"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 )
@@ -10,7 +11,7 @@ import (
 //go:embed openapi.yaml
 var document []byte
 
-// Load parses openapi.yaml.
-func Load() (*openapi3.T, error) {
+// Load parses openapi.yaml once. Callers share the result and must not change it.
+var Load = sync.OnceValues(func() (*openapi3.T, error) {
 	return openapi3.NewLoader().LoadFromData(document)
-}
+})
