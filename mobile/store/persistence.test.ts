@@ -24,7 +24,9 @@ async function loadStoredState(storedFields, storedVersion) {
         },
     });
     const store = legacy_createStore(reducer);
-    await new Promise((resolve) => persistStore(store, null, resolve));
+    await new Promise((resolve) => {
+        const persistor = persistStore(store, null, () => resolve(persistor.flush()));
+    });
     return store.getState();
 }
 

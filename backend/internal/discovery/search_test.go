@@ -81,7 +81,8 @@ func insertMembers(t *testing.T, server *testserver.Server, members []randomMemb
 			INSERT INTO users (id, email, locale, date_of_birth, id_status, created_at, trial_ends_at)
 			SELECT id, id::text, 'en', date_of_birth, 'verified', $3, $3 FROM unnest($1::uuid[], $2::date[]) AS members (id, date_of_birth)
 		), inserted_profiles AS (
-			INSERT INTO profiles (user_id, display_name, visibility, review_status) SELECT unnest($1), 'Alex', 'verified', 'approved'
+			INSERT INTO profiles (user_id, display_name, visibility, review_status, submitted_at)
+			SELECT unnest($1), 'Alex', 'verified', 'approved', $3
 		)
 		INSERT INTO photos (id, user_id, storage_key, sort_order, review_status, created_at)
 		SELECT id, id, id::text, 0, 'approved', $3 FROM unnest($1) AS id`, ids, datesOfBirth, testserver.StartTime)

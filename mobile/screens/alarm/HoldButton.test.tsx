@@ -7,8 +7,10 @@ import { HoldButton } from "./HoldButton";
 
 async function renderButton() {
     const services = createFakeServices("");
-    const { store, rehydration } = createStore(services);
+    const { store, persistor, rehydration } = createStore(services);
     await rehydration;
+    await persistor.flush();
+    persistor.pause();
     jest.useFakeTimers();
     const onComplete = jest.fn();
     render(
