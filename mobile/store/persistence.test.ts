@@ -25,7 +25,9 @@ async function loadStoredState(storedFields, storedVersion) {
     });
     const store = legacy_createStore(reducer);
     await new Promise((resolve) => {
-        const persistor = persistStore(store, null, () => resolve(persistor.flush()));
+        const persistor = persistStore(store, null, () =>
+            resolve(persistor.flush()),
+        );
     });
     return store.getState();
 }
