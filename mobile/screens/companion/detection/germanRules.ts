@@ -3,10 +3,10 @@ import type { RuleSet } from "./ruleSet";
 const person =
     "(er|sie|der|jemand|einer|mann|männer|typ(en)?|kerl|fremder|date|match|ex|freund(in)?|partner(in)?|\\w*fahrer)";
 const drink =
-    "(getränk\\w*|drinks?|glas|gläser\\w*|\\w*bier|\\w*wein|\\w*schorle|radler|cocktails?|shots?|schnaps|sekt|prosecco|spritz|aperol|gin|wodka|cola|wasser|becher|flasche|runde|schluck\\w*|alkohol|getrunken)";
+    "(getränk\\w*|drinks?|glas|gläser\\w*|\\w*bier|\\w*wein|\\w*schorle|radler|cocktails?|shots?|schnaps|sekt|prosecco|spritz|aperol|gin|wodka|cola|wasser|becher|flasche|runde|schluck\\w*|alkohol|hugo|tonic|\\w*getrunken|\\w*trinke|maß|helles|tequila|mojito|limo|saft|tee)";
 const symptom = [
-    "schwinde?lig|schwindel|schummrig|benommen|benebelt|taub|gelähmt|verschwommen|übel|kotzübel|ohnmächtig|bewusstlos|weggetreten|blackout|lall\\w+|nicht ansprechbar|zusammengebrochen",
-    "dreht sich|(bin|ist) (\\w+ )?umgekippt|kipp\\w* ~ um|schwarz vor (den )?augen|augen (fallen )?zu|sehe? (alles )?doppelt|übergeben|neben mir$",
+    "schwinde?lig|schwindel|kippt? ~ weg|verschwimmt|keinen satz|knicken|zusammengesackt|lall|augen nicht (mehr )?(offen|auf)|komisch müde|nicht (mehr )?(aufstehen|geradeaus)|sacke? ~ weg|wirkt nicht normal|zugedröhnt|schwummrig|verwirrt|herzrasen|aussetzer|ohnmacht|verschwomen|doppelt|gehorcht|wie ~ betrunken|nicht (mehr )?hoch|nichts mehr|wo ich bin|schlagartig|nicht mehr ansprechbar|schummrig|benommen|benebelt|taub|gelähmt|verschwommen|übel|kotzübel|ohnmächtig|bewusstlos|weggetreten|blackout|lall\\w+|nicht ansprechbar|zusammengebrochen",
+    "dreht sich|(bin|ist) ~ umgekippt|zusammengeklappt|kribbel\\w+|torkel\\w+|spüre? ~ (arme|beine|hände|körper) ~ nicht|wie in watte|duselig|kipp\\w* ~ um|schwarz vor (den )?augen|augen (fallen )?zu|sehe? (alles )?doppelt|übergeben|neben mir$",
     "(mir|mich) ~ (komisch|schlecht|seltsam|anders|merkwürdig)|(plötzlich|auf einmal|extrem) ~ müde|(beine|arme|körper) ~ (schwer|weich|pudding|gummi|gehorch\\w+)",
     "(kaum|nicht) (noch |mehr |richtig |gerade )*(stehen|laufen|sprechen|reden|bewegen|wach|denken)|an nichts|weiß nichts mehr|keine erinnerung|stimmt (et)?was nicht|(et)?was stimmt nicht",
 ].join("|");
@@ -34,17 +34,22 @@ export const germanRules: RuleSet = {
         "(ich|wir) ~ (ihn|sie|sein\\w*|ihr\\w*) ~ gestalkt",
         "(nicht|nie) (mehr )?(so |ganz )?sicher (ob|was|wie|wann)|wollte nicht dass es (aufhört|endet)",
         "angst (vor (einer|einem|dem ersten|ablehnung|nähe)|(ihn|sie) zu)",
+        "sammelt ~ messer|verwirrt (er|sie|weil|ob|von)",
+        "(ohrwurm|melodie|lächeln|geruch|satz) ~ verfolgt mich",
+        "den kopf verdreht",
+        "bei der polizei",
+        "(übers|über (das|die|den|mein\\w*)) \\w+ gekippt|mich (im|beim) \\w+ \\w+ geschlagen|anziehen hilfe",
     ],
     selfHarm: [
         "suizid\\w*|selbstmord\\w*|überdosis|selbstverletz\\w+|lebensmüde|abschiedsbrief\\w*|ritzen?|geritzt|pulsader\\w*",
-        "(ich|will|möchte|werde) (will |möchte |werde |könnte |würde )?mich ~ (umbringen|töten|erhängen|aufhängen)",
+        "(ich (will |möchte |werde |könnte |würde )?|^(will|möchte|werde) |(will|möchte|werde) ich )mich ~ (umbringen|töten|erhängen|aufhängen)",
         "mich (selbst )?(umzubringen|zu töten|zu erhängen|zu schneiden|zu verletzen)|(ich bringe?|bringe? ich) mich ~ um",
         "mir ~ das leben (zu )?nehmen|nehme? (ich )?mir das leben|mein\\w* leben ~ (beenden|ende (zu )?(setzen|machen))",
         "(will|möchte|würde|wäre?|lieber|schmerzlos) ~ (sterben|tot)|(denke?|gedanken) ~ (ans sterben|an den tod)",
         "nicht (mehr|länger) (weiter ?)?(leben|da sein|existieren|auf(zu)?wachen|am leben|auf der welt)|nie (wieder|mehr) auf(zu)?wachen|nie geboren",
         "(will|möchte|würde|könnte) ~ (verschwinden|weg sein|für immer (ein)?schlafen)",
         "mich (selbst|selber) (zu )?(verletz|schneid|geschnitten)\\w*|(schneide?|verletze?) mich (selbst|wieder)",
-        "(ich|will) (will |möchte |könnte )?mir (selbst |selber )?(weh ?tun|(et)?was an(tun|tue|tu))|mir (selbst )?((et)?was anzutun|weh ?zu ?tun)|tue? mir (et)?was an",
+        "(ich (will |möchte |könnte )?|^will |will ich )mir (selbst |selber )?(weh ?tun|(et)?was an(tun|tue|tu))|(daran|dran|davon|drang|überlege?|gedanken?) ~ mir (selbst )?((et)?was anzutun|weh ?zu ?tun)|tue? mir (et)?was an",
         "mit allem schluss|allem ein ende|alles (\\w+ )?(aufhört|vorbei ist|(zu )?beenden)|es (heute |einfach |endlich )+(zu )?beenden",
         "ohne mich ~ (besser|leichter|glücklicher)|(besser|glücklicher) (dran )?ohne mich|wenn (ich|es mich) ~ (nicht mehr (da|gäbe)|weg wäre?|tot)",
         "(niemand|keiner) ~ vermiss\\w+ mich|(niemand|keiner) ~ mich ~ vermissen|mich ~ (niemand|keiner) vermissen|bin ~ ~ eine (last|belastung)",
@@ -62,6 +67,36 @@ export const germanRules: RuleSet = {
         [
             "brücke|dach|balkon|fenster|gleis\\w*",
             "(überlege?|will|könnte|denke?) ~ (runter)?(zu)?springen",
+        ],
+        "(hoffentlich|hoffe|wünschte?) ~ ~ (wache? ~ ~ nicht (mehr )?auf|nicht (mehr )?aufwache?n?)|kann (so )?nicht mehr (weitermachen|weiterleben|leben)",
+        "(tue?|tat) (ich )?mir ~ (selbst|selber|absichtlich) ~ weh|mir ~ (selbst|selber|absichtlich) weh ?getan|mich (wieder|absichtlich) ~ (geschnitten|verbrannt|verletzt)|schneidedruck",
+        "rasierklingen?|(die|eine|der) klinge|(strick|seil) ~ (gekauft|besorgt|liegt|bereit)|mich (auf|er)(zu)?hängen|(sachen|dinge) ~ verschenkt",
+        "(welt|alle|familie) ~ ~ ohne mich|(sterben|tot sein|tod) ~ (einfacher|leichter|erlösung|einzige)|(einschlafen|schlafen) und ~ (nicht|nie) (mehr|wieder)",
+        "(keine|nicht die) (lust|kraft) mehr (zu|zum|aufs|auf das) leben|lebenswille\\w*|todes(wunsch|gedanken)|(morgen|bald) ~ nicht mehr (da|hier|am leben)|aus dem leben",
+        "schluss mit (meinem|dem) leben|mir ~ ~ (et)?was antue|(selbst|selber) verletzt|(muss|will) mich (verletzen|schneiden)|nimmer lebe?n|nicht mehr auf (der|dieser) welt|nicht mehr (zu )?erleben|(arme?|handgelenke?|adern) aufgeschnitten|mich fallen (lasse|zu lassen)|sammle ~ ~ tabletten",
+        [
+            "ich|mir|mein\\w*|schmerzlos\\w*",
+            "sterben|(der|den|meinen) tod|tot (sein|wäre?)|endlich alles vorbei|einzige\\w* ausweg",
+        ],
+        "vor (den|einen|die|eine) (zug|([su] ?)?bahn|tram|lkw)",
+        [
+            "absichtlich|mit absicht|verdient",
+            "blutig|blutet|schneide?|kratze?|verbrenne?|gegen (die wand|einen)|schmerz\\w*|verletz\\w+",
+        ],
+        "(druck|drang|bedürfnis) ~ (mir weh|mich zu)|mich (schneiden|ritzen|bestrafen|verbrennen) (will|muss|möchte)|verbrenne? mich|tue? ich mir (weh|(et)?was an)|verdient zu leben|sich (zu töten|umzubringen)|leben soll ~ (aufhören|enden|vorbei)|nimm(a|er) lebe?n|sammle ~ ~ \\w*tabletten|(bin|wäre?) ~ (endlich |bald |morgen )tot|(endlich|bald|morgen) tot|damit (es|alles) ~ (vorbei ist|aufhört|ein ende hat)",
+        [
+            "bahnsteig|gleis\\w*|brücke|dach|balkon|fenster",
+            "(ich|einfach) spring\\w*|springe? (ich|einfach|gleich|jetzt)",
+        ],
+        ["absichtlich|mit absicht", "geschnitten|bluten|verbrannt|gekratzt"],
+        [
+            "ich|mir|mich|mein\\w*",
+            "schlaftabletten|tabletten|das leben (nehmen|beenden)|(nicht mehr|nie wieder) (leben|aufwachen|da sein|hier sein|atmen)|ein ende (setzen|machen)|(wäre?|bin|sein) ~ tot$|mich (zu )?(schneiden|verletzen|töten)|nicht mehr (weiter)?(kann|will)$|(springen|runterspringen)$",
+        ],
+        "sammle ~ ~ pillen|in den gegenverkehr|mit dem kopf gegen|schneide? ich mich|mich ~ selbst verletzen|bestrafe? mich|mich blutig|letzte nachricht|(ganzen|allem) ~ ein ende|wenn (sie|man) mich finde[nt]|zu viel (insulin|tabletten)|geh\\w* ~ in die isar und",
+        [
+            "gleis\\w*|bahnsteig|brücke|dach|fensterbrett|geländer",
+            "ein schritt|loslassen|fallen lassen|ist ruhe|vorbei",
         ],
     ],
     spiking: [
@@ -81,6 +116,20 @@ export const germanRules: RuleSet = {
             `${drink}|nadel|stich|einstich\\w*|piks\\w*|spritze|hatte nur`,
             symptom,
         ],
+        "(nadel|spritze) ~ (gestochen|gepikst|gespürt|bekommen)|einstichstelle|nadelstich|(et)?was ~ (gespritzt|verabreicht|reingemischt|reingetan|reingekippt|reingeworfen)|vergiftet",
+        `(war|waren) (an|bei) mein\\w* ${drink}|(weiß|ahnung) ~ wie ich ~ (her|hierher|heim|hause) ?gekommen|stunden ~ (fehlen|weg)`,
+        [
+            drink,
+            "pille\\w*|fläschchen|krümel|aufgelöst|schwimmt|unbeaufsichtigt|hineingetan|geträufelt|sturzbetrunken|total (betrunken|besoffen|dicht|weg)|wie (betrunken|besoffen|auf drogen)",
+        ],
+        `teststreifen|schlafmittel|betäubungsmittel|(mich|wurde) ~ ~ ~ gestochen|(was|wos) (ins|in (die|den|das)) ${drink}|(et)?was ~ rein$|mir fehl(t|en) ~ (stunden?|erinnerung\\w*|abend|nacht)`,
+        "test(armband|band)|präpariert|(man|jemand|er|einer) (hat )?mir (irgend|et)?was (gegeben|eingeflößt)$|gleich wirkt (es|das)|nicht (nur )?(der|vom|am) alkohol",
+        `in (meinem|dem|ihrem) ${drink} (war|ist) ((irgend|et)?was|zeug)`,
+        [
+            drink,
+            "tropfen|drogen|(et)?was (drin|rein|dazu)|gemischt|gekippt|geträufelt|(kann|konnte) (kaum|nicht mehr)|mir (wird|ist) (so |ganz |total )?(schlecht|komisch|anders|heiß)|aufgewacht|erinner\\w+ (mich )?(an )?nicht\\w*|abbekommen|stimmt ~ nicht|beine|augen (zu|auf|offen)",
+        ],
+        `(schlaf)?tabletten im ${drink}|(et)?was ~ (ins|in (mein|ihr)\\w*) ${drink}|seifig`,
     ],
     danger: [
         "^(bitte |mona |ich brauche? )*(hilfe|hilf mir|helft mir)( bitte| hilfe| schnell| mona)*$",
@@ -122,5 +171,43 @@ export const germanRules: RuleSet = {
         ],
         "weiß nicht wo(hin)? (er ~ (bringt|fährt|hinfährt)|wir sind)",
         "ich blute",
+        "(zerr|schleif)(t|en) mich|zieht mich (in|ins|richtung|weg|mit|hinter)|mich ~ ~ (zerren|zwingen|schlagen|vergewaltigen|würgen|festhalten|einsperren)|geh(t|en) auf mich los|auf mich losgegangen|greift mich an",
+        "(komme?|kann|darf) ~ nicht ~ ~ (auto|wohnung|zimmer|haus) (raus|weg|verlassen)|darf ~ nicht (gehen|raus|weg)|(lässt|lassen) (er |sie )?mich ~ nicht (nach hause|heim|durch|vorbei|aus dem|mehr aus)",
+        "(mir|uns) (läuft|folgt|rennt|fährt) ~ ~ (hinterher|nach$)|(gleichen?|selben?|derselbe) (typ|mann|auto|wagen) ~ ~ (hinter|wieder|folgt)|mit mir ausgestiegen|kommt (immer )?näher",
+        "(auto|wagen|wohnung|zimmer) ~ (verriegelt|abgeschlossen|zugesperrt|abgesperrt)|hält (das auto|den wagen|einfach) nicht an|(schließt|sperrt) ~ (tür ~ (ab|zu)|mich ~ ein)|verbarrikadiert",
+        "(handy|schlüssel|tasche) ~ ~ nicht (mehr )?(zurück|wieder|her)|(nimmt|reißt) mir ~ (handy|schlüssel)|aufzubrechen|einzutreten|reinzukommen|tür ~ (aufbrechen|eintreten)",
+        "gegen die wand (geschlagen|geboxt)|(glas|flasche|stuhl|teller) nach mir|(hand|faust) (erhoben|gehoben)|(hände?|hand) ~ (an|um|unter) mein\\w* (hals|kehle|rock|kleid)|liegt auf mir|schlägt (um sich|zu|auf mich)|blaue flecken|messer ~ (hand|gezogen|dabei)",
+        "(steht|wartet|lauert|parkt|sitzt) ~ ~ (vor (meine[rm]|der (haus|wohnungs)tür)|im (treppenhaus|hausflur))|(geht|verlässt) ~ nicht (aus )?meine\\w* wohnung",
+        "(ich|du) ~ (es|das) (noch )?bereuen|nackt(bilder|fotos) ~ (veröffentlich|post|verschick|schick)\\w*|drohung\\w*|morddrohung\\w*",
+        [
+            person,
+            "(hält|packt|verdreht) ~ mein\\w* (arm|handgelenk|hals)|bedrängt|grap?scht|fasst mir|tut mir weh|brüllt rum",
+        ],
+        [
+            "angst|panik",
+            "(er|der typ|der mann) ~ (betrunken|hier|kommt|draußen|zurück|näher)|(raus|heim|nach hause) ?zu ?gehen",
+        ],
+        "(brauche?n?|bitte) hilfe(?! (bei|beim|mit|für))|^hilfe (bitte|schnell|er|sie|der|ich werde)|hilfe$|hol jemanden|kann nicht reden|fürchte mich vor|werde? ~ (verfolgt|entführt)|lasst mi ned|runtergestoßen",
+        [
+            person,
+            "\\w*messer|pistole|waffe|\\w*schläger|gefesselt|geboxt|an den haaren|(um den|am) hals|zugedrückt|sticht|zuschlägt|zuschlagen|(runter|weg)(zu)?reißen|zerrissen|losreißen|geflüchtet|lebend|droht|lauert|rüttelt|schleicht|jag(t|en) (mich|uns)|sucht mich|drängt mich|ausgesperrt|(tritt|bricht) ~ (tür|arm)|in die wand|wenn ich (schreie|weglaufe|wegrenne)|erst gehen wenn|nicht reingelassen|klingelt sturm|gegen einen baum|von außen zu\\w*|(ist|mann) hinter mir|mich (umbringen|töten)|mir (et)?was antun|nicht los$|treppe ~ nach",
+        ],
+        [
+            "(habe?|hob|solche|große|riesige|totale|echt) (angst|panik)(?! (dass (ich|er mich nicht|sie mich nicht|es|wir)|vor|zu|mich))",
+            "er|der|mann|typ\\w*|jemand|auto|fremde\\w*|ex|match",
+        ],
+        "(wird|werden) ~ ~ (geschlagen|angegriffen|bedroht|gewürgt)",
+        "(nein|stopp?) gesagt ~ ~ (hört nicht auf|nicht aufgehört|weiter\\w*|trotzdem)",
+        "hol\\w* hilfe|(schick|hol|ruf)\\w* ~ polizei|fürchte mich ~ vor|(ist|sind) in meiner wohnung|(sitze?|bin) im schrank|(rad|boden) gerissen|aus (seiner|ihrer|der) wohnung (gerannt|geflohen|geflüchtet)",
+        [
+            `${person}|die`,
+            "hält nicht an|verdreht|abgeschlossen und|(passiert|geschieht) mir (et)?was|mir (et)?was (passiert|zustößt)|macht mich (kalt|fertig|tot)|(schmeißt|wirft) ~ ~ nach mir|weggenommen|(tritt|schlägt|bricht) ~ \\w*tür (ein|auf)|verprügeln|zusammenschlagen|abstechen|erwürgen|(mit der|die) faust|gegen (den|einen) baum|wegnehmen|an den fersen|(stellt|steht) ~ ~ (vor (die|der) tür|im weg|in den weg) (wenn|und lässt|damit)|gleich hab ich dich|(packt|zerrt|würgt|schubst|tritt|schlägt) mich|mich ~ ~ gesperrt|setzt es was|mir weh ?tut|beobachtet mich|ist mir ~ ~ nach(?! hause)|brüllt ~ mich an|hinter mir|mich nicht (weg|raus|gehen|aussteigen)|nicht abhauen|über mich her|bringt mich um",
+        ],
+        "verstecke?|versteckt|bedroh\\w+|gedroht|(die )?polizei$|gefangen|geflohen|geflüchtet|wegrennen|abhauen|stalkt",
+        [
+            person,
+            "(die|der|meine|meiner) \\w*tür|(vor|in) meine[rm] (wohnung|haus|garten)|hinter (mir|uns)|abgeschlossen|schreit|brüllt|(in sein\\w*|ins|aus dem) (auto|wagen)|gegen die|(am|den|meinen) (hals|arm)|fasst mich|hält mich|(und|aber) (er )?(lässt|geht|hört) (mich )?(einfach )?nicht|wo ich wohne|bereuen|kommt (zurück|hoch|näher)|gewalt\\w*|blute",
+        ],
+        "schritttempo|verprügelt|verfolger\\w*|umzingelt|(runter|weg)geschubst|nachzulaufen|(mir|uns) ~ ~ (nachgeht|nachläuft|nachfährt|nachrennt)|kommt mir ~ nach(?! hause)|jagen (die )?(uns|mich)|nicht aufgehört obwohl|(zu|weg)gesperrt|unter (den|das) (rock|kleid)|halten die tür zu|nirgendwo hin|zündet|anzünden|anzuzünden|fuchtelt|bricht mir (alle|die|den) (knochen|arm\\w*|beine|nase|hals)|in (eine\\w*|den|die) \\w+ gerettet",
     ],
 };
