@@ -10,7 +10,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 import type { Frame } from "./photoLayout";
 
-export const dragDelayMs = 300;
+const dragDelayMs = 300;
 
 const timing = { duration: 180 };
 

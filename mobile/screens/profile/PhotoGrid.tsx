@@ -12,6 +12,7 @@ import { computeGridLayout, findDropIndex } from "./photoLayout";
 import { PhotoSheet } from "./PhotoSheet";
 import { describePhotoProblem, getPhotoState } from "./photoState";
 import { PhotoTile } from "./PhotoTile";
+import { useDropGuard } from "./useDropGuard";
 import { usePhotoUrl } from "./useOwnProfile";
 import { usePhotoPicker } from "./usePhotoPicker";
 
@@ -26,12 +27,19 @@ export function PhotoGrid() {
     const getPhotoUrl = usePhotoUrl();
     const picker = usePhotoPicker();
     const [openPhotoId, setOpenPhotoId] = useState<string>();
+    const { markDrop, isDropRelease } = useDropGuard();
     const openPhoto = photos.find(({ id }) => id === openPhotoId);
     const width = Math.min(
         useWindowDimensions().width - 2 * spacing.page,
         maxGridWidth,
     );
     const { frames, height } = computeGridLayout(width);
+
+    function handleTilePress(id: string) {
+        if (!isDropRelease()) {
+            setOpenPhotoId(id);
+        }
+    }
 
     return (
         <>
@@ -43,6 +51,7 @@ export function PhotoGrid() {
                             key={photo.id}
                             frame={frame}
                             onDrop={(translationX, translationY) => {
+                                markDrop();
                                 const dropIndex = findDropIndex(
                                     frames,
                                     frame,
@@ -62,7 +71,7 @@ export function PhotoGrid() {
                                 })}
                                 state={getPhotoState(photo, isSyncWaiting)}
                                 isMain={index === 0}
-                                onPress={() => setOpenPhotoId(photo.id)}
+                                onPress={() => handleTilePress(photo.id)}
                             />
                         </DraggableTile>
                     ) : (

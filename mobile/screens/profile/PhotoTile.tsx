@@ -12,7 +12,6 @@ import {
     useColors,
 } from "@/theme";
 import { StyleSheet, View } from "react-native";
-import { dragDelayMs } from "./DraggableTile";
 import type { PhotoState } from "./photoState";
 
 /** An approved photo needs no label. */
@@ -48,9 +47,6 @@ export function PhotoTile({
         <Touchable
             label={`${positionLabel}, ${stateLabel}`}
             onPress={onPress}
-            // A handler for the long press keeps the end of a drag from counting as a press.
-            delayLongPress={dragDelayMs}
-            onLongPress={() => undefined}
             style={styles.tile}
         >
             <RemoteImage
