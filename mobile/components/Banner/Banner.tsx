@@ -2,6 +2,7 @@ import { Icon, type IconName } from "@/components/Icon/Icon";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { radii, sizes, spacing, type Tone, tones, useColors } from "@/theme";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -24,12 +25,15 @@ export function Banner({
 }: BannerProps) {
     const { fill, content } = tones[tone];
     const { fontScale } = useWindowDimensions();
+    const hasLargeText = useHasLargeText();
     useAnnouncement(tone === "danger" ? message : undefined);
     return (
         <View style={[styles.banner, { backgroundColor: useColors()[fill] }]}>
-            <View style={styles.icon}>
-                <Icon name={icon} size={20} color={content} />
-            </View>
+            {!hasLargeText && (
+                <View style={styles.icon}>
+                    <Icon name={icon} size={20} color={content} />
+                </View>
+            )}
             <View style={styles.body}>
                 <Text
                     variant="label"

@@ -1,6 +1,7 @@
 import { Icon, type IconName } from "@/components/Icon/Icon";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { type ColorName, sizes, spacing, useColors } from "@/theme";
 import {
     ActivityIndicator,
@@ -35,6 +36,7 @@ interface ButtonProps {
     /** Replaces `label` for screen readers, for example to name the member that "Like" applies to. */
     accessibilityLabel?: string;
     variant?: keyof typeof variants;
+    /** At large text sizes only a compact button shows it, since the label needs the width. */
     icon?: IconName;
     isCompact?: boolean;
     isDisabled?: boolean;
@@ -54,6 +56,7 @@ export function Button({
     style,
 }: ButtonProps) {
     const colors = useColors();
+    const hasRoomForIcon = !useHasLargeText() || isCompact;
     const { fill, content, border }: VariantColors = variants[variant];
     return (
         <Touchable
@@ -73,7 +76,8 @@ export function Button({
             {isLoading ? (
                 <ActivityIndicator color={colors[content]} />
             ) : (
-                icon && (
+                icon &&
+                hasRoomForIcon && (
                     <Icon
                         name={icon}
                         size={isCompact ? 18 : 20}

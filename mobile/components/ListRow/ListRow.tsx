@@ -2,6 +2,7 @@ import { Icon, type IconName } from "@/components/Icon/Icon";
 import { IconTile } from "@/components/IconTile/IconTile";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { spacing } from "@/theme";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +10,7 @@ import { StyleSheet, View } from "react-native";
 interface ListRowProps {
     title: string;
     subtitle?: string;
+    /** Omitted at large text sizes, where the title needs the width. */
     icon?: IconName;
     /** Shown instead of `icon`. */
     leading?: ReactNode;
@@ -38,9 +40,13 @@ export function ListRow({
     selection,
     isDanger = false,
 }: ListRowProps) {
+    const hasLargeText = useHasLargeText();
     const content = (
         <>
-            {leading ?? (icon && <IconTile icon={icon} isDanger={isDanger} />)}
+            {leading ??
+                (icon && !hasLargeText && (
+                    <IconTile icon={icon} isDanger={isDanger} />
+                ))}
             <View style={styles.text}>
                 <Text
                     variant="bodyStrong"

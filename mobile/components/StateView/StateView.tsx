@@ -1,6 +1,7 @@
 import type { IconName } from "@/components/Icon/Icon";
 import { IconTile } from "@/components/IconTile/IconTile";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { spacing } from "@/theme";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -23,10 +24,12 @@ export function StateView({
     illustration,
     children,
 }: StateViewProps) {
+    const iconTileSize = useHasLargeText() ? 56 : 88;
     return (
         <View style={styles.container}>
             <View aria-hidden style={styles.illustration}>
-                {illustration ?? (icon && <IconTile icon={icon} size={88} />)}
+                {illustration ??
+                    (icon && <IconTile icon={icon} size={iconTileSize} />)}
             </View>
             <Text variant="heading" isCentered>
                 {title}

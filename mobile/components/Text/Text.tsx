@@ -1,3 +1,5 @@
+import { useHasLargeText } from "@/hooks/useHasLargeText";
+import { insertSoftHyphens } from "@/localization/hyphenation";
 import {
     type ColorName,
     type TextVariant,
@@ -27,14 +29,18 @@ export function Text({
     color = "text",
     isCentered = false,
     style,
+    children,
     ...props
 }: TextProps) {
     const colors = useColors();
+    const hasLargeText = useHasLargeText();
     const isHeading = headingVariants.includes(variant);
     return (
         <NativeText
             role={isHeading ? "heading" : undefined}
             maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+            // Android ignores soft hyphens at "none".
+            android_hyphenationFrequency={hasLargeText ? "normal" : "none"}
             style={[
                 textVariants[variant],
                 { color: colors[color] },
@@ -42,6 +48,10 @@ export function Text({
                 style,
             ]}
             {...props}
-        />
+        >
+            {hasLargeText && typeof children === "string"
+                ? insertSoftHyphens(children)
+                : children}
+        </NativeText>
     );
 }

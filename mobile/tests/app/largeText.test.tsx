@@ -1,4 +1,5 @@
-import { screen, within } from "@testing-library/react-native";
+import { Text } from "@/components/Text/Text";
+import { render, screen, within } from "@testing-library/react-native";
 import { Dimensions, StyleSheet } from "react-native";
 import { openCompanion } from "../support/companion";
 
@@ -26,5 +27,21 @@ test.each([
         await screen.findByRole("heading", { name: "Mona" });
         const row = findRow(screen.getByRole("button", { name: "Emergency" }));
         expect(within(row).queryAllByText("Mona")).toHaveLength(expectedCount);
+    },
+);
+
+test.each([
+    { fontScale: 1, expectedText: "Vertrauensperson" },
+    { fontScale: 2, expectedText: "Vertrauens\u00ADperson" },
+])(
+    "at text scale $fontScale, a long word renders as $expectedText",
+    async ({ fontScale, expectedText }) => {
+        Dimensions.set({
+            window: { width: 320, height: 568, scale: 2, fontScale },
+        });
+
+        render(<Text>Vertrauensperson</Text>);
+
+        expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },
 );

@@ -1,0 +1,12 @@
+import { insertSoftHyphens } from "./hyphenation";
+
+test.each([
+    ["Deine Vertrauenspersonen", "Deine Vertrauens\u00ADpersonen"],
+    [
+        "Sicherheitstimer, Öffnungszeiten",
+        "Sicherheits\u00ADtimer, Öffnungs\u00ADzeiten",
+    ],
+    ["Vertrauen und Sicherheit", "Vertrauen und Sicherheit"],
+])("soft hyphens in %s", (text, expectedText) => {
+    expect(insertSoftHyphens(text)).toBe(expectedText);
+});
