@@ -6,10 +6,21 @@ import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { radii, sizes, spacing, type Tone, tones, useColors } from "@/theme";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-/** In points at the default text size. With less room beside the action, the action wraps below the message. */
+// In points at the default text size.
 const minMessageWidth = 150;
+const averageCharacterWidth = 7.5;
+
+/** Returns the width of `message` on two lines. With less room beside the action, the action wraps below. */
+function estimateMessageWidth(message: string): number {
+    return Math.max(
+        minMessageWidth,
+        (message.length * averageCharacterWidth) / 2,
+    );
+}
 
 interface BannerProps {
+    /** Emphasised above the message. */
+    title?: string;
     message: string;
     icon?: IconName;
     /** Screen readers announce a "danger" banner when it appears. */
@@ -18,6 +29,7 @@ interface BannerProps {
 }
 
 export function Banner({
+    title,
     message,
     tone = "info",
     icon = tone === "danger" ? "error-outline" : "info-outline",
@@ -26,7 +38,11 @@ export function Banner({
     const { fill, content } = tones[tone];
     const { fontScale } = useWindowDimensions();
     const hasLargeText = useHasLargeText();
-    useAnnouncement(tone === "danger" ? message : undefined);
+    useAnnouncement(
+        tone === "danger"
+            ? [title, message].filter(Boolean).join(" ")
+            : undefined,
+    );
     return (
         <View style={[styles.banner, { backgroundColor: useColors()[fill] }]}>
             {!hasLargeText && (
@@ -35,12 +51,24 @@ export function Banner({
                 </View>
             )}
             <View style={styles.body}>
+                {title !== undefined && (
+                    <Text
+                        variant="labelStrong"
+                        color={content}
+                        style={styles.title}
+                    >
+                        {title}
+                    </Text>
+                )}
                 <Text
                     variant="label"
                     color={content}
                     style={[
                         styles.message,
-                        { flexBasis: minMessageWidth * fontScale },
+                        {
+                            flexBasis:
+                                estimateMessageWidth(message) * fontScale,
+                        },
                     ]}
                 >
                     {message}
@@ -81,6 +109,7 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
         paddingVertical: spacing.md,
     },
+    title: { width: "100%" },
     message: { flexGrow: 1, flexShrink: 1 },
     // The touch target extends into the body's padding.
     action: {

@@ -3,15 +3,17 @@ import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
 import { type ColorName, createThemedStyles, sizes, spacing } from "@/theme";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 
 interface ChipProps {
     label: string;
     onPress: () => void;
     icon?: IconName;
-    /** Defining it makes the chip a checkbox. */
+    /** Defining it gives the chip its `selectionRole`. */
     isSelected?: boolean;
+    selectionRole?: "checkbox" | "radio";
     isDanger?: boolean;
+    style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -19,7 +21,9 @@ export function Chip({
     onPress,
     icon,
     isSelected,
+    selectionRole = "checkbox",
     isDanger = false,
+    style,
 }: ChipProps) {
     const styles = useStyles();
     const unselectedColor: ColorName = isDanger ? "dangerText" : "text";
@@ -27,13 +31,14 @@ export function Chip({
     return (
         <Touchable
             label={label}
-            role={isSelected === undefined ? "button" : "checkbox"}
+            role={isSelected === undefined ? "button" : selectionRole}
             aria-checked={isSelected}
             onPress={onPress}
             style={[
                 styles.chip,
                 isDanger && styles.danger,
                 isSelected && styles.selected,
+                style,
             ]}
         >
             {icon && <Icon name={icon} size={18} color={color} />}

@@ -19,6 +19,7 @@ import {
     KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FooterContent } from "./FooterContent";
 
 /** Keeps a field's hint or error in view below the focused input. */
 const fieldNoteClearance = 56;
@@ -116,12 +117,11 @@ function PageLayout({
                         onLayout={({ nativeEvent }) =>
                             setFooterHeight(nativeEvent.layout.height)
                         }
-                        style={[
-                            styles.footer,
-                            palette !== "brand" && { backgroundColor },
-                        ]}
+                        style={palette !== "brand" && { backgroundColor }}
                     >
-                        {footer}
+                        <FooterContent isPageScrollable={isScrollable}>
+                            {footer}
+                        </FooterContent>
                     </KeyboardStickyView>
                 )}
             </KeyboardAvoidingView>
@@ -137,11 +137,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.page,
         paddingTop: spacing.xs,
         paddingBottom: spacing.xl,
-    },
-    footer: {
-        gap: spacing.md,
-        paddingHorizontal: spacing.page,
-        paddingTop: spacing.sm,
-        paddingBottom: spacing.md,
     },
 });

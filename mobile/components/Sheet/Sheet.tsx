@@ -131,8 +131,8 @@ const styles = StyleSheet.create({
     content: { gap: spacing.md, paddingHorizontal: spacing.page },
     titleRow: {
         flexDirection: "row",
-        alignItems: "center",
+        alignItems: "flex-start",
         marginRight: -spacing.sm,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingTop: spacing.sm },
 });

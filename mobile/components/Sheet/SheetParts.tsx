@@ -33,6 +33,8 @@ const useStyles = createThemedStyles((colors) => ({
         borderTopLeftRadius: radii.hero,
         borderTopRightRadius: radii.hero,
         backgroundColor: colors.background,
+        // The dark palette's backdrop is too close to its background to show the edge.
+        boxShadow: `0 -1px 0 ${colors.divider}`,
         pointerEvents: "none",
     },
     handle: {
