@@ -42,6 +42,8 @@ const sendRequest: BaseQueryFn<
 export const baseApi = createApi({
     baseQuery: sendRequest,
     endpoints: () => ({}),
+    // The default waits until no request is pending, so an upload would hold back a friend's alert.
+    invalidationBehavior: "immediately",
     refetchOnMountOrArgChange: true,
     refetchOnFocus: true,
     refetchOnReconnect: true,

@@ -25,13 +25,9 @@ export function useAlarmUpdates(): void {
     const { currentData } = useListOpenAlarmsQuery(undefined, {
         skip: !isSignedIn,
     });
-    useServerEvent("alarm", () => {
-        dispatch(api.util.invalidateTags(["Alarms", "Alerts"]));
-        // Invalidation waits for every pending request, and a friend's alert must not wait for an upload.
-        dispatch(
-            api.util.prefetch("listOpenAlarms", undefined, { force: true }),
-        );
-    });
+    useServerEvent("alarm", () =>
+        dispatch(api.util.invalidateTags(["Alarms", "Alerts"])),
+    );
     useServerEvent("friend", () =>
         dispatch(api.util.invalidateTags(["Friends"])),
     );
