@@ -1,14 +1,11 @@
 import type { AuditAction, AuditEntry } from "@/api/generated";
 import { useAuditEntriesInfiniteQuery } from "@/api/moderationPages";
 import { ListCard } from "@/components/Card/Card";
-import { Header } from "@/components/Header/Header";
 import type { IconName } from "@/components/Icon/Icon";
 import { ListRow } from "@/components/ListRow/ListRow";
-import { Page } from "@/components/Page/Page";
-import { StateView } from "@/components/StateView/StateView";
 import { formatDayAndTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
-import { CardList } from "./CardList";
+import { CardListPage } from "./CardListPage";
 import { formatReason, reasonGroupsByAction } from "./reasons";
 
 const actionIcons: Record<AuditAction, IconName> = {
@@ -24,28 +21,15 @@ const actionIcons: Record<AuditAction, IconName> = {
 };
 
 export function AuditLogScreen() {
-    const { t } = useTranslation();
     const query = useAuditEntriesInfiniteQuery();
     return (
-        <Page
-            isScrollable={false}
-            header={
-                <Header hasBackButton title={t("moderation.audit.title")} />
-            }
-        >
-            <CardList
-                query={query}
-                itemHeight={76}
-                emptyState={
-                    <StateView
-                        icon="history"
-                        title={t("moderation.audit.emptyTitle")}
-                        message={t("moderation.audit.emptyMessage")}
-                    />
-                }
-                renderItem={(entry) => <AuditRow entry={entry} />}
-            />
-        </Page>
+        <CardListPage
+            textGroup="audit"
+            emptyIcon="history"
+            query={query}
+            itemHeight={76}
+            renderItem={(entry) => <AuditRow entry={entry} />}
+        />
     );
 }
 

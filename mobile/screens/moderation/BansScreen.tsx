@@ -70,14 +70,8 @@ export function BansScreen() {
                         ]}
                         action={{
                             label: t("moderation.bans.unban"),
-                            accessibilityLabel: t(
-                                "moderation.bans.unbanMember",
-                                {
-                                    name:
-                                        ban.memberName ??
-                                        t("moderation.unnamedMember"),
-                                },
-                            ),
+                            formatAccessibilityLabel: (name) =>
+                                t("moderation.bans.unbanMember", { name }),
                             onPress: () => setSelectedBan(ban),
                         }}
                     />

@@ -1,13 +1,10 @@
 import { type BlockedMember, useUnblockMemberMutation } from "@/api/generated";
 import { useBlockedMembersInfiniteQuery } from "@/api/moderationPages";
 import { ConfirmSheet } from "@/components/ConfirmSheet/ConfirmSheet";
-import { Header } from "@/components/Header/Header";
-import { Page } from "@/components/Page/Page";
-import { StateView } from "@/components/StateView/StateView";
 import { formatDate } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { useState } from "react";
-import { CardList } from "./CardList";
+import { CardListPage } from "./CardListPage";
 import { MemberRow } from "./MemberRow";
 
 export function BlockedMembersScreen() {
@@ -15,56 +12,38 @@ export function BlockedMembersScreen() {
     const query = useBlockedMembersInfiniteQuery();
     const [selectedMember, setSelectedMember] = useState<BlockedMember>();
     return (
-        <Page
-            isScrollable={false}
-            header={
-                <Header
-                    hasBackButton
-                    title={t("moderation.blockedMembers.title")}
-                />
-            }
-        >
-            <CardList
-                query={query}
-                itemHeight={76}
-                intro={t("moderation.blockedMembers.intro")}
-                emptyState={
-                    <StateView
-                        icon="block"
-                        title={t("moderation.blockedMembers.emptyTitle")}
-                        message={t("moderation.blockedMembers.emptyMessage")}
-                    />
-                }
-                renderItem={(member) => (
-                    <MemberRow
-                        name={member.name}
-                        details={[
-                            t("moderation.blockedMembers.blockedSince", {
-                                date: formatDate(member.blockedAt, locale),
+        <CardListPage
+            textGroup="blockedMembers"
+            emptyIcon="block"
+            query={query}
+            itemHeight={76}
+            intro={t("moderation.blockedMembers.intro")}
+            renderItem={(member) => (
+                <MemberRow
+                    name={member.name}
+                    details={[
+                        t("moderation.blockedMembers.blockedSince", {
+                            date: formatDate(member.blockedAt, locale),
+                        }),
+                    ]}
+                    action={{
+                        label: t("moderation.blockedMembers.unblock"),
+                        formatAccessibilityLabel: (name) =>
+                            t("moderation.blockedMembers.unblockMember", {
+                                name,
                             }),
-                        ]}
-                        action={{
-                            label: t("moderation.blockedMembers.unblock"),
-                            accessibilityLabel: t(
-                                "moderation.blockedMembers.unblockMember",
-                                {
-                                    name:
-                                        member.name ??
-                                        t("moderation.unnamedMember"),
-                                },
-                            ),
-                            onPress: () => setSelectedMember(member),
-                        }}
-                    />
-                )}
-            />
+                        onPress: () => setSelectedMember(member),
+                    }}
+                />
+            )}
+        >
             {selectedMember && (
                 <UnblockSheet
                     member={selectedMember}
                     onClose={() => setSelectedMember(undefined)}
                 />
             )}
-        </Page>
+        </CardListPage>
     );
 }
 

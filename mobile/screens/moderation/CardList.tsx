@@ -8,7 +8,7 @@ export type CardQuery<Item> = ComponentProps<typeof PagedList>["query"] & {
     data?: { pages: { items: Item[] }[] };
 };
 
-interface CardListProps<Item> {
+export interface CardListProps<Item> {
     query: CardQuery<Item>;
     renderItem: (item: Item) => ReactElement;
     emptyState: ReactElement;

@@ -9,20 +9,23 @@ import { StyleSheet, View } from "react-native";
 interface MemberRowProps {
     name?: string;
     details: string[];
-    action: { label: string; accessibilityLabel: string; onPress: () => void };
+    action: {
+        label: string;
+        formatAccessibilityLabel: (name: string) => string;
+        onPress: () => void;
+    };
 }
 
 /** A member without a photo, and one action. The action wraps below the text on a narrow screen. */
 export function MemberRow({ name, details, action }: MemberRowProps) {
     const { t } = useTranslation();
+    const displayName = name ?? t("moderation.unnamedMember");
     return (
         <Card style={styles.card}>
             <View style={styles.member}>
                 <Avatar name={name} />
                 <View style={styles.text}>
-                    <Text variant="bodyStrong">
-                        {name ?? t("moderation.unnamedMember")}
-                    </Text>
+                    <Text variant="bodyStrong">{displayName}</Text>
                     {details.map((detail) => (
                         <Text key={detail} variant="caption" color="textMuted">
                             {detail}
@@ -30,7 +33,15 @@ export function MemberRow({ name, details, action }: MemberRowProps) {
                     ))}
                 </View>
             </View>
-            <Button {...action} variant="tonal" isCompact />
+            <Button
+                label={action.label}
+                accessibilityLabel={action.formatAccessibilityLabel(
+                    displayName,
+                )}
+                onPress={action.onPress}
+                variant="tonal"
+                isCompact
+            />
         </Card>
     );
 }

@@ -6,15 +6,12 @@ import { useOwnReportsInfiniteQuery } from "@/api/moderationPages";
 import { Badge } from "@/components/Badge/Badge";
 import { Button } from "@/components/Button/Button";
 import { Card } from "@/components/Card/Card";
-import { Header } from "@/components/Header/Header";
-import { Page } from "@/components/Page/Page";
-import { StateView } from "@/components/StateView/StateView";
 import { Text } from "@/components/Text/Text";
 import { formatDay } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
-import { CardList } from "./CardList";
+import { CardListPage } from "./CardListPage";
 import { ReportSheet } from "./ReportSheet";
 
 const statusBadges = {
@@ -37,40 +34,26 @@ export function OwnReportsScreen() {
     }, [hasUnreadOutcome, markOutcomesRead]);
 
     return (
-        <Page
-            isScrollable={false}
-            header={
-                <Header
-                    hasBackButton
-                    title={t("moderation.ownReports.title")}
+        <CardListPage
+            textGroup="ownReports"
+            emptyIcon="outlined-flag"
+            query={query}
+            itemHeight={150}
+            intro={t("moderation.ownReports.intro")}
+            renderItem={(report) => (
+                <OwnReportCard
+                    report={report}
+                    onEdit={() => setEditedReport(report)}
                 />
-            }
+            )}
         >
-            <CardList
-                query={query}
-                itemHeight={150}
-                intro={t("moderation.ownReports.intro")}
-                emptyState={
-                    <StateView
-                        icon="outlined-flag"
-                        title={t("moderation.ownReports.emptyTitle")}
-                        message={t("moderation.ownReports.emptyMessage")}
-                    />
-                }
-                renderItem={(report) => (
-                    <OwnReportCard
-                        report={report}
-                        onEdit={() => setEditedReport(report)}
-                    />
-                )}
-            />
             {editedReport && (
                 <ReportSheet
                     report={editedReport}
                     onClose={() => setEditedReport(undefined)}
                 />
             )}
-        </Page>
+        </CardListPage>
     );
 }
 
