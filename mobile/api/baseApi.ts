@@ -1,5 +1,5 @@
 import type { Services } from "@/services/Services";
-import { sessionExpired } from "@/store/sessionActions";
+import { accountDeleted, sessionExpired } from "@/store/sessionActions";
 import {
     type BaseQueryFn,
     createApi,
@@ -7,6 +7,7 @@ import {
     fetchBaseQuery,
     type FetchBaseQueryError,
 } from "@reduxjs/toolkit/query/react";
+import { getErrorCode } from "./errors";
 
 const requestTimeoutMs = 10_000;
 
@@ -34,6 +35,9 @@ const sendRequest: BaseQueryFn<
     // A late 401 for an earlier token must not end the session that replaced it.
     if (result.error?.status === 401 && token && token === getToken()) {
         queryApi.dispatch(sessionExpired());
+        if (getErrorCode(result.error) === "account_deleted") {
+            queryApi.dispatch(accountDeleted());
+        }
     }
     return result;
 };

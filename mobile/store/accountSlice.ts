@@ -9,7 +9,7 @@ import {
 import { z } from "zod";
 import type { RootState } from "./createStore";
 import { persistSlice } from "./persistence";
-import { accountDataCleared } from "./sessionActions";
+import { accountDataCleared, accountDeleted } from "./sessionActions";
 
 const meSchema = z.object({
     id: z.string(),
@@ -34,9 +34,15 @@ interface AccountState {
     me: Me | null;
     /** Counts the refusals that show `me` may be outdated. */
     accessRefusalCount: number;
+    /** True from the server's report of the deletion until the device is cleared. */
+    isDeleted: boolean;
 }
 
-const initialState: AccountState = { me: null, accessRefusalCount: 0 };
+const initialState: AccountState = {
+    me: null,
+    accessRefusalCount: 0,
+    isDeleted: false,
+};
 
 const accessRefusalCodes = [
     "banned",
@@ -73,6 +79,16 @@ const accountSlice = createSlice({
                     }
                 },
             )
+            .addMatcher(
+                isAnyOf(
+                    accountDeleted,
+                    api.endpoints.deleteAccount.matchFulfilled,
+                ),
+                (state) => {
+                    // The response and a 401 can both report one deletion, the second after the device is cleared.
+                    state.isDeleted = state.me !== null;
+                },
+            )
             .addMatcher(isRejectedWithValue, (state, action) => {
                 if (accessRefusalCodes.includes(getErrorCode(action.payload))) {
                     state.accessRefusalCount += 1;
@@ -96,6 +112,9 @@ export const selectIsSignedIn = (state: RootState) =>
 
 export const selectAccessRefusalCount = (state: RootState) =>
     state.account.accessRefusalCount;
+
+export const selectIsAccountDeleted = (state: RootState) =>
+    state.account.isDeleted;
 
 /** Decides which screens exist. */
 export type AccountStage =

@@ -2,6 +2,8 @@ import { api } from "@/api/generated";
 import { format } from "date-fns/format";
 import type { AppThunk } from "./createStore";
 
+export class BrowserUnavailableError extends Error {}
+
 /** Starts an ID check and resolves when the provider's page returns to the app or is closed. */
 export const runIdCheck =
     (): AppThunk<Promise<void>> =>
@@ -9,7 +11,13 @@ export const runIdCheck =
         const { url, returnUrl } = await dispatch(
             api.endpoints.startVerification.initiate(),
         ).unwrap();
-        await links.openBrowserSession(url, returnUrl);
+        try {
+            await links.openBrowserSession(url, returnUrl);
+        } catch (cause) {
+            throw new BrowserUnavailableError("openBrowserSession failed", {
+                cause,
+            });
+        }
         dispatch(api.util.invalidateTags(["Me"]));
     };
 

@@ -48,11 +48,12 @@ export const startSession =
 /** Removes the token and the member's data from this device. */
 export const clearSession =
     (): AppThunk<Promise<void>> =>
-    async (dispatch, _getState, { tokenStore, fileShare }) => {
+    async (dispatch, _getState, { tokenStore, fileShare, photos }) => {
         dispatch(accountDataCleared());
         dispatch(baseApi.util.resetApiState());
         await tokenStore.deleteToken();
         fileShare.deleteSharedFiles();
+        await photos.clearImageCache();
     };
 
 /** Revokes this device's session, or all of the member's. Rejects, and keeps the session, if the server did not revoke it. */
@@ -67,11 +68,5 @@ export const signOut =
         if (error && !isAlreadyRevoked) {
             throw error;
         }
-        await dispatch(clearSession());
-    };
-
-export const deleteAccount =
-    (): AppThunk<Promise<void>> => async (dispatch) => {
-        await dispatch(api.endpoints.deleteAccount.initiate()).unwrap();
         await dispatch(clearSession());
     };

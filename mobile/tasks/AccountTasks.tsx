@@ -4,24 +4,32 @@ import {
     useGetMeQuery,
     useSetLocaleMutation,
 } from "@/api/generated";
+import { useToast } from "@/components/Toast/ToastProvider";
+import { useTranslation } from "@/localization/useTranslation";
+import { useServices } from "@/services/ServicesContext";
 import {
     selectAccessRefusalCount,
+    selectIsAccountDeleted,
     selectIsSignedIn,
     selectMe,
     trialEnded,
 } from "@/store/accountSlice";
+import { selectHasUnsentAlarm } from "@/store/alarmSlice";
 import { selectIsForeground, selectIsOnline } from "@/store/deviceSelectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectLocale } from "@/store/preferencesSlice";
+import { clearSession } from "@/store/sessionThunks";
 import { useEffect, useRef } from "react";
 
 /** setTimeout fires at once for a longer delay. */
 const maxTimeoutMs = 2 ** 31 - 1;
 
-/** Keeps the stored account current, and the server's locale equal to the app's. */
+/** Keeps the stored account current and the server's locale equal to the app's, and removes data that must not stay on the device. */
 export function AccountTasks() {
     const me = useAppSelector(selectMe);
     const isSignedIn = useAppSelector(selectIsSignedIn);
+    useDeletedAccountCleanup();
+    useExportCleanup();
     return isSignedIn && me && <SignedInTasks me={me} />;
 }
 
@@ -31,6 +39,27 @@ function SignedInTasks({ me }: { me: Me }) {
     useAccessRefresh(me);
     useLocaleSync(me);
     return null;
+}
+
+/** Waits for a queued alarm to end, because its screen needs the stored friends for the phone's own SMS. */
+function useDeletedAccountCleanup() {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const showToast = useToast();
+    const isDeleted = useAppSelector(selectIsAccountDeleted);
+    const hasUnsentAlarm = useAppSelector(selectHasUnsentAlarm);
+    useEffect(() => {
+        if (isDeleted && !hasUnsentAlarm) {
+            void dispatch(clearSession());
+            showToast(t("errors.account_deleted"));
+        }
+    }, [dispatch, hasUnsentAlarm, isDeleted, showToast, t]);
+}
+
+/** Deletes an export that outlived the previous process. */
+function useExportCleanup() {
+    const { fileShare } = useServices();
+    useEffect(() => fileShare.deleteSharedFiles(), [fileShare]);
 }
 
 function useAccountRefresh() {

@@ -39,6 +39,10 @@ func (s *Service) DeleteAccount(ctx context.Context, caller auth.Caller) error {
 		if err := s.moderation.PrepareAccountDeletion(ctx, tx, user); err != nil {
 			return err
 		}
+		err = tx.CreateDeletedAccountSessions(ctx, database.CreateDeletedAccountSessionsParams{UserID: user.ID, DeletedAt: s.Clock.Now()})
+		if err != nil {
+			return err
+		}
 		s.Hub.PublishAfterCommit(tx, user.ID, api.Event{Type: api.EventTypeAccount, ResourceID: user.ID})
 		return tx.DeleteUser(ctx, user.ID)
 	})

@@ -114,12 +114,25 @@ func TestDeletionKeepsFilesOfEvidence(t *testing.T) {
 	assert.NotZero(t, h.countFiles(storageKey))
 }
 
-func TestDeletionEndsSession(t *testing.T) {
-	_, member := startWithNewUser(t)
+func TestDeletionIsReportedToEverySession(t *testing.T) {
+	server, phone := startWithNewUser(t)
+	tablet := signIn(server, phone.Email)
 
+	phone.Delete("/me").RequireSuccess()
+
+	phone.Get("/me").RequireProblem(http.StatusUnauthorized, "account_deleted")
+	tablet.Get("/me").RequireProblem(http.StatusUnauthorized, "account_deleted")
+}
+
+func TestSessionsOfDeletedAccountAreRemovedAfterNinetyDays(t *testing.T) {
+	server, member := startWithNewUser(t)
 	member.Delete("/me").RequireSuccess()
+	server.AdvanceClock(89 * 24 * time.Hour)
+	require.Equal(t, 1, server.CountRows("deleted_account_sessions"))
 
-	member.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+	server.AdvanceClock(24 * time.Hour)
+
+	assert.Zero(t, server.CountRows("deleted_account_sessions"))
 }
 
 func TestDeletionKeepsTimerOfPartnerArmed(t *testing.T) {

@@ -63,6 +63,8 @@ var unexportedTables = map[string]string{
 	"evidence_photos":   "for moderators only, and would reveal a report",
 	"evidence_messages": "for moderators only, and would reveal a report",
 	"audit_entries":     "for moderators only, and would reveal a report",
+
+	"deleted_account_sessions": "no personal data",
 }
 
 func TestEveryTableHasExportDecision(t *testing.T) {

@@ -96,14 +96,15 @@ func (a *App) wireInfrastructure(settings config.Config, db *database.DB) {
 		Limiter: limiter,
 		Hub:     realtime.NewHub(a.redisClient, settings.RedisPrefix, logger),
 		Outbox: notification.NewOutbox(notification.Options{
-			DB:          db,
-			Clock:       clock,
-			Logger:      logger,
-			Limiter:     limiter,
-			SMSSender:   a.adapters.SMSSender,
-			PushService: a.adapters.PushService,
-			RedisURL:    settings.RedisURL,
-			RedisPrefix: settings.RedisPrefix,
+			DB:                 db,
+			Clock:              clock,
+			Logger:             logger,
+			Limiter:            limiter,
+			SMSSender:          a.adapters.SMSSender,
+			PushService:        a.adapters.PushService,
+			RedisURL:           settings.RedisURL,
+			RedisPrefix:        settings.RedisPrefix,
+			SessionIdleTimeout: auth.SessionIdleTimeout,
 		}),
 	}
 }

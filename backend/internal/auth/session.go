@@ -13,14 +13,17 @@ import (
 )
 
 const (
-	// sessionIdleTimeout counts from the last use, so the token itself carries no expiry.
-	sessionIdleTimeout = 90 * 24 * time.Hour
+	// SessionIdleTimeout counts from the last use, so the token itself carries no expiry.
+	SessionIdleTimeout = 90 * 24 * time.Hour
 	// sessionTouchInterval bounds how often a request writes last_used_at.
 	sessionTouchInterval = time.Hour
 	tokenKeyPurpose      = "session token"
 )
 
-var errUnauthenticated = apperror.New(apperror.Unauthenticated, "unauthenticated", "session token is missing, invalid or revoked")
+var (
+	errUnauthenticated = apperror.New(apperror.Unauthenticated, "unauthenticated", "session token is missing, invalid or revoked")
+	errAccountDeleted  = apperror.New(apperror.Unauthenticated, "account_deleted", "the account of this session was deleted")
+)
 
 // CreateSession stores a session and returns the JWT that names it.
 func (s *Service) CreateSession(ctx context.Context, userID uuid.UUID) (string, error) {
@@ -50,9 +53,9 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Caller, error
 // LoadCaller returns the current state of a session's member, and extends the session.
 func (s *Service) LoadCaller(ctx context.Context, sessionID uuid.UUID) (Caller, error) {
 	now := s.Clock.Now()
-	row, err := s.DB.GetSessionUser(ctx, database.GetSessionUserParams{ID: sessionID, UsedAfter: now.Add(-sessionIdleTimeout)})
+	row, err := s.DB.GetSessionUser(ctx, database.GetSessionUserParams{ID: sessionID, UsedAfter: now.Add(-SessionIdleTimeout)})
 	if database.IsNoRows(err) {
-		return Caller{}, errUnauthenticated
+		return Caller{}, s.getEndedSessionError(ctx, sessionID)
 	}
 	if err != nil {
 		return Caller{}, err
@@ -63,6 +66,18 @@ func (s *Service) LoadCaller(ctx context.Context, sessionID uuid.UUID) (Caller, 
 		}
 	}
 	return Caller{User: row.User, SessionID: sessionID}, nil
+}
+
+// getEndedSessionError distinguishes a deletion, after which the app clears the device, from a revocation or expiry.
+func (s *Service) getEndedSessionError(ctx context.Context, sessionID uuid.UUID) error {
+	isAccountDeleted, err := s.DB.IsDeletedAccountSession(ctx, sessionID)
+	switch {
+	case err != nil:
+		return err
+	case isAccountDeleted:
+		return errAccountDeleted
+	}
+	return errUnauthenticated
 }
 
 // RevokeSession ends the caller's session and drops its push token.
@@ -85,7 +100,10 @@ func (s *Service) revalidateSockets(userID uuid.UUID) {
 // DeleteExpired removes expired sessions and sign-in codes.
 func (s *Service) DeleteExpired(ctx context.Context) error {
 	now := s.Clock.Now()
-	if err := s.DB.DeleteExpiredSessions(ctx, now.Add(-sessionIdleTimeout)); err != nil {
+	if err := s.DB.DeleteExpiredSessions(ctx, now.Add(-SessionIdleTimeout)); err != nil {
+		return err
+	}
+	if err := s.DB.DeleteExpiredDeletedAccountSessions(ctx, now.Add(-SessionIdleTimeout)); err != nil {
 		return err
 	}
 	return s.DB.DeleteExpiredSignInCodes(ctx, now)

@@ -6,10 +6,12 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"isara/backend/dev/seed"
 	"isara/backend/dev/testserver"
 	"isara/backend/internal/api"
+	"isara/backend/internal/database"
 )
 
 const day = 24 * time.Hour
@@ -79,4 +81,19 @@ func TestTokenSignedWithAnotherKeyIsRefused(t *testing.T) {
 	otherServer := server.StartSecondInstance(testserver.WithVariable("SECRET_KEY", "another-secret-key-0123456789-0123456789"))
 
 	otherServer.NewClient(member.User).Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestSessionSurvivesMigrationOfDeletedAccountSessions(t *testing.T) {
+	t.Parallel()
+	const versionWithoutTable = 20
+	server := testserver.Start(t)
+	member := signIn(server, email)
+	migrator, err := database.NewMigrator(server.Config.DatabaseURL)
+	require.NoError(t, err)
+	t.Cleanup(func() { _, _ = migrator.Close() })
+	require.NoError(t, migrator.Migrate(versionWithoutTable))
+
+	require.NoError(t, migrator.Up())
+
+	member.Get("/me").RequireSuccess()
 }

@@ -76,6 +76,8 @@ type Options struct {
 	PushService PushService
 	RedisURL    string
 	RedisPrefix string
+	// SessionIdleTimeout is the time after its last use at which a session stops receiving pushes.
+	SessionIdleTimeout time.Duration
 }
 
 // Outbox stores notifications in the transaction that causes them and delivers them at least once.

@@ -26,7 +26,9 @@ func (o *Outbox) sendPush(ctx context.Context, row database.Notification) error 
 	if err := json.Unmarshal(row.Payload, &message.PushPayload); err != nil {
 		return err
 	}
-	devices, err := o.options.DB.ListPushTokens(ctx, row.UserID)
+	devices, err := o.options.DB.ListPushTokens(ctx, database.ListPushTokensParams{
+		UserID: row.UserID, UsedAfter: o.options.Clock.Now().Add(-o.options.SessionIdleTimeout),
+	})
 	if err != nil {
 		return err
 	}

@@ -4,12 +4,16 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"isara/backend/dev/seed"
 	"isara/backend/dev/testserver"
+	"isara/backend/internal/auth"
+	"isara/backend/internal/database"
+	"isara/backend/internal/notification"
 )
 
 func putToken(member *testserver.Client, token string) testserver.Response {
@@ -17,7 +21,7 @@ func putToken(member *testserver.Client, token string) testserver.Response {
 }
 
 func listTokens(t *testing.T, server *testserver.Server, member *testserver.Client) (tokens []string) {
-	devices, err := server.DB.ListPushTokens(t.Context(), member.ID)
+	devices, err := server.DB.ListPushTokens(t.Context(), database.ListPushTokensParams{UserID: member.ID})
 	require.NoError(t, err)
 	for _, device := range devices {
 		tokens = append(tokens, device.Token)
@@ -72,6 +76,24 @@ func TestTokenIsDroppedOnRequestAndOnSignOut(t *testing.T) {
 		member.Delete(path).RequireSuccess()
 
 		require.Emptyf(t, listTokens(t, server, member), "after DELETE %s", path)
+	}
+}
+
+func TestExpiredSessionGetsNoPushBeforeItsRowIsDeleted(t *testing.T) {
+	t.Parallel()
+	for idleDuration, expectedPushCount := range map[time.Duration]int{auth.SessionIdleTimeout - time.Second: 1, auth.SessionIdleTimeout: 0} {
+		server := testserver.Start(t)
+		member := server.CreateVerifiedUser("Lena")
+		putToken(member, "phone").RequireSuccess()
+		server.FakeClock.Advance(idleDuration)
+		require.NoError(t, server.DB.RunInTransaction(t.Context(), func(tx *database.Tx) error {
+			_, err := server.Outbox.AddPush(t.Context(), tx, notification.Push{Queue: notification.DefaultQueue, RecipientID: member.ID})
+			return err
+		}))
+
+		require.NoError(t, server.Outbox.DeliverDue(t.Context()))
+
+		require.Lenf(t, server.Fakes.Outbox.ListMessages(), expectedPushCount, "idle for %s", idleDuration)
 	}
 }
 

@@ -12,6 +12,7 @@ export class FakePhotos implements PhotoService {
     /** Replaces the bytes of every upload, to provoke a refusal. */
     fileContent: string | undefined;
     readonly deletedFileNames: string[] = [];
+    cacheClearCount = 0;
     private pickedCount = 0;
 
     async pickPhotos(maxCount: number): Promise<PickedPhotos> {
@@ -39,6 +40,10 @@ export class FakePhotos implements PhotoService {
 
     deletePhoto(fileName: string): void {
         this.deletedFileNames.push(fileName);
+    }
+
+    async clearImageCache(): Promise<void> {
+        this.cacheClearCount += 1;
     }
 }
 

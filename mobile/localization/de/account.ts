@@ -97,6 +97,8 @@ export const account: typeof en.account = {
             reversed:
                 "Der Anbieter hat seine Bestätigung nach erneuter Prüfung zurückgezogen, deshalb sind deine Chats geschlossen. Versuch es noch einmal oder schreib uns.",
         },
+        browserUnavailable:
+            "Die Ausweisprüfung braucht einen Browser, aber es ließ sich keiner öffnen. Prüfe, ob einer installiert und erlaubt ist, und versuch es noch einmal.",
         cameraBlocked: "Kamera startet nicht?",
         cameraBlockedNote:
             "Erlaube Kamera und Mikrofon für Isara und deinen Browser in den Einstellungen.",
@@ -172,7 +174,6 @@ export const account: typeof en.account = {
             "Dein Konto wird sofort gelöscht und lässt sich nicht wiederherstellen. Links, die deine Vertrauenspersonen bekommen haben, funktionieren dann nicht mehr.",
         confirm: "Endgültig löschen",
         keep: "Konto behalten",
-        done: "Dein Konto wurde gelöscht.",
     },
     rules: {
         title: "Community-Regeln",
@@ -226,6 +227,7 @@ export const accountErrors: typeof en.accountErrors = {
     already_verified: "Dein Ausweis ist schon bestätigt.",
     id_provider_unavailable:
         "Die Ausweisprüfung ist gerade nicht erreichbar. Bitte versuch es in ein paar Minuten noch einmal.",
+    account_deleted: "Dein Konto wurde gelöscht.",
     deletion_timer_armed:
         "Dein Sicherheitstimer läuft noch. Bestätige zuerst, dass es dir gut geht.",
     deletion_alarm_open:

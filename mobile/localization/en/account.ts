@@ -96,6 +96,8 @@ export const account = {
             reversed:
                 "The provider withdrew its approval after a second look, so your chats have closed. You can try again or write to us.",
         },
+        browserUnavailable:
+            "The ID check needs a web browser, and none could be opened. Check that one is installed and allowed, then try again.",
         cameraBlocked: "Camera not starting?",
         cameraBlockedNote:
             "Allow camera and microphone for Isara and your browser in Settings.",
@@ -170,7 +172,6 @@ export const account = {
             "Your account is deleted right away and can't be restored. Links that your friends received stop working.",
         confirm: "Delete for good",
         keep: "Keep my account",
-        done: "Your account has been deleted.",
     },
     rules: {
         title: "Community rules",
@@ -219,6 +220,7 @@ export const accountErrors = {
     already_verified: "Your ID is already verified.",
     id_provider_unavailable:
         "The ID check can't be reached right now. Please try again in a few minutes.",
+    account_deleted: "Your account has been deleted.",
     deletion_timer_armed:
         "Your safety timer is still running. Confirm that you're okay first.",
     deletion_alarm_open:

@@ -1,3 +1,4 @@
+import { useDeleteAccountMutation } from "@/api/generated";
 import { Button } from "@/components/Button/Button";
 import { ListCard } from "@/components/Card/Card";
 import { ConfirmSheet } from "@/components/ConfirmSheet/ConfirmSheet";
@@ -5,13 +6,10 @@ import { Header } from "@/components/Header/Header";
 import { ListRow } from "@/components/ListRow/ListRow";
 import { Page } from "@/components/Page/Page";
 import { Section } from "@/components/Section/Section";
-import { useToast } from "@/components/Toast/ToastProvider";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import { selectAccountStage } from "@/store/accountSlice";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { deleteAccount } from "@/store/sessionThunks";
+import { useAppSelector } from "@/store/hooks";
 import { useState } from "react";
 import { ExportRow } from "./ExportRow";
 import { type Point, PointList } from "./PointList";
@@ -66,14 +64,10 @@ export function DeleteAccountScreen({
     );
 }
 
+/** AccountTasks clears the device once the server has reported the deletion. */
 function DeletionSheet({ onClose }: { onClose: () => void }) {
     const { t } = useTranslation();
-    const dispatch = useAppDispatch();
-    const showToast = useToast();
-    const [confirmDeletion, { isLoading, error }] = useAsyncAction(async () => {
-        await dispatch(deleteAccount());
-        showToast(t("account.deletion.done"));
-    });
+    const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();
     return (
         <ConfirmSheet
             isDestructive
@@ -83,7 +77,7 @@ function DeletionSheet({ onClose }: { onClose: () => void }) {
             cancelLabel={t("account.deletion.keep")}
             isLoading={isLoading}
             error={error}
-            onConfirm={confirmDeletion}
+            onConfirm={() => void deleteAccount()}
             onClose={onClose}
         />
     );

@@ -1,4 +1,5 @@
 import { useGetMeQuery } from "@/api/generated";
+import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
 import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { Header } from "@/components/Header/Header";
@@ -7,7 +8,7 @@ import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useTranslation } from "@/localization/useTranslation";
 import { useGoBack } from "@/navigation/useGoBack";
 import { selectMe } from "@/store/accountSlice";
-import { runIdCheck } from "@/store/accountThunks";
+import { BrowserUnavailableError, runIdCheck } from "@/store/accountThunks";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useState } from "react";
 import { ConsentSheet } from "./ConsentSheet";
@@ -39,9 +40,16 @@ export function VerificationScreen() {
             <Button label={t("common.done")} onPress={goBack} />
         ) : (
             <>
-                <ErrorBanner
-                    error={error ?? (isPending ? query.error : undefined)}
-                />
+                {error instanceof BrowserUnavailableError ? (
+                    <Banner
+                        tone="danger"
+                        message={t("account.verification.browserUnavailable")}
+                    />
+                ) : (
+                    <ErrorBanner
+                        error={error ?? (isPending ? query.error : undefined)}
+                    />
+                )}
                 <Button
                     variant={isPending ? "secondary" : "primary"}
                     label={t(`account.verification.start.${me.idStatus}`)}

@@ -6,6 +6,9 @@ export interface LinkService {
     /** Rejects when no app handles the URL. */
     openUrl(url: string): Promise<void>;
     openSettings(): Promise<void>;
-    /** Shows `url` in the in-app browser, and resolves when it redirects to `returnUrl` or is closed. */
+    /**
+     * Shows `url` in the in-app browser, and resolves when it redirects to `returnUrl` or is closed, and on
+     * Android also when the member switches back to the app. Rejects when no browser can be opened.
+     */
     openBrowserSession(url: string, returnUrl: string): Promise<void>;
 }

@@ -13,4 +13,6 @@ export interface PhotoService {
     /** Returns undefined when the file is gone. */
     readPhoto(fileName: string): Blob | undefined;
     deletePhoto(fileName: string): void;
+    /** Removes the displayed photos, of any member, from the disk cache. */
+    clearImageCache(): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { nativePhotos } from "./nativePhotos";
 
@@ -5,6 +6,8 @@ const mockFileUris = new Set<string>();
 const mockResize = jest.fn();
 const mockSave = jest.fn();
 const mockRender = jest.fn();
+
+jest.mock("expo-image", () => ({ Image: { clearDiskCache: jest.fn() } }));
 
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 
@@ -117,4 +120,10 @@ test("an original that the picker did not copy is not deleted", async () => {
     await nativePhotos.pickPhotos(6);
 
     expect(mockFileUris).toContain("content://documents/original");
+});
+
+test("the image cache is cleared on disk", async () => {
+    await nativePhotos.clearImageCache();
+
+    expect(Image.clearDiskCache).toHaveBeenCalled();
 });

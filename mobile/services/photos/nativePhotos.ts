@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import type { PhotoService } from "./PhotoService";
@@ -84,4 +85,7 @@ export const nativePhotos: PhotoService = {
         return file.exists ? file : undefined;
     },
     deletePhoto: (fileName) => deleteIfPresent(getFile(fileName)),
+    async clearImageCache() {
+        await Image.clearDiskCache();
+    },
 };

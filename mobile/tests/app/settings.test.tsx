@@ -5,8 +5,16 @@ import {
     queuedTitle,
     sendAlarm,
 } from "../support/alarmScreen";
-import { launchApp, openTab, pressControl, server } from "../support/app";
+import {
+    launchApp,
+    openTab,
+    pressControl,
+    relaunchApp,
+    server,
+    storeSession,
+} from "../support/app";
 import { createMeetupFixture, getTimeInMinutes } from "../support/meetup";
+import { network } from "../support/network";
 
 const welcomeLabel = "Continue with email";
 
@@ -21,6 +29,20 @@ async function readDeviceStorage() {
     return JSON.stringify(
         await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
     );
+}
+
+function waitForClearedDevice(user) {
+    return waitFor(async () =>
+        expect(await readDeviceStorage()).not.toMatch(
+            new RegExp(`${user.id}|${user.token}|Zenobia`),
+        ),
+    );
+}
+
+async function confirmDeletion() {
+    await pressControl("Delete account");
+    await pressControl("Delete my account");
+    await pressControl("Delete for good");
 }
 
 test("a chosen language applies to the app and reaches the server", async () => {
@@ -60,6 +82,25 @@ test("the export is offered as a JSON file", async () => {
     ).toBe(user.email);
 });
 
+test("a launch deletes the export of an earlier one", async () => {
+    const { services } = await launchApp({
+        user: await server.createUser(),
+        prepareServices: ({ fileShare }) =>
+            fileShare.shareJsonFile("isara.json", "{}"),
+    });
+
+    await waitFor(() => expect(services.fileShare.sharedFiles).toEqual([]));
+});
+
+test("sign-out clears the image cache", async () => {
+    const { services } = await openSettings(await server.createUser());
+    await pressControl("Sign out");
+
+    await pressControl("Yes, sign out");
+
+    await waitFor(() => expect(services.photos.cacheClearCount).toBe(1));
+});
+
 test.each(["Sign out", "Sign out everywhere"])(
     "%s revokes the session and clears the device",
     async (label) => {
@@ -71,11 +112,7 @@ test.each(["Sign out", "Sign out everywhere"])(
 
         await screen.findByText(welcomeLabel);
         await expect(user.get("/me")).rejects.toThrow("401");
-        await waitFor(async () =>
-            expect(await readDeviceStorage()).not.toMatch(
-                new RegExp(`${user.id}|${user.token}|Zenobia`),
-            ),
-        );
+        await waitForClearedDevice(user);
     },
 );
 
@@ -125,11 +162,55 @@ test("a banned member can delete her account", async () => {
     const user = await server.createUser({ state: "banned" });
     await launchApp({ user });
     await pressControl(/^Account and data/);
-    await pressControl("Delete account");
-    await pressControl("Delete my account");
 
-    await pressControl("Delete for good");
+    await confirmDeletion();
 
     await screen.findByText("Your account has been deleted.");
     await expect(user.get("/me")).rejects.toThrow("401");
+});
+
+test("a deletion whose response is lost clears the device after reconnecting", async () => {
+    const user = await server.createUser({ displayName: "Zenobia" });
+    const { setOnline } = await openSettings(user);
+    network.interceptor = async (request, send) => {
+        if (request.method !== "DELETE" || !request.url.endsWith("/me")) {
+            return send();
+        }
+        setOnline(false);
+        await send();
+        throw new TypeError("Network request failed");
+    };
+    await confirmDeletion();
+    await screen.findByText(/can't be reached/);
+
+    setOnline(true);
+
+    await screen.findByText("Your account has been deleted.");
+    await waitForClearedDevice(user);
+});
+
+test("a launch after a deletion on another device clears this one", async () => {
+    const user = await server.createUser();
+    await storeSession(user);
+    await user.delete("/me");
+
+    await launchApp();
+
+    await screen.findByText("Your account has been deleted.");
+    await waitForClearedDevice(user);
+});
+
+test("a deletion on another device keeps a queued alarm", async () => {
+    const { setOnline, user } = await launchOnSafetyTab();
+    setOnline(false);
+    await sendAlarm();
+    await screen.findByText(queuedTitle);
+    await user.delete("/me");
+    network.isOnline = true;
+
+    await relaunchApp();
+
+    await screen.findByText(/as soon as you sign in/);
+    expect(screen.getByText(queuedTitle)).toBeOnTheScreen();
+    expect(await readDeviceStorage()).toContain(user.id);
 });

@@ -58,6 +58,26 @@ test("the provider's return link opens the result on a cold start", async () => 
     expect(await screen.findByText("You're verified")).toBeOnTheScreen();
 });
 
+test("a check that was closed early can be started again", async () => {
+    const links = await openVerification();
+    await pressControl("Start ID check");
+    await pressControl("Agree and continue");
+
+    await runCheck(links, /Start again/, { status: "verified" });
+
+    expect(await screen.findByText("You're verified")).toBeOnTheScreen();
+});
+
+test("a browser that fails to open is named as the cause", async () => {
+    const links = await openVerification();
+    links.onOpen = () => Promise.reject(new Error("no browser"));
+    await pressControl("Start ID check");
+
+    await pressControl("Agree and continue");
+
+    expect(await screen.findByText(/needs a web browser/)).toBeOnTheScreen();
+});
+
 test("a failed check can be repeated", async () => {
     const links = await openVerification();
     await runCheck(links, "Start ID check", { status: "failed" });

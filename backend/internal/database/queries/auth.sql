@@ -44,5 +44,15 @@ DELETE FROM sessions WHERE user_id = $1;
 -- name: DeleteExpiredSessions :exec
 DELETE FROM sessions WHERE last_used_at <= @used_before;
 
+-- name: CreateDeletedAccountSessions :exec
+INSERT INTO deleted_account_sessions (session_id, deleted_at)
+SELECT id, @deleted_at::timestamptz FROM sessions WHERE user_id = @user_id;
+
+-- name: IsDeletedAccountSession :one
+SELECT EXISTS (SELECT FROM deleted_account_sessions WHERE session_id = $1);
+
+-- name: DeleteExpiredDeletedAccountSessions :exec
+DELETE FROM deleted_account_sessions WHERE deleted_at <= @deleted_before;
+
 -- name: DeleteExpiredSignInCodes :exec
 DELETE FROM sign_in_codes WHERE expires_at <= @now;

@@ -45,7 +45,7 @@ DELETE FROM notifications WHERE queue = 'default' AND channel = 'push' AND compl
 -- name: ListPushTokens :many
 SELECT push_tokens.platform, push_tokens.token
 FROM push_tokens JOIN sessions ON sessions.id = push_tokens.session_id
-WHERE sessions.user_id = $1;
+WHERE sessions.user_id = $1 AND sessions.last_used_at > @used_after;
 
 -- name: DeletePushToken :exec
 DELETE FROM push_tokens WHERE token = $1;
