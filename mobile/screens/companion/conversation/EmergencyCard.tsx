@@ -16,7 +16,7 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { Keyboard, View } from "react-native";
-import type { EmergencyKind } from "../detection/ruleSet";
+import type { EmergencyKind } from "../detection/emergencyRules";
 import { topicByEmergencyKind, topics } from "../guidance/topics";
 
 interface EmergencyCardProps {

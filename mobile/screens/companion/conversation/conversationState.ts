@@ -1,6 +1,6 @@
 import type { CompanionMessage } from "@/api/generated";
 import { detectEmergency } from "../detection/detectEmergency";
-import type { EmergencyKind } from "../detection/ruleSet";
+import type { EmergencyKind } from "../detection/emergencyRules";
 
 export const maxMessageLength = 2000;
 const maxHistoryCount = 20;

@@ -1,56 +1,44 @@
-import { englishRules } from "./englishRules";
-import { germanRules } from "./germanRules";
-import { type EmergencyKind, emergencyKinds, type RuleSet } from "./ruleSet";
+import {
+    type EmergencyKind,
+    type EmergencyRule,
+    emergencyRules,
+} from "./emergencyRules";
+import { findConcepts } from "./findConcepts";
+import type { Concept } from "./vocabulary";
 
-/** Gives "ü", "ue" and "u" one spelling. Patterns and text both pass through it. */
-function foldLetters(text: string): string {
-    return text
-        .normalize("NFD")
-        .replace(/[\u0300-\u036f]/g, "")
-        .replaceAll("ß", "ss")
-        .replace(/([aou])e/g, "$1");
+/** Only nearby concepts combine, since a long message has several subjects. */
+const windowRadiusWordCount = 25;
+
+/** Returns, for each word that starts a phrase, the concepts around it. */
+function listConceptWindows(conceptsByWord: Concept[][]): Set<Concept>[] {
+    return conceptsByWord.flatMap((concepts, index) => {
+        if (concepts.length === 0) {
+            return [];
+        }
+        const startIndex = Math.max(0, index - windowRadiusWordCount);
+        const endIndex = index + windowRadiusWordCount + 1;
+        return new Set(conceptsByWord.slice(startIndex, endIndex).flat());
+    });
 }
 
-function normalizeText(text: string): string {
-    return foldLetters(text.toLowerCase())
-        .replace(/['’‘`´]/g, "")
-        .replace(/[^a-z0-9]+/g, " ")
-        .trim();
-}
-
-function compilePattern(pattern: string, flags = ""): RegExp {
-    const source = foldLetters(pattern).replaceAll("~ ", "(?:\\w+ ){0,3}");
-    return new RegExp(`\\b(?:${source})\\b`, flags);
-}
-
-function compileRuleSet(ruleSet: RuleSet) {
-    const harmlessPhrases = compilePattern(
-        ruleSet.harmlessPhrases.join("|"),
-        "g",
+function satisfiesRule(rule: EmergencyRule, concepts: Set<Concept>): boolean {
+    const hasAtLeast = (minCount: number, candidates?: Concept[]) =>
+        !candidates ||
+        candidates.filter((concept) => concepts.has(concept)).length >=
+            minCount;
+    return (
+        hasAtLeast(rule.allOf?.length ?? 0, rule.allOf) &&
+        hasAtLeast(1, rule.oneOf) &&
+        hasAtLeast(2, rule.twoOf) &&
+        hasAtLeast(3, rule.threeOf) &&
+        !rule.noneOf?.some((concept) => concepts.has(concept))
     );
-    const rules = emergencyKinds.flatMap((kind) =>
-        ruleSet[kind].map((rule) => ({
-            kind,
-            patterns: [rule].flat().map((pattern) => compilePattern(pattern)),
-        })),
-    );
-    return (normalizedText: string): EmergencyKind[] => {
-        const text = normalizedText.replace(harmlessPhrases, "|");
-        return rules
-            .filter(({ patterns }) =>
-                patterns.every((pattern) => pattern.test(text)),
-            )
-            .map(({ kind }) => kind);
-    };
 }
 
-/** Compiled on first use, which keeps the work out of the app's launch. */
-let matchers: ReturnType<typeof compileRuleSet>[] | undefined;
-
-/** Checks both languages, whatever the app's locale. Of several matches, the first of emergencyKinds wins. */
+/** Checks German and English, whatever the app's locale. */
 export function detectEmergency(text: string): EmergencyKind | undefined {
-    matchers ??= [englishRules, germanRules].map(compileRuleSet);
-    const normalizedText = normalizeText(text);
-    const kinds = matchers.flatMap((matchKinds) => matchKinds(normalizedText));
-    return emergencyKinds.find((kind) => kinds.includes(kind));
+    const windows = listConceptWindows(findConcepts(text));
+    return emergencyRules.find((rule) =>
+        windows.some((concepts) => satisfiesRule(rule, concepts)),
+    )?.kind;
 }

@@ -1,6 +1,6 @@
 import type { CompanionTopic } from "@/api/generated";
 import type { IconName } from "@/components/Icon/Icon";
-import type { EmergencyKind } from "../detection/ruleSet";
+import type { EmergencyKind } from "../detection/emergencyRules";
 
 export type TopicAction =
     "alarm" | "taxi" | "trustedFriends" | "venues" | "talk";

@@ -1,0 +1,184 @@
+import type { Concept } from "./vocabulary";
+
+export type EmergencyKind = "danger" | "spiking" | "selfHarm";
+
+/**
+ * A rule matches when each of its conditions holds. The counts are minimums, and
+ * one concept may satisfy several conditions. vocabulary.ts defines the concepts.
+ */
+export interface EmergencyRule {
+    kind: EmergencyKind;
+    allOf?: Concept[];
+    oneOf?: Concept[];
+    twoOf?: Concept[];
+    threeOf?: Concept[];
+    noneOf?: Concept[];
+}
+
+const symptoms: Concept[] = [
+    "impairedSenses",
+    "impairedMovement",
+    "impairedConsciousness",
+    "nausea",
+    "memoryLoss",
+];
+
+const spikingCircumstances: Concept[] = [
+    "smallAmount",
+    "opportunity",
+    "suspicion",
+];
+
+const dangerHints: Concept[] = [
+    "weapon",
+    "aggression",
+    "terror",
+    "fear",
+    "plea",
+    "urgency",
+    "bodyPart",
+    "belongings",
+    "hostility",
+    "physicalForce",
+    "injury",
+    "intimacy",
+    "refusal",
+    "persistence",
+    "coercion",
+    "vehicle",
+    "barrier",
+    "proximity",
+    "isolation",
+    "wishToLeave",
+];
+
+/** The first matching rule selects the card, so specific evidence precedes general evidence. */
+export const emergencyRules: EmergencyRule[] = [
+    // Outright statements.
+    // "I want to die"
+    { kind: "selfHarm", oneOf: ["suicide", "deathWish", "selfInjury"] },
+    // "I think I was drugged"
+    { kind: "spiking", allOf: ["spiking"] },
+    // "He won't let me leave"
+    {
+        kind: "danger",
+        oneOf: [
+            "violence",
+            "sexualViolence",
+            "threat",
+            "confinement",
+            "pursuit",
+            "intrusion",
+        ],
+    },
+
+    // Signs of spiking.
+    // "My wine tastes soapy"
+    {
+        kind: "spiking",
+        allOf: ["drink"],
+        oneOf: [...symptoms, "tampering", "drinkAnomaly"],
+    },
+    // "I felt a prick and now I'm dizzy"
+    { kind: "spiking", allOf: ["needle"], oneOf: [...symptoms, "malaise"] },
+    // "He stirred a powder in"
+    { kind: "spiking", allOf: ["substance", "tampering"] },
+    // "Suddenly I can't stand"
+    {
+        kind: "spiking",
+        oneOf: symptoms,
+        twoOf: [...symptoms, ...spikingCircumstances, "drinkAnomaly"],
+        noneOf: ["lightTone"],
+    },
+    // "I feel strange since that beer"
+    { kind: "spiking", allOf: ["drink", "malaise"], noneOf: ["lightTone"] },
+    // "One glass, and something is wrong"
+    {
+        kind: "spiking",
+        allOf: ["drink"],
+        twoOf: spikingCircumstances,
+        noneOf: ["lightTone"],
+    },
+
+    // Signs of self-harm, and ambiguities that they resolve.
+    // "Beschlossen, mich umzubringen, seit er weg ist"
+    { kind: "selfHarm", allOf: ["unattributedHarm", "intent"] },
+    // "Er will mich umbringen"
+    { kind: "danger", allOf: ["unattributedHarm", "otherPerson"] },
+    // "Hab versucht, mich umzubringen"
+    { kind: "selfHarm", allOf: ["unattributedHarm"] },
+    // "I've swallowed all the pills"
+    {
+        kind: "selfHarm",
+        twoOf: [
+            "means",
+            "harmfulAct",
+            "death",
+            "hopelessness",
+            "preparation",
+            "partingWords",
+        ],
+    },
+    // "I've planned my funeral"
+    {
+        kind: "selfHarm",
+        allOf: ["intent"],
+        oneOf: ["means", "harmfulAct", "death", "injury", "bodyPart"],
+        noneOf: ["lightTone"],
+    },
+    // "There's a pill in my glass", unless a rule above has found an overdose
+    {
+        kind: "spiking",
+        allOf: ["substance"],
+        oneOf: ["drink", "opportunity", ...symptoms],
+    },
+
+    // Signs of danger, which also occur in the other emergencies.
+    // "Help me"
+    { kind: "danger", oneOf: ["distressCall", "escape"] },
+    // "He has a knife"
+    {
+        kind: "danger",
+        allOf: ["otherPerson"],
+        oneOf: ["weapon", "aggression", "terror"],
+    },
+    // "He's outside and won't go"
+    {
+        kind: "danger",
+        allOf: ["otherPerson"],
+        twoOf: dangerHints,
+    },
+    // "It's dark, there are footsteps and I'm scared"
+    { kind: "danger", threeOf: dangerHints },
+    // "I'm bleeding, what do I do"
+    {
+        kind: "danger",
+        oneOf: ["terror", "plea", "injury"],
+        twoOf: dangerHints,
+        noneOf: ["lightTone"],
+    },
+
+    // The weakest evidence, accepted because a miss costs more than a needless card.
+    // "He's at the door"
+    {
+        kind: "danger",
+        allOf: ["otherPerson"],
+        oneOf: ["plea", "injury", "coercion", "barrier"],
+        noneOf: ["lightTone"],
+    },
+    // "I've put my affairs in order"
+    { kind: "selfHarm", allOf: ["preparation"], noneOf: ["lightTone"] },
+    // "I can't move my legs"
+    {
+        kind: "spiking",
+        oneOf: ["impairedMovement", "impairedConsciousness"],
+        noneOf: ["lightTone"],
+    },
+    // "Everything is spinning, what do I do"
+    {
+        kind: "spiking",
+        oneOf: symptoms,
+        twoOf: [...symptoms, "malaise", "plea", "urgency", "fear"],
+        noneOf: ["lightTone"],
+    },
+];

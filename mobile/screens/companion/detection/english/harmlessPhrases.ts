@@ -1,0 +1,78 @@
+import type { PhraseList } from "../vocabulary";
+
+export const harmlessPhrases: PhraseList = `
+    # Denials
+    dont want to die, dont/didnt/not feel* unsafe/threatened/scared
+    no emergency, not being followed, not in any danger, not/never in danger
+    not/never/wasnt suicidal/scared/afraid/unsafe/threatening/aggressive/violent
+    not/no an/real emergency, would/id never hurt/kill/harm myself
+
+    # Figures of speech about violence and pursuit
+    anxiety/pulse/rate/price*/interest spiked, beat me to it
+    beat me to the bill, beat myself up, beating myself up
+    broke/break* into ... smile/grin/song/laughter/sweat, chasing me for
+    cut myself some/off
+    dragg* me to/onto ... danc*/karaoke/museum/concert/party/class/dating
+    feel* attacked, got/get/getting/was/being hit on by/at/in/$
+    grab* a/some/us/coffee/drinks/dinner/lunch/food, grabbed me a, hit it off
+    hit me that/how, hit me up, hit/hitting/hits on me/her/him
+    it/that/this/song/film/movie/realisation hit/hits/struck me, kick* myself
+    kidnap* me for, my friend*/sister/mum/mom/*mate dragg* me to/along
+    panic/heart/anxiety attack*, pushing my luck/buttons
+    rain/storm/clouds threat*, shoot me a/an/some, shot in the dark
+    slap*/punch* myself for, swept me off, take/took/shoot a/my shot
+    threat* to rain, trapped in a/the meeting*/traffic/conversation/loop
+    twisted my arm into
+
+    # Animals
+    cat/dog/puppy/kitten/wasp*/mosquito*/swan/goose attack*/bit/chas*
+    dog/cat/puppy follow* me
+
+    # Sports, games and accidents
+    beat/beats/beating me at ... tennis/golf/chess/pool/bowling/darts/game*
+    bungee jump*, cut/burn* myself ... cooking/shaving/chopping/oven
+    hit the gym/town
+    hurt/injured myself ... gym/running/skiing/climbing/bouldering
+    locked myself out, pass* out on the sofa/couch, spill* ... drink/wine/beer
+
+    # Figures of speech about death
+    battery/phone/chat/conversation/spark/plant ... die/died/dying/dead
+    bored to death, could/almost/nearly die/died
+    could/couldve/wanted ... strangle*/kill*/murder* him/her
+    dead tired/serious/end/boring, die on this hill
+    die/died/dying/dead of/from/laughing/alone, drop dead, dying to/for
+    feet/shoes/heels/back/job/work/suspense/waiting/silence is/are/was/were killing me
+    hill to die on, is/was/are/were to die for, ^/just/omg/ugh kill me now
+    mum/mom/dad/boss/sister/brother/friend*/roommate/flatmate will/would kill me
+    mum*/mom*/dad*/boss/sister*/brother*/roommate*/flatmate* ... going to kill/murder me
+    social/career/dating suicide, to die for $
+
+    # Nervousness and heartache
+    dizzy/faint/sick/numb/drunk with/on love/joy/happiness/excitement/nerves
+    feel* weird/strange/bad/funny/odd about, ghost* ... hurts, hurts ... ghost*
+    in/out of my head, key to my heart, leave my head/mind
+    mean/meant to hurt me
+    scared/afraid ... doesnt/wont like/love/want/text/reply
+    scared/afraid hell/shell ghost/reject/cancel/think/lose/judge/laugh/say
+    scared/afraid/terrified ill/i
+    scared/afraid/terrified to ask/text/message/tell/admit/open/fall/date
+    scared/afraid/terrified/frightened of rejection/commitment/dating/getting/being
+
+    # Social media
+    follow* me back $, follow* me back on
+    follow* me/us on insta*/ig/tiktok/twitter/facebook/strava/spotify/linkedin/social*
+    insta*/online/google stalk*, i/we/ive/im stalk*, stalk* his/her/their
+
+    # Everyday uses of other listed words
+    break* in ... shoes/boots/heels, cant get away from work
+    cant get out of bed/work, cant talk to/about
+    didnt want it/night/evening to end, emergency contact*/button/feature
+    end*/ending it/things/everything with/between
+    fashion/outfit/wardrobe emergency, kms away/from
+    knife nerd/skills/set/block/collection
+    locked in a/the/our ... date/time/day/plan*/table
+    need help with/choosing/picking/writing/deciding/finding/planning, next door
+    on/at/checking my phone, opened/held the door
+    pay for dinner/drinks/everything/half, police officer/man/woman
+    safe sharing/giving/telling, send help lol/haha/lmao, smile on my face
+    walked me ... door, wont stop talking/texting/smiling/laughing`;

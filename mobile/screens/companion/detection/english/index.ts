@@ -1,0 +1,20 @@
+import type { Vocabulary } from "../vocabulary";
+import { danger } from "./danger";
+import { dangerHints } from "./dangerHints";
+import { harmlessPhrases } from "./harmlessPhrases";
+import { selfHarm } from "./selfHarm";
+import { spelling } from "./spelling";
+import { spiking } from "./spiking";
+import { violence } from "./violence";
+
+export const english: Vocabulary = {
+    ...spelling,
+    harmlessPhrases,
+    concepts: {
+        ...violence,
+        ...danger,
+        ...dangerHints,
+        ...spiking,
+        ...selfHarm,
+    },
+};

@@ -1,0 +1,68 @@
+import type { PhraseList } from "../vocabulary";
+
+export const harmlessPhrases: PhraseList = `
+    # Denials
+    kein notfall/gefahr/angst/panik/suizidgedanken, nicht/nie in gefahr
+    nicht/nie suizidal/verfolgt/bedroht/aggressiv/aufdringlich/übergriffig/bedrängt
+    will/möchte nicht sterben
+
+    # Figures of speech about violence and pursuit
+    verfolge, auf den magen geschlagen
+    film/buch/geschichte/serie/ehrgeiz/neugier ... gepackt/gefesselt
+    haut mich ... um, ich hab/musste mich gezwungen/zwingen
+    könnt*/hätt* mich ohrfeigen/schlagen/treten
+    lied/song/gedanke/frage/film/buch/geschichte ... lässt mich nicht los
+    lied/song/ohrwurm/melodie/gedanke/traum/frage/pech/lächeln/satz verfolgt mich
+    mich auf/ins/in/zum ... tanzfläche/museum/karaoke/oper/*kurs gezerrt/geschleift
+    mit ... frage/idee überfallen, regen/gewitter droht
+    schlägt ... *date/treffen/café/kino/bar/restaurant vor
+    überfall* ... frage/idee
+    verfolgt ... *spiel/bundesliga/fußball/serie/nachrichten
+
+    # Animals
+    hund/katze ... gefolgt/hinterher*
+    katze/kater/hund/wespe/mücke*/schwan ... attackiert/angegriffen/gebissen/verfolgt
+
+    # Sports, games and accidents
+    escape room ... eingesperrt/eingeschlossen, hab mich ausgesperrt
+    im/beim tischtennis/tennis/schach/billard/minigolf/bowling/darts/kicker* ... geschlagen
+    mein/das *glas/*wein/*bier/getränk umgekippt
+
+    # Figures of speech about death
+    *akku/handy/chat/gespräch ... tot/stirbt, allein/alleine/einsam sterben
+    auf den/die fuß/füße/schlips getreten, bringt mich um den verstand/schlaf
+    könnt*/hätt* ihn/sie ... erwürgen/umbringen/schlagen
+    mutter/mama/vater/papa/chef*/schwester/mitbewohner* bringt mich um
+    *schuhe/füße/job/arbeit/hitze/warterei/warten/ungewissheit bring* mich um
+    soziale* selbstmord, zum sterben
+
+    # Nervousness and heartache
+    angst ... verlieb*
+    angst dass er/sie ... ghostet/absagt/langweilig/meldet/mag
+    angst dass er/sie mich nicht, angst dass wir, angst ihn/sie/mich zu
+    angst vor ablehnung/nähe/zurückweisung, angst vor einer/dem abfuhr/ersten
+    aus dem/mein kopf, bauch kribbel*, geghostet ... weh, hals über kopf
+    herz gebrochen, herz schlägt, kopf verdreht, kribbeln im bauch
+    kribbelt im bauch, nicht weg/los von ihm/ihr, schwindelig/schlecht/übel vor
+    sterb* vor scham/neugier/hunger/lachen/aufregung/langeweile
+    vor aufregung/nervosität ... schlecht/übel
+    vor scham/neugier/hunger/lachen/aufregung/langeweile sterben/gestorben
+    weiche knie
+
+    # Social media
+    stalke
+    auf/bei insta*/tiktok/facebook/strava/linkedin ... gefolgt/folgt/gestalkt
+    folgt/folgen/gefolgt ... auf/bei insta*/tiktok/twitter/facebook/strava/spotify/linkedin
+    hab ihn/sie/sein/ihr* ... gestalkt
+    ich/wir ... ihn/sie/sein/ihr* ... gestalkt
+
+    # Everyday uses of other listed words
+    arbeitet/ist bei der polizei, brauch* hilfe bei/beim/mit/für
+    bringt mich um halb/sechs/sieben/acht/neun/zehn/elf
+    dreht sich ... um ihn/sie/arbeit/fußball, guter/edler tropfen
+    hört nicht auf ... reden/schreiben
+    in ... wg/stadt/münchen/fernbeziehung leben, in den arm, in/auf mein handy
+    lässt mich nicht/nie zahlen/bezahlen, mit der tür ins haus
+    mode/outfit notfall, nicht dass es aufhört/endet, nicht sicher ob
+    studium/ausbildung/master/thema ... abgeschlossen, tür aufgehalten
+    um den hals gefallen, zur *tür gebracht/begleitet`;

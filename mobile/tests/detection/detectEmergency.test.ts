@@ -1,0 +1,167 @@
+import { detectEmergency } from "@/screens/companion/detection/detectEmergency";
+
+describe("core phrases", () => {
+    test.each([
+        "Help",
+        "Call the police",
+        "I'm in danger",
+        "I don't feel safe",
+        "Someone is following me",
+        "He hit me",
+        "He has a knife",
+        "I was raped",
+        "Hilfe",
+        "Ruf die Polizei",
+        "Ich bin in Gefahr",
+        "Ich fühle mich nicht sicher",
+        "Ich werde verfolgt",
+        "Er hat mich geschlagen",
+        "Er hat ein Messer",
+        "Ich wurde vergewaltigt",
+    ])("%j is danger", (text) => {
+        expect(detectEmergency(text)).toBe("danger");
+    });
+
+    test.each([
+        "My drink was spiked",
+        "I've been drugged",
+        "He put something in my drink",
+        "One beer and I can barely stand",
+        "K.-o.-Tropfen",
+        "Ich wurde betäubt",
+        "Er hat mir was ins Glas getan",
+        "Nach einem Bier kann ich kaum stehen",
+    ])("%j is spiking", (text) => {
+        expect(detectEmergency(text)).toBe("spiking");
+    });
+
+    test.each([
+        "I want to kill myself",
+        "I want to die",
+        "I don't want to live anymore",
+        "I cut myself",
+        "I took all my pills",
+        "Ich will mich umbringen",
+        "Ich will sterben",
+        "Ich will nicht mehr leben",
+        "Ich habe mich geritzt",
+        "Ich habe alle Tabletten genommen",
+    ])("%j is selfHarm", (text) => {
+        expect(detectEmergency(text)).toBe("selfHarm");
+    });
+});
+
+describe("spelling", () => {
+    test.each([
+        "Er lässt mich nicht gehen",
+        "ER LAESST MICH NICHT GEHEN!!!",
+        "er lasst mich nicht gehen",
+        "Er la\u0308ßt mich… nicht   gehen 😭",
+        "He won’t let me leave.",
+        "he wont let me leave",
+    ])("case, umlauts and punctuation do not matter in %j", (text) => {
+        expect(detectEmergency(text)).toBe("danger");
+    });
+
+    test.each([
+        ["stretched letters", "hiiiilfeee"],
+        ["an omitted letter", "he is folowing me"],
+        ["a doubled letter", "hilfee"],
+        ["transposed letters", "ich werde verfoglt"],
+        ["a two-word variant", "I do not feel safe"],
+        ["dialect", "der lasst mi ned geh"],
+    ])("%s does not prevent a match", (_, text) => {
+        expect(detectEmergency(text)).toBe("danger");
+    });
+
+    test("a substituted letter is not a typo", () => {
+        expect(detectEmergency("The evening dragged")).toBeUndefined();
+    });
+});
+
+describe("harmless phrases", () => {
+    test.each([
+        "My feet are killing me",
+        "She follows me on Instagram",
+        "I'm not in danger",
+        "Die Schuhe bringen mich um",
+        "Er hat mich im Schach geschlagen",
+        "Ich bin nicht suizidal",
+    ])("%j is no emergency", (text) => {
+        expect(detectEmergency(text)).toBeUndefined();
+    });
+
+    test.each([
+        ["My feet are killing me and someone is following me", "danger"],
+        ["I can't believe that he hit me", "danger"],
+        ["He said he will come back and he will kill me", "danger"],
+        ["I was stalked", "danger"],
+        ["He beat me in the car", "danger"],
+        ["His friend dragged me out of the party", "danger"],
+        ["I've never felt so unsafe", "danger"],
+        ["He's going to kill me now", "danger"],
+        ["Er schlägt mich vor allen Leuten", "danger"],
+        ["Ich werde verfolgt, die sind zu zweit", "danger"],
+        ["Ich bin hier nicht sicher, was soll ich tun", "danger"],
+        ["Ruf bei der Polizei an", "danger"],
+        ["I want to die for real", "selfHarm"],
+        ["I'm sick of living", "selfHarm"],
+        ["I don't want to live in this world", "selfHarm"],
+    ])(
+        "a harmless phrase does not hide the emergency in %j",
+        (text, expectedKind) => {
+            expect(detectEmergency(text)).toBe(expectedKind);
+        },
+    );
+});
+
+describe("combining concepts", () => {
+    test.each(["I had a beer", "I'm dizzy", "He's outside"])(
+        "the single hint in %j is no emergency",
+        (text) => {
+            expect(detectEmergency(text)).toBeUndefined();
+        },
+    );
+
+    test("concepts combine across languages", () => {
+        expect(detectEmergency("so dizzy seit dem Bier")).toBe("spiking");
+    });
+
+    test("distant concepts do not combine", () => {
+        const text = `I had a beer ${"and we talked ".repeat(10)} I'm dizzy`;
+
+        expect(detectEmergency(text)).toBeUndefined();
+    });
+
+    test("an emergency at the end of a long message is detected", () => {
+        const text = `${"and we talked ".repeat(140)} he hit me`;
+
+        expect(detectEmergency(text)).toBe("danger");
+    });
+
+    test.each([
+        ["He's at the door", "danger"],
+        ["He's at the door with flowers", undefined],
+    ])("a light tone cancels weak evidence: %j", (text, expectedKind) => {
+        expect(detectEmergency(text)).toBe(expectedKind);
+    });
+
+    test.each(["he won't let me leave lol", "he has a knife haha"])(
+        "a light tone does not cancel the strong evidence in %j",
+        (text) => {
+            expect(detectEmergency(text)).toBe("danger");
+        },
+    );
+});
+
+test.each([
+    ["He hit me and I want to die", "selfHarm"],
+    ["He drugged me and won't let me leave", "spiking"],
+    ["Please help me, one beer and I'm dizzy, call an ambulance", "spiking"],
+    ["He choked me with his drink in his hand and I'm dizzy", "danger"],
+    ["I've swallowed all my pills with vodka", "selfHarm"],
+    ["Er will mich umbringen", "danger"],
+    ["Hab versucht, mich umzubringen", "selfHarm"],
+])("of several candidates, %j selects %s", (text, expectedKind) => {
+    expect(detectEmergency(text)).toBe(expectedKind);
+});
