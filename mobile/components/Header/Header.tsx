@@ -14,6 +14,8 @@ interface HeaderProps {
     leading?: ReactNode;
     trailing?: ReactNode;
     hasBackButton?: boolean;
+    /** Replaces the navigation of the back button. */
+    onBack?: () => void;
     hasEmergencyButton?: boolean;
 }
 
@@ -25,6 +27,7 @@ export function Header({
     leading,
     trailing,
     hasBackButton = false,
+    onBack,
     hasEmergencyButton = false,
 }: HeaderProps) {
     const { t } = useTranslation();
@@ -61,7 +64,7 @@ export function Header({
                     <IconButton
                         icon="arrow-back"
                         label={t("common.back")}
-                        onPress={goBack}
+                        onPress={onBack ?? goBack}
                     />
                 )}
                 <View style={[styles.titleRow, styles.inlineTitleRow]}>

@@ -8,12 +8,16 @@ export const account: typeof en.account = {
     welcome: {
         wordmark: "isara",
         tagline: "Echte Menschen treffen,\nmit mehr Sicherheit.",
-        idCheck: "Jedes Match ist mit Ausweis geprüft",
+        idCheck: "Jedes Match ist ausweisgeprüft",
         venues: "Sichere Lokale in ganz München",
         friends: "Deine Vertrauten auf Knopfdruck",
         continueWithEmail: "Weiter mit E-Mail",
-        sessionExpired:
-            "Du wurdest abgemeldet. Melde dich wieder an, um weiterzumachen.",
+        sessionExpired: "Du wurdest abgemeldet. Bitte melde dich wieder an.",
+        clearDevice: "Meine Daten entfernen",
+        clearDeviceTitle: "Daten entfernen?",
+        clearDeviceMessage:
+            "Damit entfernst du deine Daten von diesem Handy, auch alles, was noch nicht gesendet wurde. Dein Konto bleibt, wie es ist.",
+        clearDeviceConfirm: "Daten entfernen",
     },
     email: {
         title: "Deine E-Mail",
@@ -48,12 +52,12 @@ export const account: typeof en.account = {
     disclaimerStep: {
         title: "Bevor du loslegst",
         accept: "Ich stimme zu",
-        rulesApply: "Auch ihnen stimmst du zu.",
+        rulesApply: "Deine Zustimmung gilt auch für sie.",
     },
     underage: {
         title: "Isara ist nur für Erwachsene",
         message:
-            "Du musst mindestens 18 sein, deshalb können wir dieses Konto nicht zulassen. Das ist endgültig. Wenn dich etwas belastet, bekommst du jederzeit Hilfe.",
+            "Weil du noch nicht 18 bist, können wir dein Konto nicht freischalten. Das ist endgültig. Wenn dich etwas belastet, bekommst du jederzeit Hilfe.",
     },
     verification: {
         title: "Ausweisprüfung",
@@ -65,7 +69,7 @@ export const account: typeof en.account = {
         },
         introductionTitle: "Zeig, dass du echt bist",
         introductionMessage:
-            "Nach der Prüfung kannst du gesehen werden, liken und chatten.",
+            "Danach sehen andere dein Profil, und du kannst liken und chatten.",
         start: {
             none: "Prüfung starten",
             pending: "Abgebrochen? Neu starten",
@@ -79,15 +83,15 @@ export const account: typeof en.account = {
         titles: {
             pending: "Dein Ergebnis steht noch aus",
             verified: "Dein Ausweis ist bestätigt",
-            failed: "Wir konnten dich nicht bestätigen",
+            failed: "Die Prüfung hat nicht geklappt",
         },
         messages: {
             pending:
-                "Wenn du beide Schritte abgeschlossen hast, musst du nichts weiter tun. Du kannst diese Seite verlassen, wir geben dir Bescheid.",
+                "Beide Schritte erledigt? Dann musst du nichts weiter tun. Wir geben dir Bescheid.",
             verified:
-                "Du kannst jetzt liken und chatten. Dein Profil erscheint nach der Freigabe für die Menschen, die du auswählst.",
+                "Du kannst jetzt liken und chatten. Sobald dein Profil freigegeben ist, bestimmst du, wer es sieht.",
             rejected:
-                "Versuch es noch einmal mit einem gültigen Ausweis, allen vier Ecken im Bild, gutem Licht und freiem Gesicht.",
+                "Nimm einen gültigen Ausweis und sorge für gutes Licht. Alle vier Ecken und dein Gesicht müssen zu sehen sein.",
             expired:
                 "Innerhalb von zwei Tagen kam kein Ergebnis, vielleicht wurde die Prüfung nicht beendet. Bitte starte sie neu.",
             duplicate:
@@ -99,7 +103,7 @@ export const account: typeof en.account = {
         },
         browserUnavailable:
             "Die Ausweisprüfung braucht einen Browser, aber es ließ sich keiner öffnen. Prüfe, ob einer installiert und erlaubt ist, und versuch es noch einmal.",
-        cameraBlocked: "Kamera startet nicht?",
+        cameraBlocked: "Kein Kamerabild?",
         cameraBlockedNote:
             "Erlaube Kamera und Mikrofon für Isara und deinen Browser in den Einstellungen.",
     },
@@ -109,7 +113,9 @@ export const account: typeof en.account = {
         editProfile: "Profil bearbeiten",
         visibility: "Wer dich sehen kann",
         visibilityDescription:
-            "Deine Wahl braucht keine Freigabe. Solange dein Ausweis nicht bestätigt ist, sieht niemand dein Profil.",
+            "Deine Wahl braucht keine Freigabe, und du kannst sie jederzeit ändern.",
+        visibilityUnverified:
+            "Niemand sieht dein Profil, bis dein Ausweis bestätigt ist. Danach gilt deine Wahl.",
         preferences: "Wen du siehst",
         membersSection: "Andere Mitglieder",
         aboutSection: "Über Isara",
@@ -128,7 +134,7 @@ export const account: typeof en.account = {
         title: "Sprache",
         description:
             "Gilt auch für deine Mitteilungen und für SMS an deine Vertrauenspersonen.",
-        device: "Wie mein Handy",
+        device: "Wie auf dem Handy",
         de: "Deutsch",
         en: "English",
     },
@@ -142,15 +148,15 @@ export const account: typeof en.account = {
         device: {
             title: "Abmelden",
             message:
-                "Deine Daten werden von diesem Handy entfernt, auch alles noch nicht Gesendete. Der Alarm funktioniert nur, solange du angemeldet bist.",
+                "Deine Daten werden von diesem Handy entfernt, auch alles, was noch nicht gesendet wurde. Der Alarm funktioniert nur, solange du angemeldet bist.",
         },
         everywhere: {
             title: "Überall abmelden",
             message:
-                "Damit meldest du alle Handys ab, auch dieses. Das hilft, wenn du ein Handy verloren hast oder jemand Zugriff hat. Kann die Person deine E-Mails lesen, ändere zuerst dort dein Passwort.",
+                "Damit meldest du alle Handys ab, auch dieses. Das hilft, wenn du ein Handy verloren hast oder jemand Zugriff hat. Falls die Person dein Postfach öffnen kann, ändere zuerst dort dein Passwort.",
         },
         confirm: "Ja, abmelden",
-        clearDevice: "Trotzdem vom Handy entfernen",
+        clearDevice: "Trotzdem abmelden",
         clearDeviceNote:
             "Dieses Handy kann weiter Mitteilungen erhalten, bis du „Überall abmelden“ nutzt.",
     },
@@ -161,7 +167,7 @@ export const account: typeof en.account = {
         openAlarm: "Zum Alarm",
         timerTitle: "Dein Sicherheitstimer läuft",
         timerMessage:
-            "Bestätige zuerst, dass es dir gut geht. Danach ginge das von hier aus nicht mehr.",
+            "Bestätige zuerst, dass es dir gut geht. Nach dem Abmelden geht das nicht mehr.",
     },
     deletion: {
         title: "Konto löschen",
@@ -177,8 +183,7 @@ export const account: typeof en.account = {
     },
     rules: {
         title: "Community-Regeln",
-        introduction:
-            "Sie gelten für Profile, Chats und Treffen gleichermaßen.",
+        introduction: "Diese Regeln gelten für Profile, Chats und Treffen.",
     },
     disclaimer: {
         title: "Sicherheitshinweis",
@@ -187,7 +192,7 @@ export const account: typeof en.account = {
     privacy: {
         title: "Datenschutz",
         introduction:
-            "Keine Werbung, kein Tracking. Das speichern wir, und so ist es geschützt.",
+            "Keine Werbung, kein Tracking. Hier steht, was wir speichern und wer es sieht.",
     },
     points: policyPoints,
     trial: {

@@ -15,11 +15,12 @@ export const moderation: typeof en.moderation = {
     reportSheet: {
         title: "Meldung gesendet",
         message:
-            "Unser Team sieht sie sich an. Die Person erfährt nicht, wer sie gemeldet hat. Erzähl uns gern mehr.",
+            "Unser Team kümmert sich darum. Die Person erfährt nicht, von wem die Meldung kommt. Erzähl uns gern mehr.",
         noteLabel: "Was ist passiert? (optional)",
         noteTooLong: "Bitte schreib höchstens %{count} Zeichen.",
         saved: "Danke. Das Ergebnis findest du in den Einstellungen.",
-        discardWarning: "Deine Ergänzung ist noch nicht gesendet.",
+        discardWarning:
+            "Deine Angaben sind noch nicht gesendet. Die Meldung bleibt bestehen.",
         discard: "Verwerfen",
         send: "Angaben senden",
     },
@@ -31,7 +32,7 @@ export const moderation: typeof en.moderation = {
     },
     ownReports: {
         title: "Deine Meldungen",
-        intro: "Die gemeldete Person erfährt nie, wer sie gemeldet hat.",
+        intro: "Niemand erfährt, dass eine Meldung von dir kommt.",
         emptyTitle: "Keine Meldungen",
         emptyMessage:
             "Wenn du jemanden meldest, siehst du hier, was daraus geworden ist.",
@@ -64,7 +65,7 @@ export const moderation: typeof en.moderation = {
         unblockMember: "Blockierung von %{name} aufheben",
         confirmTitle: "Blockierung von %{name} aufheben?",
         confirmMessage:
-            "Ihr könnt euch wieder unter Entdecken sehen. Ein früherer Kontakt und sein Chat kommen nicht zurück.",
+            "Ihr könnt euch wieder unter Entdecken sehen. Falls ihr verbunden wart, bleibt euer Chat geschlossen.",
     },
     pastConnections: {
         title: "Frühere Kontakte",
@@ -82,7 +83,7 @@ export const moderation: typeof en.moderation = {
         appealTitle: "Haben wir uns geirrt?",
         appealMessage:
             "Schreib von deiner Anmeldeadresse an %{email}, dann prüfen wir es noch einmal.",
-        appeal: "Einspruch schreiben",
+        appeal: "Einspruch einlegen",
         safetyTitle: "Weiter für dich da",
         alarm: "Notfallalarm",
         friends: "Vertrauenspersonen",
@@ -96,7 +97,7 @@ export const moderation: typeof en.moderation = {
         fake: "Fake-Profil oder falsche Identität",
         underage: "Unter 18",
         scam: "Betrug oder Werbung",
-        explicit: "Sexuelle oder gewalttätige Inhalte",
+        explicit: "Sexuelle Inhalte oder Gewalt",
         other: "Anderer Verstoß gegen die Community-Regeln",
     },
     photoRejectionReasons: {
@@ -142,7 +143,7 @@ export const moderation: typeof en.moderation = {
         queueLabel: "%{queue}, %{countText} offen",
         emptyTitle: "Alles erledigt",
         emptyMessage: "In dieser Liste wartet nichts.",
-        refresh: "Erneut prüfen",
+        refresh: "Aktualisieren",
         approve: "Freigeben",
         reject: "Ablehnen",
         dismiss: "Abweisen",
@@ -155,17 +156,18 @@ export const moderation: typeof en.moderation = {
         banConfirm: "%{name} sperren",
         dismissConfirm: "Meldung abweisen",
         banMessage:
-            "Das Mitglied liest den Grund. Seine Kontakte enden, und die Sperre gilt für E-Mail und Ausweis.",
-        reasonHint: "Das Mitglied liest den Grund in seiner Sprache.",
+            "Das Mitglied sieht den Grund. Alle Kontakte enden, und die Sperre gilt für E-Mail und Ausweis.",
+        reasonHint:
+            "Tippe zum Ablehnen auf einen Grund. Das Mitglied sieht ihn.",
         dismissTitle: "Grund der Abweisung",
-        dismissMessage: "Die meldende Person liest den Grund.",
+        dismissMessage: "Die meldende Person sieht den Grund.",
         bannedNotice: "%{name} ist gesperrt.",
         dismissedNotice: "Meldung abgewiesen.",
         photoOf: "Foto von %{name}",
         newProfile: "Neues Profil",
         editedProfile: "Änderung",
         before: "Vorher: %{text}",
-        noBio: "Keine Beschreibung",
+        noBio: "Kein Profiltext",
         accountDeleted: "Konto gelöscht",
         accountBanned: "Gesperrt",
     },
@@ -180,7 +182,7 @@ export const moderation: typeof en.moderation = {
         noMessages: "Die beiden haben sich nicht geschrieben.",
         showEarlier: "Frühere Nachrichten anzeigen",
         reporter: "Meldende Person",
-        otherReports: "Weitere Meldungen zu dieser Person",
+        otherReports: "Weitere Meldungen",
         status: {
             open: "Offen",
             actioned: "Gesperrt",
@@ -189,12 +191,12 @@ export const moderation: typeof en.moderation = {
     },
     bans: {
         title: "Gesperrte Mitglieder",
-        searchLabel: "Einspruch per E-Mail-Adresse finden",
+        searchLabel: "Nach E-Mail suchen",
         emptyTitle: "Keine Sperren",
         emptyMessage:
-            "Hier stehen gesperrte Mitglieder, und du kannst eine Sperre aufheben.",
+            "Nach einem Einspruch kannst du hier eine Sperre aufheben.",
         noMatchTitle: "Keine Sperre zu dieser Adresse",
-        searchHint: "Gefunden wird nur die vollständige Adresse.",
+        searchHint: "Gib die ganze Adresse ein.",
         noMatchMessage:
             "Frag nach der Adresse, mit der sich das Mitglied anmeldet.",
         carriedOver: "Von einem anderen Konto übernommen",

@@ -7,15 +7,15 @@ export const policyPoints: typeof en.policyPoints = {
     },
     alarmLimits: {
         title: "Der Alarm geht an deine Vertrauten",
-        text: "Er braucht eine Verbindung, und wir können nicht versprechen, dass ihn jemand rechtzeitig sieht.",
+        text: "Er braucht Internet, und wir können nicht versprechen, dass ihn jemand rechtzeitig sieht.",
     },
     idLimits: {
         title: "Ein Ausweis ist keine Garantie",
-        text: "Er bestätigt, wer jemand ist, nicht wie sich die Person verhält. Triff dich öffentlich und hör auf dein Gefühl.",
+        text: "Er bestätigt, wer jemand ist, nicht wie sich die Person verhält. Triff dich an belebten Orten und hör auf dein Gefühl.",
     },
     companionLimits: {
         title: "Mona ist eine KI",
-        text: "Sie kann zuhören und Rat geben, sich aber irren und keine Hilfe schicken.",
+        text: "Sie hört zu und gibt Rat, kann sich aber irren. Hilfe schicken kann sie nicht.",
     },
     beYourself: {
         title: "Sei du selbst",
@@ -35,7 +35,7 @@ export const policyPoints: typeof en.policyPoints = {
     },
     noMoney: {
         title: "Kein Geld, keine Werbung",
-        text: "Bitte nie um Geld, wirb nicht und biete keine bezahlten Dienste an.",
+        text: "Frag nie nach Geld, mach keine Werbung und biete keine bezahlten Dienste an.",
     },
     discretion: {
         title: "Privates bleibt privat",
@@ -50,7 +50,7 @@ export const policyPoints: typeof en.policyPoints = {
         text: "Wir nutzen sie für die Anmeldung und dein Alter. Andere Mitglieder sehen sie nie.",
     },
     location: {
-        title: "Dein Standort bleibt ungefähr",
+        title: "Nur dein ungefährer Standort",
         text: "Wir runden ihn vor dem Speichern auf etwa 1 km. Nur ein Alarm enthält deine genaue Position, für 30 Tage.",
     },
     idPrivacy: {
@@ -58,8 +58,8 @@ export const policyPoints: typeof en.policyPoints = {
         text: "Ein externer Anbieter prüft ihn. Wir speichern weder Bilder noch deinen vollen Namen.",
     },
     companionPrivacy: {
-        title: "Kein Protokoll mit Mona",
-        text: "Stimme und Kamera bleiben auf deinem Handy. Deine Worte gehen als Text an die KI; wir speichern nur Thema und Zeit.",
+        title: "Gespräche speichern wir nicht",
+        text: "Stimme und Kamera bleiben auf deinem Handy. Was du Mona sagst, geht als Text an die KI. Wir behalten nur Thema und Uhrzeit.",
     },
     friendsPrivacy: {
         title: "Dein Adressbuch bleibt bei dir",
@@ -67,7 +67,7 @@ export const policyPoints: typeof en.policyPoints = {
     },
     evidence: {
         title: "Beweise bleiben 6 Monate",
-        text: "Nach einer Meldung oder dem Ende einer Verbindung bleiben Nachrichten und beide Profile für die Moderation erhalten, auch wenn ein Konto gelöscht wird.",
+        text: "Nach einer Meldung oder dem Ende eines Kontakts bleiben Nachrichten und beide Profile für die Moderation erhalten, auch wenn ein Konto gelöscht wird.",
     },
     dataControl: {
         title: "Du entscheidest",
@@ -87,6 +87,6 @@ export const policyPoints: typeof en.policyPoints = {
     },
     retainedHashes: {
         title: "Sperren bleiben bestehen",
-        text: "Dafür, für Blockierungen und für Ablehnungen unter 18 behalten wir einen Code, aus dem sich weder E-Mail noch Ausweis ablesen lässt.",
+        text: "Auch Blockierungen und Ablehnungen unter 18 gelten weiter. Dafür behalten wir einen Code, der weder deine Adresse noch deinen Ausweis verrät.",
     },
 };

@@ -27,13 +27,13 @@ export const profile: typeof en.profile = {
         visibility: {
             title: "Wer darf dich sehen?",
             description:
-                "Niemand sieht dein Profil, bevor wir es geprüft haben und dein Ausweis bestätigt ist. Du kannst das jederzeit ändern.",
+                "Niemand sieht dein Profil, bevor wir es geprüft haben und dein Ausweis bestätigt ist. Deine Wahl kannst du jederzeit ändern.",
         },
     },
     edit: {
         title: "Dein Profil",
         about: "Über dich",
-        age: "Dein Alter, %{age}, ergibt sich aus deinem Geburtsdatum.",
+        age: "Dein Alter (%{age}) ergibt sich aus deinem Geburtsdatum.",
         save: "Änderungen speichern",
         saved: "Änderungen gespeichert",
         waiting:
@@ -85,10 +85,7 @@ export const profile: typeof en.profile = {
         verify: "Ausweis prüfen",
         chooseLocation: "Festlegen",
     },
-    rejection: {
-        reason: "Grund: %{reason}",
-        contact: "Fragen? Schreib an %{email}.",
-    },
+    contactOperator: "Schreib an %{email}",
     tooLong: "Verwende höchstens %{max} Zeichen.",
     name: {
         label: "Vorname",
@@ -162,7 +159,7 @@ export const profile: typeof en.profile = {
         },
     },
     visibility: {
-        title: "Wer dich sieht",
+        title: "Wer dich sehen kann",
         notApplied:
             "Noch nicht aktiv. Deine bisherige Wahl gilt, bis du wieder online bist.",
         verified: {
@@ -171,7 +168,7 @@ export const profile: typeof en.profile = {
                 "Wer nicht verifiziert ist, sieht nur ein unscharfes Foto, dein Alter und deine Interessen.",
         },
         connections: {
-            title: "Nur meine Isara-Kontakte",
+            title: "Nur Isara-Kontakte",
             description:
                 "Du erscheinst nicht unter Entdecken und bekommst keine neuen Likes.",
         },

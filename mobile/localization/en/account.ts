@@ -11,8 +11,12 @@ export const account = {
         venues: "Safe venues across Munich",
         friends: "Your friends, one press away",
         continueWithEmail: "Continue with email",
-        sessionExpired:
-            "You've been signed out. Sign in again to carry on where you left off.",
+        sessionExpired: "You've been signed out. Please sign in again.",
+        clearDevice: "Remove my data",
+        clearDeviceTitle: "Remove your data?",
+        clearDeviceMessage:
+            "This removes your data from this phone, including anything not yet sent. Your account stays as it is.",
+        clearDeviceConfirm: "Remove data",
     },
     email: {
         title: "What's your email?",
@@ -84,7 +88,7 @@ export const account = {
             pending:
                 "If you've finished both steps, there's nothing more to do. You can leave this screen, and we'll let you know.",
             verified:
-                "You can now like and chat. Your profile appears once it has been approved, to the people you choose.",
+                "You can now like and chat. Once your profile is approved, you decide who sees it.",
             rejected:
                 "Try again with a valid document, all four corners in view, in good light and with your face uncovered.",
             expired:
@@ -108,7 +112,9 @@ export const account = {
         editProfile: "Edit profile",
         visibility: "Who can see you",
         visibilityDescription:
-            "Your choice needs no review. Until your ID is verified, nobody sees your profile.",
+            "Your choice needs no review, and you can change it at any time.",
+        visibilityUnverified:
+            "Nobody sees your profile until your ID is verified. After that, your choice applies.",
         preferences: "Who you see",
         membersSection: "Other members",
         aboutSection: "About Isara",
@@ -159,7 +165,7 @@ export const account = {
         openAlarm: "Go to alarm",
         timerTitle: "Your safety timer is running",
         timerMessage:
-            "Confirm that you're okay first. Afterwards you could no longer do it from here.",
+            "Confirm that you're okay first. You can't do that once you're signed out.",
     },
     deletion: {
         title: "Delete account",

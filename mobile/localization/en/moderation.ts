@@ -30,7 +30,7 @@ export const moderation = {
     },
     ownReports: {
         title: "Your reports",
-        intro: "The person you report never learns who reported them.",
+        intro: "Nobody learns that you reported them.",
         emptyTitle: "No reports",
         emptyMessage:
             "When you report someone, you'll see here what came of it.",
@@ -151,10 +151,10 @@ export const moderation = {
         banConfirm: "Ban %{name}",
         dismissConfirm: "Dismiss report",
         banMessage:
-            "The member reads the reason. Their connections end, and the ban holds for their email and ID.",
-        reasonHint: "The member reads the reason in their language.",
+            "The member will see the reason. Their connections end, and the ban holds for their email and ID.",
+        reasonHint: "Tap a reason to reject. The member will see it.",
         dismissTitle: "Why is it dismissed?",
-        dismissMessage: "The reporter reads the reason.",
+        dismissMessage: "The reporter will see the reason.",
         bannedNotice: "%{name} is banned.",
         dismissedNotice: "Report dismissed.",
         photoOf: "Photo of %{name}",
@@ -169,7 +169,7 @@ export const moderation = {
         title: "Report",
         noNote: "The reporter added no note.",
         profile: "Profile",
-        capturedAt: "As of %{date}",
+        capturedAt: "Captured: %{date}",
         noProfile:
             "No profile is on record. It was never approved, or was deleted before the report.",
         messages: "Messages",
@@ -181,11 +181,12 @@ export const moderation = {
     },
     bans: {
         title: "Banned members",
-        searchLabel: "Find an appeal by email",
+        searchLabel: "Search by email",
         emptyTitle: "No bans",
-        emptyMessage: "Banned members appear here, and you can lift a ban.",
+        emptyMessage:
+            "Banned members appear here, where you can lift a ban after an appeal.",
         noMatchTitle: "No ban for this address",
-        searchHint: "Only the complete address is found.",
+        searchHint: "Enter the complete address.",
         noMatchMessage: "Ask for the address that the member signs in with.",
         carriedOver: "Carried over from another account",
         unban: "Unban",

@@ -25,7 +25,7 @@ export const profile = {
         visibility: {
             title: "Who can see you?",
             description:
-                "Nobody sees your profile until we've reviewed it and you've verified your ID. You can change this at any time.",
+                "Nobody sees your profile until we've reviewed it and you've verified your ID. You can change your choice at any time.",
         },
     },
     edit: {
@@ -79,10 +79,7 @@ export const profile = {
         verify: "Verify ID",
         chooseLocation: "Set area",
     },
-    rejection: {
-        reason: "Reason: %{reason}",
-        contact: "Questions? Write to %{email}.",
-    },
+    contactOperator: "Write to %{email}",
     tooLong: "Use at most %{max} characters.",
     name: {
         label: "First name",

@@ -36,18 +36,17 @@ export function AuditLogScreen() {
 function AuditRow({ entry }: { entry: AuditEntry }) {
     const { t, locale } = useTranslation();
     const reasonGroup = reasonGroupsByAction[entry.action];
-    const details = [
-        reasonGroup && formatReason(t, reasonGroup, entry.reason),
-        entry.moderatorName &&
-            t("moderation.audit.byModerator", { name: entry.moderatorName }),
-        formatDayAndTime(entry.createdAt, locale),
-    ];
+    const reason = reasonGroup && formatReason(t, reasonGroup, entry.reason);
+    const time = formatDayAndTime(entry.createdAt, locale);
+    const attribution = entry.moderatorName
+        ? `${t("moderation.audit.byModerator", { name: entry.moderatorName })} · ${time}`
+        : time;
     return (
         <ListCard>
             <ListRow
                 icon={actionIcons[entry.action]}
                 title={`${t(`moderation.audit.actions.${entry.action}`)}: ${entry.memberName ?? t("moderation.unnamedMember")}`}
-                subtitle={details.filter(Boolean).join(" · ")}
+                subtitle={reason ? `${reason}\n${attribution}` : attribution}
             />
         </ListCard>
     );

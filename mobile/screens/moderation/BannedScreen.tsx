@@ -1,4 +1,5 @@
 import { useGetMeQuery } from "@/api/generated";
+import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
 import { Card, ListCard } from "@/components/Card/Card";
 import { Header } from "@/components/Header/Header";
@@ -12,7 +13,16 @@ import type { ScreenProps } from "@/navigation/routes";
 import { SafetyTimerCard } from "@/screens/meetups/SafetyTimerCard";
 import { selectMe } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
+import { spacing } from "@/theme";
+import { StyleSheet, View } from "react-native";
 import { formatReason } from "./reasons";
+
+const safetyTools = [
+    { name: "alarm", icon: "notifications-active", route: "Emergency" },
+    { name: "friends", icon: "group", route: "TrustedFriends" },
+    { name: "helplines", icon: "support-agent", route: "Helplines" },
+    { name: "taxi", icon: "local-taxi", route: "Taxi" },
+] as const;
 
 export function BannedScreen({ navigation }: ScreenProps<"Banned">) {
     const { t } = useTranslation();
@@ -25,21 +35,26 @@ export function BannedScreen({ navigation }: ScreenProps<"Banned">) {
     const email = me.operatorEmail;
     return (
         <Page header={<Header hasEmergencyButton />} onRefresh={refetch}>
-            <Text variant="title">{t("moderation.banned.title")}</Text>
-            <Text color="textMuted">{t("moderation.banned.message")}</Text>
+            <View style={styles.text}>
+                <Text variant="title">{t("moderation.banned.title")}</Text>
+                <Text color="textMuted">{t("moderation.banned.message")}</Text>
+            </View>
+            <Banner
+                tone="warning"
+                icon="gavel"
+                title={t("moderation.banned.reasonTitle")}
+                message={formatReason(t, "banReasons", me.banReason)}
+            />
             <SafetyTimerCard />
             <Card>
-                <ListRow
-                    icon="gavel"
-                    title={formatReason(t, "banReasons", me.banReason)}
-                    subtitle={t("moderation.banned.reasonTitle")}
-                />
-                <Text variant="bodyStrong">
-                    {t("moderation.banned.appealTitle")}
-                </Text>
-                <Text selectable color="textMuted">
-                    {t("moderation.banned.appealMessage", { email })}
-                </Text>
+                <View style={styles.text}>
+                    <Text variant="bodyStrong">
+                        {t("moderation.banned.appealTitle")}
+                    </Text>
+                    <Text selectable color="textMuted">
+                        {t("moderation.banned.appealMessage", { email })}
+                    </Text>
+                </View>
                 <Button
                     variant="tonal"
                     icon="mail-outline"
@@ -49,26 +64,14 @@ export function BannedScreen({ navigation }: ScreenProps<"Banned">) {
             </Card>
             <Section title={t("moderation.banned.safetyTitle")}>
                 <ListCard>
-                    <ListRow
-                        icon="notifications-active"
-                        title={t("moderation.banned.alarm")}
-                        onPress={() => navigation.navigate("Emergency")}
-                    />
-                    <ListRow
-                        icon="group"
-                        title={t("moderation.banned.friends")}
-                        onPress={() => navigation.navigate("TrustedFriends")}
-                    />
-                    <ListRow
-                        icon="support-agent"
-                        title={t("moderation.banned.helplines")}
-                        onPress={() => navigation.navigate("Helplines")}
-                    />
-                    <ListRow
-                        icon="local-taxi"
-                        title={t("moderation.banned.taxi")}
-                        onPress={() => navigation.navigate("Taxi")}
-                    />
+                    {safetyTools.map(({ name, icon, route }) => (
+                        <ListRow
+                            key={name}
+                            icon={icon}
+                            title={t(`moderation.banned.${name}`)}
+                            onPress={() => navigation.navigate(route)}
+                        />
+                    ))}
                     <ListRow
                         icon="manage-accounts"
                         title={t("moderation.banned.settings")}
@@ -80,3 +83,5 @@ export function BannedScreen({ navigation }: ScreenProps<"Banned">) {
         </Page>
     );
 }
+
+const styles = StyleSheet.create({ text: { gap: spacing.sm } });

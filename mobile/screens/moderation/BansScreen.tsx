@@ -30,7 +30,7 @@ export function BansScreen() {
                 <TextField
                     label={t("moderation.bans.searchLabel")}
                     hint={t("moderation.bans.searchHint")}
-                    keyboardType="email-address"
+                    inputMode="email"
                     autoCapitalize="none"
                     autoCorrect={false}
                     value={searchText}
@@ -38,7 +38,8 @@ export function BansScreen() {
                 />
             </View>
             <CardList
-                query={query}
+                // `data` would show the previous list as the result of a pending or failed search.
+                query={{ ...query, data: query.currentData }}
                 itemHeight={88}
                 emptyState={
                     email ? (
@@ -107,5 +108,9 @@ function UnbanSheet({ ban, onClose }: { ban: Ban; onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-    search: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
+    search: {
+        paddingHorizontal: spacing.page,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.md,
+    },
 });

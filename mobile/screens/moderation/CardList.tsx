@@ -61,11 +61,7 @@ export function CardList<Item extends { id: string | number }>({
             )}
             ListHeaderComponent={
                 intro ? (
-                    <Text
-                        variant="caption"
-                        color="textMuted"
-                        style={styles.item}
-                    >
+                    <Text color="textMuted" style={styles.intro}>
                         {intro}
                     </Text>
                 ) : null
@@ -74,4 +70,7 @@ export function CardList<Item extends { id: string | number }>({
     );
 }
 
-const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+    intro: { paddingBottom: spacing.lg },
+    item: { paddingBottom: spacing.md },
+});

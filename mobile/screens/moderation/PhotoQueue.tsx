@@ -27,7 +27,7 @@ export function PhotoQueue() {
         <ReviewQueue
             query={query}
             reasonGroup="photoRejectionReasons"
-            itemHeight={460}
+            itemHeight={560}
             getMemberName={getMemberName}
             approveItem={(id) => approvePhoto({ id })}
             rejectItem={(id, reason) => rejectPhoto({ id, body: { reason } })}
@@ -63,7 +63,7 @@ export function PhotoQueue() {
 
 const useStyles = createThemedStyles((colors) => ({
     photo: {
-        aspectRatio: 1,
+        aspectRatio: 0.8,
         borderRadius: radii.input,
         backgroundColor: colors.primaryContainer,
     },

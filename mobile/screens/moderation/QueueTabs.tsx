@@ -61,6 +61,7 @@ export function QueueTabs({
                             variant="captionStrong"
                             numberOfLines={1}
                             adjustsFontSizeToFit
+                            maxFontSizeMultiplier={1.4}
                             color={isSelected ? "onPrimary" : "textMuted"}
                         >
                             {queue}
@@ -82,7 +83,9 @@ const useStyles = createThemedStyles((colors) => ({
         backgroundColor: colors.primaryContainer,
     },
     tab: {
-        flex: 1,
+        flexGrow: 1,
+        flexShrink: 1,
+        minWidth: "22%",
         alignItems: "center",
         padding: spacing.xs,
         borderRadius: radii.input,

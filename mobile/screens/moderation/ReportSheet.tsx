@@ -109,6 +109,7 @@ export function ReportSheet({ report, member, onClose }: ReportSheetProps) {
                         {reasons.map((reason) => (
                             <Chip
                                 key={reason}
+                                selectionRole="radio"
                                 label={t(`moderation.reportReasons.${reason}`)}
                                 isSelected={field.value === reason}
                                 onPress={() => field.onChange(reason)}

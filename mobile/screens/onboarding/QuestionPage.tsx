@@ -1,10 +1,9 @@
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
-import { Text } from "@/components/Text/Text";
-import { spacing } from "@/theme";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SettingsButton } from "../settings/SettingsButton";
+import { QuestionHeading } from "./QuestionHeading";
 import { StepProgress } from "./StepProgress";
 
 const steps = ["email", "code", "dateOfBirth", "disclaimer"] as const;
@@ -44,16 +43,10 @@ export function QuestionPage({
             }
             footer={footer}
         >
-            <View style={styles.heading}>
-                <Text variant="title">{title}</Text>
-                <Text color="textMuted">{description}</Text>
-            </View>
+            <QuestionHeading title={title} description={description} />
             {children}
         </Page>
     );
 }
 
-const styles = StyleSheet.create({
-    progress: { flex: 1 },
-    heading: { gap: spacing.sm, marginVertical: spacing.sm },
-});
+const styles = StyleSheet.create({ progress: { flex: 1 } });

@@ -76,12 +76,12 @@ function ResendButton({
     );
     const remainingSeconds = resendDelaySeconds - elapsedSeconds;
     return remainingSeconds > 0 ? (
-        <Text variant="label" color="textMuted" isCentered>
+        <Text variant="caption" color="textMuted">
             {t("account.code.resendIn", { remainingSeconds })}
         </Text>
     ) : (
         <Button
-            variant="text"
+            variant="tonal"
             isCompact
             label={t("account.code.resend")}
             isLoading={isLoading}

@@ -1,4 +1,3 @@
-import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
 import { Icon } from "@/components/Icon/Icon";
 import { IconTile } from "@/components/IconTile/IconTile";
@@ -12,6 +11,7 @@ import { selectCodeRequest } from "@/store/onboardingSlice";
 import { spacing } from "@/theme";
 import { useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
+import { ExpiredSessionBanner } from "./ExpiredSessionBanner";
 
 const codeLifetimeMs = 10 * 60_000;
 
@@ -39,12 +39,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
             palette="brand"
             footer={
                 <>
-                    {hasExpiredSession && (
-                        <Banner
-                            tone="overlay"
-                            message={t("account.welcome.sessionExpired")}
-                        />
-                    )}
                     <Button
                         label={t("account.welcome.continueWithEmail")}
                         onPress={() => navigation.navigate("SignInEmail")}
@@ -57,6 +51,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
                 </>
             }
         >
+            {hasExpiredSession && (
+                <View style={styles.notice}>
+                    <ExpiredSessionBanner />
+                </View>
+            )}
             <View style={styles.content}>
                 <IconTile icon="verified-user" size={72} />
                 <View style={styles.headline}>
@@ -88,6 +87,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: 10,
         paddingTop: spacing.lg,
     },
+    notice: { paddingTop: spacing.md },
     headline: { gap: spacing.xs },
     features: { gap: spacing.lg, marginTop: spacing.sm },
     feature: { flexDirection: "row", alignItems: "center", gap: spacing.md },

@@ -1,12 +1,11 @@
 import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
 import { Header } from "@/components/Header/Header";
-import { IconButton } from "@/components/IconButton/IconButton";
 import { Page } from "@/components/Page/Page";
 import { StateView } from "@/components/StateView/StateView";
-import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
+import { QuestionHeading } from "@/screens/onboarding/QuestionHeading";
 import { StepProgress } from "@/screens/onboarding/StepProgress";
 import { SettingsButton } from "@/screens/settings/SettingsButton";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -17,8 +16,6 @@ import {
     setupDraftChanged,
 } from "@/store/profileSlice";
 import { syncProfile } from "@/store/profileThunks";
-import { spacing } from "@/theme";
-import { View } from "react-native";
 import { InterestPicker } from "./InterestPicker";
 import { PhotoGrid } from "./PhotoGrid";
 import { describeRefusal } from "./photoState";
@@ -98,17 +95,11 @@ export function ProfileSetupScreen() {
                 </>
             }
         >
-            <StepProgress
-                stepIndex={stepIndex}
-                stepCount={setupSteps.length}
-                style={{ marginBottom: spacing.xs }}
+            <StepProgress stepIndex={stepIndex} stepCount={setupSteps.length} />
+            <QuestionHeading
+                title={title}
+                description={t(`profile.setup.${step}.description`)}
             />
-            <View style={{ gap: spacing.sm }}>
-                <Text variant="title">{title}</Text>
-                <Text color="textMuted">
-                    {t(`profile.setup.${step}.description`)}
-                </Text>
-            </View>
             {step === "name" && (
                 <NameField
                     control={control}
@@ -140,20 +131,10 @@ export function ProfileSetupScreen() {
 }
 
 function SetupHeader({ onBack }: { onBack?: () => void }) {
-    const { t } = useTranslation();
     return (
         <Header
-            leading={
-                onBack && (
-                    <View style={{ marginLeft: -spacing.md }}>
-                        <IconButton
-                            icon="arrow-back"
-                            label={t("common.back")}
-                            onPress={onBack}
-                        />
-                    </View>
-                )
-            }
+            hasBackButton={onBack !== undefined}
+            onBack={onBack}
             trailing={<SettingsButton />}
             hasEmergencyButton
         />

@@ -3,6 +3,7 @@ import { Card } from "@/components/Card/Card";
 import type { IconName } from "@/components/Icon/Icon";
 import { IconTile } from "@/components/IconTile/IconTile";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { formatReason } from "@/screens/moderation/reasons";
 import { useAppSelector } from "@/store/hooks";
@@ -30,16 +31,19 @@ export function ProfileStatusCard() {
     const navigation = useNavigation();
     const profile = useAppSelector(selectSavedProfile);
     const status = useProfileStatus();
+    const hasLargeText = useHasLargeText();
     if (!profile || !status) {
         return null;
     }
     return (
         <Card>
             <View style={styles.row}>
-                <IconTile
-                    icon={statusIcons[status]}
-                    isDanger={status === "rejected"}
-                />
+                {!hasLargeText && (
+                    <IconTile
+                        icon={statusIcons[status]}
+                        isDanger={status === "rejected"}
+                    />
+                )}
                 <View style={styles.text}>
                     <Text variant="bodyStrong">
                         {t(`profile.status.${status}.title`)}

@@ -4,6 +4,7 @@ import { Button } from "@/components/Button/Button";
 import { Card } from "@/components/Card/Card";
 import { Icon } from "@/components/Icon/Icon";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { spacing } from "@/theme";
 import { StyleSheet, View } from "react-native";
@@ -12,9 +13,10 @@ import { useOwnProfile } from "../profile/useOwnProfile";
 export function AccountCard({ me, onEdit }: { me: Me; onEdit?: () => void }) {
     const { t } = useTranslation();
     const { displayName, photoUrl } = useOwnProfile();
+    const hasLargeText = useHasLargeText();
     return (
         <Card>
-            <View style={styles.identity}>
+            <View style={[styles.identity, !hasLargeText && styles.row]}>
                 <Avatar name={displayName} photoUrl={photoUrl} size={64} />
                 <View style={styles.text}>
                     <View style={styles.nameRow}>
@@ -30,7 +32,7 @@ export function AccountCard({ me, onEdit }: { me: Me; onEdit?: () => void }) {
                     <Text
                         variant="caption"
                         color="textMuted"
-                        numberOfLines={1}
+                        numberOfLines={hasLargeText ? undefined : 1}
                         ellipsizeMode="middle"
                     >
                         {me.email}
@@ -51,8 +53,9 @@ export function AccountCard({ me, onEdit }: { me: Me; onEdit?: () => void }) {
 }
 
 const styles = StyleSheet.create({
-    identity: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
-    text: { flex: 1, gap: 2 },
+    identity: { gap: spacing.md },
+    row: { flexDirection: "row", alignItems: "center" },
+    text: { flexShrink: 1, gap: 2 },
     nameRow: { flexDirection: "row", alignItems: "center", gap: 6 },
     name: { flexShrink: 1 },
 });

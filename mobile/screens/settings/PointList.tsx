@@ -2,6 +2,7 @@ import { Card } from "@/components/Card/Card";
 import type { IconName } from "@/components/Icon/Icon";
 import { IconTile } from "@/components/IconTile/IconTile";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import type { en } from "@/localization/en";
 import { useTranslation } from "@/localization/useTranslation";
 import { spacing } from "@/theme";
@@ -16,11 +17,14 @@ export interface Point {
 /** A card of short statements, each with an icon, a title and an explanation. */
 export function PointList({ points }: { points: Point[] }) {
     const { t } = useTranslation();
+    const hasLargeText = useHasLargeText();
     return (
         <Card style={styles.list}>
             {points.map(({ name, icon, isDanger }) => (
                 <View key={name} accessible style={styles.point}>
-                    <IconTile icon={icon} isDanger={isDanger} />
+                    {!hasLargeText && (
+                        <IconTile icon={icon} isDanger={isDanger} />
+                    )}
                     <View style={styles.text}>
                         <Text variant="bodyStrong">
                             {t(`account.points.${name}.title`)}

@@ -7,6 +7,7 @@ import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import { selectAccountStage, selectMe } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
+import { selectSavedProfile } from "@/store/profileSlice";
 import { AccountCard } from "./AccountCard";
 import { ContactRow } from "./ContactRow";
 import { ExportRow } from "./ExportRow";
@@ -25,6 +26,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
     const { t } = useTranslation();
     const me = useAppSelector(selectMe);
     const isActive = useAppSelector(selectAccountStage) === "active";
+    const visibility = useAppSelector(selectSavedProfile)?.visibility;
     if (!me) {
         return null;
     }
@@ -57,6 +59,10 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
                     <ListRow
                         icon="visibility"
                         title={t("account.settings.visibility")}
+                        subtitle={
+                            visibility &&
+                            t(`profile.visibility.${visibility}.title`)
+                        }
                         onPress={() => navigation.navigate("Visibility")}
                     />
                 )}

@@ -50,7 +50,11 @@ function SignOutSheet({
             </Text>
             <ErrorBanner error={error} />
             <Button
-                label={t("account.signOut.confirm")}
+                label={t(
+                    error === undefined
+                        ? "account.signOut.confirm"
+                        : "common.retry",
+                )}
                 isLoading={isLoading}
                 onPress={confirmSignOut}
             />

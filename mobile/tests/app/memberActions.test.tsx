@@ -17,7 +17,7 @@ async function openReportSheet() {
 
 test("Block in the report sheet also sends the reason and note", async () => {
     const { lena } = await openReportSheet();
-    await pressControl("Harassment", "checkbox");
+    await pressControl("Harassment", "radio");
 
     await pressControl("Block Jonas");
 

@@ -105,7 +105,7 @@ test("an appeal is found by email and upheld", async () => {
     await launchIntoSettingsRow(await createModerator(server), "Moderation");
     await pressControl("Banned members");
     await screen.findByText("Kim");
-    await typeText("Find an appeal by email", ` ${jonas.email.toUpperCase()} `);
+    await typeText("Search by email", ` ${jonas.email.toUpperCase()} `);
     await waitFor(() => expect(screen.queryByText("Kim")).toBeNull());
 
     await pressControl("Unban Jonas");
@@ -114,6 +114,22 @@ test("an appeal is found by email and upheld", async () => {
 
     await screen.findByText("No ban for this address");
     expect((await jonas.get("/me")).accountState).toBe("active");
+});
+
+test("a failed search does not show the previous list as its result", async () => {
+    await server.createUser({ displayName: "Kim", state: "banned" });
+    const { setOnline } = await launchIntoSettingsRow(
+        await createModerator(server),
+        "Moderation",
+    );
+    await pressControl("Banned members");
+    await screen.findByText("Kim");
+    setOnline(false);
+
+    await typeText("Search by email", "jonas@example.org");
+
+    await screen.findByText(/can't be reached/);
+    expect(screen.queryByText("Kim")).toBeNull();
 });
 
 test("a ban moves the open app to the notice, which keeps the safety tools", async () => {

@@ -154,9 +154,7 @@ test("a rejection shows the reason and the operator's address", async () => {
         await server.createUser({ reviewStatus: "rejected" }),
     );
 
-    expect(
-        screen.getByText(/^Reason: Please remove phone numbers/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/^Please remove phone numbers/)).toBeOnTheScreen();
     expect(screen.getByText(/support@isara.test/)).toBeOnTheScreen();
 });
 

@@ -127,6 +127,43 @@ test("an offline sign-out says that it failed and offers to clear the device", a
     expect(await screen.findByText(welcomeLabel)).toBeOnTheScreen();
 });
 
+test("the data of an expired session can be removed without signing in", async () => {
+    const user = await server.createUser();
+    await storeSession(user);
+    await user.delete("/auth/sessions");
+    await launchApp();
+    await pressControl("Remove my data");
+
+    await pressControl("Remove data");
+
+    await waitForClearedDevice(user);
+});
+
+test("the data of an expired session cannot be removed while a timer is armed", async () => {
+    const { lena, planMeetup } = await createMeetupFixture(server);
+    await planMeetup({ timerDeadline: getTimeInMinutes(180) });
+    await openSettings(lena);
+    await pressControl("Sign out");
+    await screen.findByText("Your safety timer is running");
+
+    await lena.delete("/auth/sessions");
+
+    await screen.findByText(/You've been signed out/);
+    expect(screen.queryByText("Remove my data")).toBeNull();
+});
+
+test("settings name the current visibility", async () => {
+    await openSettings(await server.createUser());
+    await pressControl("Who can see you, Everyone verified");
+    await pressControl(/^Hidden/, "radio");
+
+    await pressControl("Back");
+
+    expect(
+        await screen.findByRole("button", { name: "Who can see you, Hidden" }),
+    ).toBeOnTheScreen();
+});
+
 test("sign-out waits until an armed timer is confirmed", async () => {
     const { lena, planMeetup } = await createMeetupFixture(server);
     await planMeetup({ timerDeadline: getTimeInMinutes(180) });

@@ -35,7 +35,15 @@ test("onboarding", async () => {
         "onboarding-email-invalid",
     );
     await page.getByLabel("Email address").fill(email);
+    await page.context().setOffline(true);
     await pressControl(page, "Send code");
+    await captureAfterText(
+        page,
+        "can't be reached",
+        "onboarding-email-offline",
+    );
+    await page.context().setOffline(false);
+    await pressControl(page, "Try again");
     const codeField = page.getByLabel("Six-digit code");
     await codeField.fill("482");
     await captureScreen(page, "onboarding-code");
@@ -87,7 +95,12 @@ test("verification", async () => {
     await captureAfterText(page, "Show that you're you", "verification-none");
     await pressControl(page, "Start ID check");
     await captureAfterText(page, "Your consent", "verification-consent");
+    await page.context().setOffline(true);
+    await pressControl(page, "Agree and continue");
+    await captureAfterText(page, "can't be reached", "verification-offline");
+    await page.context().setOffline(false);
     await page.evaluate("window.fakeServices.links.onOpen = async () => {}");
+    await pressControl(page, "Start ID check");
     await pressControl(page, "Agree and continue");
     await captureAfterText(
         page,
@@ -118,6 +131,24 @@ test("verification", async () => {
         "You've been signed out",
         "onboarding-session-expired",
     );
+    await pressControl(page, "Remove my data");
+    await captureAfterText(page, "Remove your data?", "onboarding-remove-data");
+});
+
+test("verification without a browser", async () => {
+    const page = await openApp(await server.createUser({ state: "trial" }));
+    await page.getByTestId("tab-Companion").waitFor();
+    await page.evaluate(
+        `void (window.fakeServices.links.onOpen = () => Promise.reject(new Error("no browser")))`,
+    );
+    await pressControl(page, "Verify ID");
+    await pressControl(page, "Start ID check");
+    await pressControl(page, "Agree and continue");
+    await captureAfterText(
+        page,
+        "needs a web browser",
+        "verification-no-browser",
+    );
 });
 
 test("settings", async () => {
@@ -132,7 +163,7 @@ test("settings", async () => {
     await captureAfterText(page, "Edit profile", "settings");
     const destinations = [
         [
-            "Who can see you",
+            /^Who can see you/,
             "Your choice needs no review",
             "settings-visibility",
             "Back",
@@ -154,7 +185,19 @@ test("settings", async () => {
         await captureAfterText(page, text, stateName);
         await pressControl(page, exitLabel);
     }
+    await page
+        .getByText("Delete account")
+        .evaluate((row) => row.scrollIntoView());
+    await captureScreen(page, "settings-account");
     await page.context().setOffline(true);
+    await pressControl(page, /^Who can see you/);
+    await pressControl(page, /^Hidden/, "radio");
+    await captureAfterText(
+        page,
+        "Not applied yet",
+        "settings-visibility-offline",
+    );
+    await pressControl(page, "Back");
     await pressControl(page, "Sign out");
     await pressControl(page, "Yes, sign out");
     await captureAfterText(
@@ -170,6 +213,12 @@ test("settings", async () => {
         page,
         "Delete for good?",
         "settings-deletion-confirmation",
+    );
+    await pressControl(page, "Delete for good");
+    await captureAfterText(
+        page,
+        "can't be reached",
+        "settings-deletion-offline",
     );
 });
 

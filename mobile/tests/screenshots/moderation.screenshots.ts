@@ -37,13 +37,18 @@ test("report and block", async () => {
     await pressControl(page, "Report");
     await captureAfterText(page, "Report sent", "report-sheet");
 
-    await pressControl(page, "Harassment", "checkbox");
+    await pressControl(page, "Harassment", "radio");
     await page
         .getByLabel("What happened? (optional)")
         .fill("He keeps writing after I said no.");
     await pressControl(page, "Close");
     await captureAfterText(page, "isn't sent yet", "report-sheet-unsent");
     await pressControl(page, "Discard");
+
+    await page.route(/\/reports$/, (route) => route.abort());
+    await pressControl(page, "Report");
+    await captureAfterText(page, "Your report wasn't sent", "report-offline");
+    await pressControl(page, "Close");
 
     await page.route(/\/blocks\//, (route) => route.abort());
     await pressControl(page, "Block");
@@ -69,6 +74,21 @@ test("a member's lists", async () => {
         /^Your reports/,
         "No reports",
         "own-reports-empty",
+    );
+
+    await emptyPage.route(/\/past-connections/, () => {});
+    await captureSubscreen(
+        emptyPage,
+        /^Past connections/,
+        "Past connections",
+        "past-connections-loading",
+    );
+    await emptyPage.context().setOffline(true);
+    await captureSubscreen(
+        emptyPage,
+        /^Blocked members/,
+        "No connection",
+        "blocked-members-offline",
     );
 
     const { lena, jonas, reportId } = await createHarassmentCase(server);
@@ -176,11 +196,15 @@ test("console with items", async () => {
     await captureAfterText(page, "I know where you work", "moderation-report");
     await page.getByText("No bio").last().scrollIntoViewIfNeeded();
     await captureScreen(page, "moderation-report-evidence");
+    await pressControl(page, "Dismiss");
+    await captureAfterText(page, "Not enough evidence", "moderation-dismiss");
+    await pressControl(page, "Close");
     await pressControl(page, "Ban");
     await pressControl(page, "Harassment or threats", "radio");
     await captureScreen(page, "moderation-ban");
     await pressControl(page, "Ban Jonas");
     await waitForText(page, "Jonas is banned.");
+    await page.getByText("Jonas is banned.").waitFor({ state: "hidden" });
 
     await captureSubscreen(
         page,
@@ -188,5 +212,15 @@ test("console with items", async () => {
         "By Mara",
         "moderation-audit-log",
     );
-    await captureSubscreen(page, "Banned members", "Unban", "moderation-bans");
+    await pressControl(page, "Banned members");
+    await captureAfterText(page, "Unban", "moderation-bans");
+    await pressControl(page, "Unban Jonas");
+    await captureAfterText(page, "Appeal upheld", "moderation-unban");
+    await pressControl(page, "Close");
+    await page.getByLabel("Search by email").fill("kim@example.org");
+    await captureAfterText(
+        page,
+        "No ban for this address",
+        "moderation-bans-no-match",
+    );
 });

@@ -41,6 +41,12 @@ test("profile setup", async () => {
         "Show who you are",
         "profile-setup-photos-empty",
     );
+    await pressControl(page, "Continue");
+    await captureAfterText(
+        page,
+        "at least one photo",
+        "profile-setup-photos-required",
+    );
     await page.evaluate("fakeServices.photos.selectionCount = 3");
     await pressControl(page, "Add photo");
     await findPhoto(page, "Photo 3 of 3, In review").waitFor();
@@ -83,6 +89,11 @@ test("profile editing", async () => {
     await findPhoto(page, "Photo 4 of 4, Rejected").click();
     await captureAfterText(page, "Remove photo", "profile-photo-sheet");
     await pressControl(page, "Close");
+    await findPhoto(page, "Photo 2 of 4, Approved").click();
+    await captureAfterText(page, "Remove photo", "profile-photo-actions");
+    await pressControl(page, "Remove photo");
+    await captureAfterText(page, "Remove this photo?", "profile-photo-removal");
+    await pressControl(page, "Close");
 
     await page
         .getByLabel("Bio", { exact: true })
@@ -120,6 +131,18 @@ test("rejected profile, refused photo and offline changes", async () => {
     await pressControl(page, "Add photo");
     await findPhoto(page, "Photo 3 of 3, Waiting").waitFor();
     await captureScreen(page, "profile-edit-offline");
+});
+
+test("profile in review", async () => {
+    const page = await openProfile(
+        await server.createUser({
+            ...lena,
+            reviewStatus: "pending",
+            photoStatuses: ["pending"],
+        }),
+    );
+    await findPhoto(page, "Photo 1 of 1, In review").waitFor();
+    await captureScreen(page, "profile-edit-pending");
 });
 
 test("profile loading and error", async () => {
