@@ -53,6 +53,8 @@ const brand: Colors = {
     divider: "#3C7D81",
     inputBorder: "#B5D9D7",
     dangerText: "#FFD2D4",
+    warningText: light.warningText,
+    warningContainer: light.warningContainer,
 };
 
 export const palettes = { light, dark, brand };

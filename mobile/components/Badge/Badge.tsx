@@ -1,5 +1,6 @@
 import { Icon, type IconName } from "@/components/Icon/Icon";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { radii, spacing, type Tone, tones, useColors } from "@/theme";
 import { StyleSheet, View } from "react-native";
 
@@ -11,9 +12,10 @@ interface BadgeProps {
 
 export function Badge({ label, icon, tone = "info" }: BadgeProps) {
     const { fill, content } = tones[tone];
+    const iconSize = useHasLargeText() ? 22 : 14;
     return (
         <View style={[styles.badge, { backgroundColor: useColors()[fill] }]}>
-            {icon && <Icon name={icon} size={14} color={content} />}
+            {icon && <Icon name={icon} size={iconSize} color={content} />}
             <Text variant="captionStrong" color={content} style={styles.label}>
                 {label}
             </Text>

@@ -99,6 +99,7 @@ export function Button({
 
 const styles = StyleSheet.create({
     button: {
+        maxWidth: "100%",
         minHeight: sizes.button,
         flexDirection: "row",
         alignItems: "center",

@@ -24,20 +24,35 @@ export function StateView({
     illustration,
     children,
 }: StateViewProps) {
-    const iconTileSize = useHasLargeText() ? 56 : 88;
+    const hasLargeText = useHasLargeText();
     return (
         <View style={styles.container}>
             <View aria-hidden style={styles.illustration}>
                 {illustration ??
-                    (icon && <IconTile icon={icon} size={iconTileSize} />)}
+                    (icon && (
+                        <IconTile icon={icon} size={hasLargeText ? 56 : 88} />
+                    ))}
             </View>
             <Text variant="heading" isCentered>
                 {title}
             </Text>
-            <Text color="textMuted" isCentered style={styles.message}>
+            <Text
+                color="textMuted"
+                isCentered
+                style={!hasLargeText && styles.message}
+            >
                 {message}
             </Text>
-            {children && <View style={styles.actions}>{children}</View>}
+            {children && (
+                <View
+                    style={[
+                        styles.actions,
+                        !hasLargeText && styles.narrowActions,
+                    ]}
+                >
+                    {children}
+                </View>
+            )}
         </View>
     );
 }
@@ -51,10 +66,10 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.xl,
     },
     illustration: { marginBottom: spacing.lg },
+    narrowActions: { maxWidth: 300 },
     message: { maxWidth: 320 },
     actions: {
         width: "100%",
-        maxWidth: 300,
         gap: spacing.sm,
         marginTop: spacing.lg,
     },
