@@ -86,11 +86,17 @@ func (p venuePages) writeCode(c *gin.Context, row database.Venue) error {
 }
 
 func (p venuePages) renderStaffPage(c *gin.Context, row database.Venue) error {
+	qrPageURL := p.venues.BuildPageURL(row, venue.PageQR)
+	imageData, err := encodeQRImage(qrPageURL)
+	if err != nil {
+		return err
+	}
 	renderPage(c, http.StatusOK, venueStaffPage, gin.H{
-		"Name":          row.Name,
-		"SafeWord":      row.SafeWord,
-		"QRPageURL":     p.venues.BuildPageURL(row, venue.PageQR),
-		"OperatorEmail": p.venues.Config.OperatorEmail,
+		"Name":            row.Name,
+		"SafeWord":        row.SafeWord,
+		"QRPageURL":       qrPageURL,
+		"QRPageImageData": imageData,
+		"OperatorEmail":   p.venues.Config.OperatorEmail,
 	})
 	return nil
 }

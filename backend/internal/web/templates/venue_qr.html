@@ -2,15 +2,19 @@
 
 {{define "head"}}
 <style nonce="{{.Nonce}}">
+/* The brand gradient, in both colour schemes. */
+:root { --text: #fff; --text-muted: #d5ecea; --primary: #fff; --divider: #3c7d81; }
+body { background: #146166 linear-gradient(160deg, #0b3437, #146166); }
 [hidden] { display: none !important; }
 main { max-width: 1080px; min-height: 100vh; align-content: center; gap: 2.5vmin; text-align: center; }
 .brand { font-size: clamp(20px, 4vmin, 32px); }
 h1 { font-size: clamp(26px, 6vmin, 52px); }
+.welcome { color: var(--text-muted); font-size: clamp(17px, 3.6vmin, 28px); }
 .columns { display: grid; gap: 4vmin; justify-items: center; align-items: center; }
 .column { display: grid; gap: 2.5vmin; width: 100%; justify-items: center; }
 .instructions { max-width: 28em; color: var(--text-muted); font-size: clamp(16px, 3vmin, 24px); }
 .code-panel { width: min(100%, 46vh); }
-#qr-image { width: 100%; aspect-ratio: 1; border: 1px solid var(--divider); border-radius: 24px; image-rendering: pixelated; }
+#qr-image { width: 100%; aspect-ratio: 1; border-radius: 24px; image-rendering: pixelated; }
 #digits { font-size: clamp(40px, 10vmin, 88px); font-weight: 700; font-variant-numeric: tabular-nums; letter-spacing: .08em; line-height: 1; }
 progress { width: 70%; height: 8px; border: 0; border-radius: 4px; appearance: none; overflow: hidden; background: var(--divider); }
 progress::-webkit-progress-bar { background: var(--divider); }
@@ -19,7 +23,10 @@ progress::-moz-progress-bar { background: var(--primary); }
 #connection-notice { display: grid; gap: 12px; padding: 6vmin 4vmin; border-radius: 24px; font-size: clamp(17px, 3vmin, 24px); }
 #connection-notice h2 { font-size: 1.5em; }
 @media (orientation: landscape) and (min-width: 700px) {
+  main { padding-inline: 7vmin; }
+  .brand { position: absolute; top: 6vmin; }
   .columns { grid-template-columns: 1fr 1fr; }
+  .introduction { justify-items: start; text-align: left; }
   .code-panel { width: min(100%, 58vh); }
 }
 </style>
@@ -27,8 +34,9 @@ progress::-moz-progress-bar { background: var(--primary); }
 
 {{define "content"}}
 <div class="columns">
-  <div class="column">
-    <h1>{{.Translate "venue.qr.heading" "Name" .Page.Name}}</h1>
+  <div class="column introduction">
+    <p class="welcome">{{.Translate "venue.qr.welcome"}}</p>
+    <h1>{{.Page.Name}}</h1>
     <p class="instructions">{{.Translate "venue.qr.instructions"}}</p>
     <noscript><p class="notice">{{.Translate "venue.qr.scriptRequired"}}</p></noscript>
   </div>

@@ -4,11 +4,15 @@
 <style nonce="{{.Nonce}}">
 .safe-word { color: var(--primary); font-size: 34px; font-weight: 700; line-height: 1.15; }
 .steps { display: grid; gap: 18px; padding: 0; list-style: none; counter-reset: step; }
-.steps li { display: grid; grid-template-columns: 36px 1fr; gap: 2px 12px; counter-increment: step; }
+.steps p { grid-column: span 2; }
+.steps li { display: grid; grid-template-columns: 36px 1fr; gap: 6px 12px; align-items: center; counter-increment: step; }
 .steps li::before {
-  content: counter(step); display: grid; grid-row: span 2; place-items: center; height: 36px; border-radius: 18px;
+  content: counter(step); display: grid; place-items: center; height: 36px; border-radius: 18px;
   background: var(--primary-container); color: var(--primary); font-weight: 700;
 }
+.calls { position: sticky; bottom: 0; display: flex; gap: 8px; margin: -8px -18px; padding: 12px 18px; background: var(--background); }
+.calls .button { padding-inline: 8px; }
+.link-code { justify-self: center; width: 200px; border-radius: 12px; image-rendering: pixelated; }
 </style>
 {{end}}
 
@@ -32,12 +36,15 @@
     <li><strong>{{.Translate "venue.staff.step3Title"}}</strong><p>{{.Translate "venue.staff.step3Body"}}</p></li>
   </ol>
 </section>
-<a class="button danger" href="tel:112">{{.Translate "venue.staff.call112"}}</a>
-<a class="button secondary" href="tel:110">{{.Translate "venue.staff.call110"}}</a>
+<div class="calls">
+  <a class="button danger" href="tel:112">{{.Translate "venue.staff.call112"}}</a>
+  <a class="button secondary" href="tel:110">{{.Translate "venue.staff.call110"}}</a>
+</div>
 <p class="muted">{{.Translate "venue.staff.disclaimer"}}</p>
 <section class="card">
   <h2>{{.Translate "venue.staff.codeTitle"}}</h2>
   <p class="muted">{{.Translate "venue.staff.codeBody"}}</p>
+  <img class="link-code" src="data:image/png;base64,{{.Page.QRPageImageData}}" alt="{{.Translate "venue.staff.linkImageLabel"}}">
   <a class="button" href="{{.Page.QRPageURL}}" target="_blank" rel="noopener">{{.Translate "venue.staff.openCode"}}</a>
 </section>
 <p class="muted">{{.Translate "venue.staff.contact"}} <a href="mailto:{{.Page.OperatorEmail}}">{{.Page.OperatorEmail}}</a></p>
