@@ -6,7 +6,7 @@ const hyphenatedWords = `
     eifer-süchtig einge-schaltet einstel-lung einwil-ligung entschei-d fehl-geschlagen
     fehl-versuch formulie-rung fortzu-fahren frei-gegeben funktio-nier geburts-datum
     gewalt-tätig gewerb-lich gleicher-maßen heimweg-telefon herunter-laden herzdruck-massage
-    hilfe-telefon kontakt-daten krisen-telefon lebens-gefahr liebes-betrug länder-vorwahl
+    hilfe-telefon hinaus-begleit kontakt-daten krisen-telefon lebens-gefahr liebes-betrug länder-vorwahl
     minder-jährig mindest-alter mittei-lung modera-tion normaler-weise notfall-alarm
     notruf-säule öffent-lich öffnungs-zeit orientie-rung partner-lokal personal-ausweis
     regel-verstoß rettungs-dienst schief-gelaufen sechs-stellig sicherheits-funktion

@@ -30,22 +30,24 @@ export const meetups: typeof en.meetups = {
     delivery: {
         pending: "Wird gesendet …",
         sent: "Plan gesendet",
+        outdated: "Hat noch den alten Plan",
         cancellationSent: "Absage gesendet",
         failed: "Nicht gesendet. Bitte sag selbst Bescheid.",
     },
     detail: {
         title: "Treffen",
         titleWith: "Mit %{name}",
-        stored: "Aktualisieren hat nicht geklappt. Du siehst den Stand auf deinem Handy.",
+        stored: "Aktualisieren hat nicht geklappt. Du siehst den zuletzt gespeicherten Stand.",
         invited:
             "Passt das für dich? Bestätige den Plan und wähle, ob du jemandem Bescheid gibst oder einen Timer stellst.",
         changed:
-            "Der Plan wurde geändert. Bis du bestätigst, nutzen Nachrichten und Alarme den alten: %{time}, %{place}.",
+            "Der Plan wurde geändert. Bis du ihn bestätigst, gilt für Vertrauenspersonen und Alarme der alte: %{time}, %{place}.",
         cancelledUnconfirmed:
-            "Bis du die Absage bestätigst, nutzen Nachrichten und Alarme deinen Plan: %{time}, %{place}.",
+            "Bis du die Absage bestätigst, gilt für Vertrauenspersonen und Alarme weiter dein Plan: %{time}, %{place}.",
         checkedIn: "Ihr habt um %{time} gemeinsam eingecheckt.",
         tellFriends: "Jemandem Bescheid geben",
         editFriends: "Empfänger ändern",
+        optionsTitle: "Zum Treffen",
         openVenue: "Mehr zu diesem Lokal",
         change: "Zeit oder Ort ändern",
     },
@@ -58,6 +60,7 @@ export const meetups: typeof en.meetups = {
         confirmAction: "Plan bestätigen",
         saved: "Dein Plan ist gespeichert.",
         who: "Mit wem triffst du dich?",
+        whoNote: "Danach wählst du die Zeit und wem du Bescheid gibst.",
         noConnectionsTitle: "Noch keine Kontakte",
         noConnectionsMessage:
             "Wenn ihr euch gegenseitig gefallt, könnt ihr hier ein Treffen planen.",
@@ -68,11 +71,11 @@ export const meetups: typeof en.meetups = {
         where: "Wo",
         otherPlace: "Woanders",
         chooseVenue: "Lokal auswählen",
-        venueBenefit:
-            "Partner-Cafés und -Bars, in denen ihr gemeinsam eincheckt",
+        venueBenefit: "Partnerlokale, in denen ihr gemeinsam eincheckt",
         venueRequired: "Wähle ein Lokal oder tippe auf „Woanders“.",
         venueClosed: "Um diese Zeit hat das Lokal normalerweise geschlossen.",
         place: "Ort",
+        placePlaceholder: "Name und Adresse",
         placeHint:
             "Wähle für ein erstes Treffen einen öffentlichen, belebten Ort.",
         friendsTitle: "Bescheid geben",
@@ -81,7 +84,7 @@ export const meetups: typeof en.meetups = {
         addFriend: "Vertrauensperson hinzufügen",
         includeName: "Den Namen %{name} nennen",
         includeNameNote: "In der Nachricht und in Alarmen",
-        preview: "Diese Nachricht wird gesendet",
+        preview: "Das lesen deine Vertrauenspersonen",
         previewNeedsPlace: "Wähle einen Ort, um die Nachricht zu sehen.",
         invalid: "Noch nicht gespeichert. Bitte prüfe die markierten Felder.",
         outdated: "Der Plan wurde gerade geändert: %{time}, %{place}.",
@@ -95,7 +98,7 @@ export const meetups: typeof en.meetups = {
             "Es wird für euch beide abgesagt. Du musst keinen Grund nennen.",
         ownTimer: "Dein Sicherheitstimer wird auch ausgeschaltet.",
         ownAction: "Ja, absagen",
-        ownDismiss: "Treffen behalten",
+        ownDismiss: "Nicht absagen",
         confirmTitle: "Absage bestätigen",
         confirmMessage:
             "Bestätige nur, wenn ihr euch wirklich nicht trefft. Deine Alarme nennen diesen Plan dann nicht mehr.",
@@ -107,12 +110,12 @@ export const meetups: typeof en.meetups = {
     timer: {
         title: "Sicherheitstimer",
         option: "Vertrauenspersonen alarmieren, wenn ich bis %{time} nicht bestätige",
-        summary: "Alarmiert deine Vertrauenspersonen, wenn du nicht bestätigst",
+        summary: "Löst Alarm aus, wenn du dich nicht meldest",
         explanation:
             "Bestätigst du nicht rechtzeitig, bekommen alle deine Vertrauenspersonen eine automatische Nachricht, auch wenn dein Handy aus ist. Niemand bei Isara überwacht das.",
         deadline: "Bestätigen bis",
         reminderHint:
-            "15 Minuten vorher ist eine Erinnerung geplant. Der Timer läuft auch, wenn sie ausbleibt.",
+            "Dein Handy erinnert dich 15 Minuten vorher. Der Timer läuft auch, wenn die Erinnerung ausbleibt.",
         confirmBy: "Bestätige bis %{time}",
         armed: "Sonst bekommen deine Vertrauenspersonen eine automatische Nachricht, auch wenn dein Handy aus ist.",
         overdue:
@@ -145,24 +148,24 @@ export const meetups: typeof en.meetups = {
         scanningTitle: "Scanne den Code vor Ort",
         instruction:
             "Du findest ihn an der Theke. Scannt ihn beide innerhalb von 10 Minuten.",
-        partnerWaiting: "%{name} hat schon gescannt. Du bist dran.",
+        partnerWaiting: "Du bist dran, denn %{name} hat schon gescannt.",
         typeCode: "Code eintippen",
         codeLabel: "Sechsstelliger Code",
         codeHint: "Er steht beim QR-Code und wechselt jede Minute.",
         submitCode: "Code senden",
         offline:
-            "Keine Verbindung, dein Check-in ist nicht bestätigt. Versuch es im WLAN vor Ort.",
+            "Keine Verbindung, dein Check-in ist nicht bestätigt. Versuch es mit dem WLAN des Lokals.",
         cameraDeniedTitle: "Die Kamera ist aus",
         cameraDeniedMessage:
-            "Erlaube die Kamera, um den Code zu scannen, oder tippe die sechs Ziffern ein.",
+            "Erlaube den Zugriff auf die Kamera, um den Code zu scannen. Oder tippe seine sechs Ziffern ein.",
         cameraFailedTitle: "Die Kamera startet nicht",
         cameraFailedMessage:
             "Du kannst stattdessen die sechs Ziffern eintippen.",
         allowCamera: "Kamera erlauben",
         waitingTitle: "Warten auf %{name}",
         waitingMessage: {
-            one: "Dein Scan hat geklappt. Für den zweiten bleibt noch bis zu 1 Minute.",
-            other: "Dein Scan hat geklappt. Für den zweiten bleiben noch %{count} Minuten.",
+            one: "Dein Scan hat geklappt. Der zweite muss innerhalb von 1 Minute folgen.",
+            other: "Dein Scan hat geklappt. Der zweite muss innerhalb von %{count} Minuten folgen.",
         },
         waitingOffline:
             "Keine Verbindung. Dein Scan zählt, aber die Anzeige ist nicht aktuell.",
@@ -182,7 +185,7 @@ export const meetups: typeof en.meetups = {
     outcome: {
         title: "Wie war's?",
         rowTitle: "Nach dem Date",
-        rowSubtitle: "Sag, wie es war, sprich mit Mona, melde oder blockiere",
+        rowSubtitle: "Rückblick, Mona, Melden und Blockieren",
         private: "Dein Date sieht deine Antwort nie.",
         good: "Es war schön",
         neutral: "Es war okay",
@@ -196,6 +199,7 @@ export const meetups: typeof en.meetups = {
         support:
             "Diese Antwort ist keine Meldung. Wenn du meldest oder blockierst, wird dein Date nicht benachrichtigt.",
         talk: "Mit Mona sprechen",
+        taxi: "Taxi nach Hause",
         helplines: "Hilfetelefone",
         report: "%{name} melden",
         block: "%{name} blockieren",
@@ -203,7 +207,6 @@ export const meetups: typeof en.meetups = {
     shared: {
         header: "Geteilter Plan",
         title: "%{name} hat einen Plan mit dir geteilt",
-        cancelled: "Dieser Plan ist abgesagt.",
         partner: "Mit %{name}",
         advice: "Du musst nichts tun. Wenn du dir Sorgen machst, ruf %{name} an. Im Notfall wähle die 112.",
     },

@@ -7,20 +7,20 @@ export const venues: typeof en.venues = {
     showMap: "Karte zeigen",
     showList: "Liste zeigen",
     showAll: "Alle Lokale zeigen",
-    locationOff: "Mit Standort siehst du, was nah ist.",
+    locationOff: "Mit deinem Standort siehst du Lokale in der Nähe.",
     allowLocation: "Erlauben",
-    noMatchTitle: "Kein Lokal passt",
+    noMatchTitle: "Kein Lokal gefunden",
     noMatchMessage:
-        "Versuch einen anderen Namen oder schalte einen Filter aus.",
+        "Such nach einem anderen Namen oder schalte einen Filter aus.",
     emptyTitle: "Noch keine sicheren Lokale",
     emptyMessage:
-        "Hier erscheinen unsere Partner-Cafés, -Bars und -Restaurants. Triff dich bis dahin an einem belebten Ort, den du kennst.",
+        "Hier erscheinen bald unsere Partnerlokale. Triff dich bis dahin an einem belebten Ort, den du kennst.",
     categories: {
         cafe: "Café",
         bar: "Bar",
         restaurant: "Restaurant",
     },
-    certified: "Zertifiziertes sicheres Lokal",
+    certified: "Zertifiziertes Lokal",
     openUntil: "Geöffnet bis %{time}",
     closedUntil: "Geschlossen bis %{time}",
     alwaysOpen: "Durchgehend geöffnet",
@@ -38,17 +38,20 @@ export const venues: typeof en.venues = {
     inactiveMessage:
         "Du kannst hier nicht einchecken, und das Personal kennt vielleicht kein Codewort.",
     findAnother: "Anderes Lokal finden",
-    planMeetup: "Treffen hier planen",
+    planMeetup: "Hier ein Treffen planen",
     checkIn: "Einchecken",
     verifyToPlan: "Erst Ausweis prüfen",
     safeWord: {
         title: "Codewort",
         badge: "Mit Codewort",
+        sectionTitle: "Wenn du Hilfe brauchst",
+        sheetTitle: "So funktioniert das Codewort",
         explainBadge: "Mit Codewort. Was heißt das?",
         explanation:
             "Hier kannst du um Hilfe bitten, ohne dass es auffällt. Verifizierte Mitglieder finden das Wort auf der Seite des Lokals.",
         gotIt: "Verstanden",
         rowTitle: "Codewort in diesem Lokal",
+        namedRowTitle: "Codewort für %{name}",
         show: "Zum Anzeigen tippen",
         hide: "Zum Verbergen tippen",
         verifyToShow: "Prüfe deinen Ausweis, um es zu sehen",
@@ -62,7 +65,7 @@ export const venues: typeof en.venues = {
             },
             help: {
                 title: "Man nimmt dich beiseite",
-                body: "Das Team kann ein Taxi, eine Vertrauensperson oder die 112 rufen und hilft dir hinaus.",
+                body: "Das Team kann ein Taxi, eine Vertrauensperson oder die 112 rufen und dich hinausbegleiten.",
             },
             privacy: {
                 title: "Isara sagt es niemandem",

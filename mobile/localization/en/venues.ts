@@ -41,11 +41,14 @@ export const venues = {
     safeWord: {
         title: "Safe word",
         badge: "Safe word supported",
+        sectionTitle: "If you need help",
+        sheetTitle: "How the safe word works",
         explainBadge: "Safe word supported. What does that mean?",
         explanation:
             "Here you can ask for help without anyone noticing. Verified members find the word on the venue's page.",
         gotIt: "Got it",
         rowTitle: "Safe word at this venue",
+        namedRowTitle: "Safe word at %{name}",
         show: "Tap to show",
         hide: "Tap to hide",
         verifyToShow: "Verify your ID to see it",

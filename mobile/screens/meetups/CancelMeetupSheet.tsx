@@ -9,6 +9,7 @@ import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { Sheet } from "@/components/Sheet/Sheet";
 import { Text } from "@/components/Text/Text";
 import { useTranslation } from "@/localization/useTranslation";
+import { ThemeScope, useSystemPaletteName } from "@/theme";
 import { MessagePreview } from "./MessagePreview";
 
 /** Cancels a planned meetup, or confirms the other side's cancellation to the member's friends. */
@@ -21,6 +22,8 @@ export function CancelMeetupSheet({
 }) {
     const { t } = useTranslation();
     const [cancelMeetup, { error, isLoading }] = useCancelMeetupMutation();
+    // Its button can sit on the brand gradient.
+    const palette = useSystemPaletteName();
     const hasFriends = meetup.notifiedFriends.length > 0;
     const preview = usePreviewMeetupCancellationQuery(
         { id: meetup.id },
@@ -35,27 +38,31 @@ export function CancelMeetupSheet({
     }
 
     return (
-        <Sheet title={t(`meetups.cancel.${mode}Title`)} onClose={onClose}>
-            <Text color="textMuted">{t(`meetups.cancel.${mode}Message`)}</Text>
-            {hasFriends && <MessagePreview query={preview} />}
-            {meetup.timer?.state === "armed" && (
-                <Banner
-                    icon="timer"
-                    message={t(`meetups.cancel.${mode}Timer`)}
+        <ThemeScope palette={palette}>
+            <Sheet title={t(`meetups.cancel.${mode}Title`)} onClose={onClose}>
+                <Text color="textMuted">
+                    {t(`meetups.cancel.${mode}Message`)}
+                </Text>
+                {hasFriends && <MessagePreview query={preview} />}
+                {meetup.timer?.state === "armed" && (
+                    <Banner
+                        icon="timer"
+                        message={t(`meetups.cancel.${mode}Timer`)}
+                    />
+                )}
+                <ErrorBanner error={error} />
+                <Button
+                    label={t(`meetups.cancel.${mode}Action`)}
+                    variant={mode === "own" ? "danger" : "primary"}
+                    isLoading={isLoading}
+                    onPress={handleConfirm}
                 />
-            )}
-            <ErrorBanner error={error} />
-            <Button
-                label={t(`meetups.cancel.${mode}Action`)}
-                variant={mode === "own" ? "danger" : "primary"}
-                isLoading={isLoading}
-                onPress={handleConfirm}
-            />
-            <Button
-                label={t(`meetups.cancel.${mode}Dismiss`)}
-                variant="secondary"
-                onPress={onClose}
-            />
-        </Sheet>
+                <Button
+                    label={t(`meetups.cancel.${mode}Dismiss`)}
+                    variant="secondary"
+                    onPress={onClose}
+                />
+            </Sheet>
+        </ThemeScope>
     );
 }

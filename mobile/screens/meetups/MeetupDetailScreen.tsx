@@ -1,13 +1,12 @@
 import type { Meetup } from "@/api/generated";
 import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
-import { Card, ListCard } from "@/components/Card/Card";
+import { ListCard } from "@/components/Card/Card";
 import { Header } from "@/components/Header/Header";
 import { ListRow } from "@/components/ListRow/ListRow";
 import { Page } from "@/components/Page/Page";
 import { QueryView } from "@/components/QueryView/QueryView";
-import { Text } from "@/components/Text/Text";
-import { formatDayAndTime, formatTime } from "@/localization/format";
+import { Section } from "@/components/Section/Section";
 import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import { selectAccountStage } from "@/store/accountSlice";
@@ -15,9 +14,8 @@ import { useAppSelector } from "@/store/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { CancelMeetupSheet } from "./CancelMeetupSheet";
-import { MeetupActionButton } from "./MeetupActionButton";
 import { MeetupPrecautions } from "./MeetupPrecautions";
-import { MeetupSummary } from "./MeetupSummary";
+import { PlanCard } from "./PlanCard";
 import { TimerCard } from "./timer/TimerCard";
 import { useMeetup } from "./useMeetup";
 
@@ -43,7 +41,7 @@ export function MeetupDetailScreen({
             }
             onRefresh={query.refetch}
         >
-            <QueryView query={query} skeletonHeights={[190, 170, 110]}>
+            <QueryView query={query} skeletonHeights={[250, 170, 110]}>
                 {(meetup) => (
                     <>
                         {query.isError && (
@@ -72,50 +70,6 @@ export function MeetupDetailScreen({
                 )}
             </QueryView>
         </Page>
-    );
-}
-
-function PlanCard({ meetup }: { meetup: Meetup }) {
-    const { t, locale } = useTranslation();
-    const { confirmed, place, checkIn } = meetup;
-    const confirmationMessage = confirmed
-        ? t(
-              meetup.state === "cancelled"
-                  ? "meetups.detail.cancelledUnconfirmed"
-                  : "meetups.detail.changed",
-              {
-                  time: formatDayAndTime(confirmed.startsAt, locale),
-                  place: confirmed.place.name,
-              },
-          )
-        : t("meetups.detail.invited");
-    return (
-        <Card>
-            <MeetupSummary meetup={meetup} isLarge />
-            {place.address && (
-                <Text variant="caption" color="textMuted" selectable>
-                    {place.address}
-                </Text>
-            )}
-            {checkIn?.completedAt && (
-                <Banner
-                    icon="done-all"
-                    message={t("meetups.detail.checkedIn", {
-                        time: formatTime(checkIn.completedAt),
-                    })}
-                />
-            )}
-            {meetup.canChange && place.venueId && !place.isSafeVenue && (
-                <Banner tone="warning" message={t("errors.venue_inactive")} />
-            )}
-            {meetup.needsConfirmation && (
-                <Banner
-                    tone={confirmed ? "warning" : "info"}
-                    message={confirmationMessage}
-                />
-            )}
-            <MeetupActionButton meetup={meetup} />
-        </Card>
     );
 }
 
@@ -163,7 +117,11 @@ function MeetupOptions({ meetup }: { meetup: Meetup }) {
     }
     return (
         <>
-            {rows.length > 0 && <ListCard>{rows}</ListCard>}
+            {rows.length > 0 && (
+                <Section title={t("meetups.detail.optionsTitle")}>
+                    <ListCard>{rows}</ListCard>
+                </Section>
+            )}
             {canChange && (
                 <Button
                     variant="muted"

@@ -49,13 +49,13 @@ export function MeetupOutcomeScreen({ route }: ScreenProps<"MeetupOutcome">) {
                 {(meetup) => (
                     <>
                         <OutcomeOptions meetup={meetup} />
-                        <FollowUpOptions meetup={meetup} />
                         {meetup.timer && (
                             <TimerCard
                                 meetupId={meetup.id}
                                 timer={meetup.timer}
                             />
                         )}
+                        <FollowUpOptions meetup={meetup} />
                     </>
                 )}
             </QueryView>
@@ -112,6 +112,11 @@ function FollowUpOptions({ meetup: { partner, outcome } }: { meetup: Meetup }) {
                     title={t("meetups.outcome.talk")}
                     onPress={() => navigation.navigate("CompanionChat")}
                 />
+                <ListRow
+                    icon="local-taxi"
+                    title={t("meetups.outcome.taxi")}
+                    onPress={() => navigation.navigate("Taxi")}
+                />
                 {outcome === "bad" && (
                     <ListRow
                         icon="support-agent"
@@ -122,6 +127,7 @@ function FollowUpOptions({ meetup: { partner, outcome } }: { meetup: Meetup }) {
                 {partner && (
                     <ListRow
                         icon="outlined-flag"
+                        trailing={false}
                         title={t("meetups.outcome.report", {
                             name: partner.name,
                         })}
@@ -130,7 +136,9 @@ function FollowUpOptions({ meetup: { partner, outcome } }: { meetup: Meetup }) {
                 )}
                 {partner && (
                     <ListRow
+                        isDanger
                         icon="block"
+                        trailing={false}
                         title={t("meetups.outcome.block", {
                             name: partner.name,
                         })}

@@ -28,7 +28,7 @@ export function MeetupPrecautions({ meetup }: { meetup: Meetup }) {
     const [isTimerSheetOpen, setIsTimerSheetOpen] = useState(false);
     const now = useNow(60_000);
     const { confirmed, notifiedFriends } = meetup;
-    const { venueId, safeWord } = (confirmed ?? meetup).place;
+    const { venueId, safeWord, name } = (confirmed ?? meetup).place;
     const isUnderWay =
         meetup.state === "checkedIn" ||
         (meetup.state === "planned" && meetup.canChange);
@@ -37,7 +37,7 @@ export function MeetupPrecautions({ meetup }: { meetup: Meetup }) {
             <FriendRow
                 key={friend.id}
                 friend={friend}
-                isCancellation={!confirmed}
+                sentStatus={getSentStatus(meetup)}
             />
         )),
         isActive && isUnderWay && (
@@ -70,6 +70,7 @@ export function MeetupPrecautions({ meetup }: { meetup: Meetup }) {
                 key="safeWord"
                 venueId={venueId}
                 cachedSafeWord={safeWord}
+                venueName={venueId === meetup.place.venueId ? undefined : name}
             />
         ),
     ].filter(Boolean);
@@ -91,18 +92,23 @@ export function MeetupPrecautions({ meetup }: { meetup: Meetup }) {
     );
 }
 
+/** Returns what a friend's delivered message said. */
+function getSentStatus({ confirmed, needsConfirmation }: Meetup) {
+    if (!confirmed) {
+        return "cancellationSent";
+    }
+    return needsConfirmation ? "outdated" : "sent";
+}
+
 function FriendRow({
     friend,
-    isCancellation,
+    sentStatus,
 }: {
     friend: NotifiedFriend;
-    isCancellation: boolean;
+    sentStatus: ReturnType<typeof getSentStatus>;
 }) {
     const { t } = useTranslation();
-    const status =
-        friend.status === "sent" && isCancellation
-            ? "cancellationSent"
-            : friend.status;
+    const status = friend.status === "sent" ? sentStatus : friend.status;
     return (
         <ListRow
             leading={<Avatar name={friend.name} />}

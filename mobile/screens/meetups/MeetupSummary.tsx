@@ -1,40 +1,22 @@
-import type { Meetup, MeetupState } from "@/api/generated";
-import { Badge } from "@/components/Badge/Badge";
-import type { IconName } from "@/components/Icon/Icon";
+import type { Meetup } from "@/api/generated";
 import { Text } from "@/components/Text/Text";
 import { formatDayAndTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { spacing } from "@/theme";
 import { StyleSheet, View } from "react-native";
-
-const stateIcons: Record<MeetupState, IconName> = {
-    planned: "event",
-    checkedIn: "verified",
-    done: "event-available",
-    cancelled: "event-busy",
-};
+import { MeetupStateBadge } from "./MeetupStateBadge";
 
 /** The part of a meetup that both members see: its state, time and place. */
-export function MeetupSummary({
-    meetup,
-    isLarge = false,
-}: {
-    meetup: Meetup;
-    isLarge?: boolean;
-}) {
+export function MeetupSummary({ meetup }: { meetup: Meetup }) {
     const { t, locale } = useTranslation();
     const { state, place } = meetup;
     const isCancelled = state === "cancelled";
     return (
         <View style={styles.summary}>
-            <Badge
-                icon={stateIcons[state]}
-                tone={isCancelled ? "warning" : "info"}
-                label={t(`meetups.state.${state}`)}
-            />
+            <MeetupStateBadge state={state} />
             <View>
                 <Text
-                    variant={isLarge ? "heading" : "section"}
+                    variant="section"
                     color={isCancelled ? "textMuted" : "text"}
                     style={isCancelled && styles.cancelled}
                 >

@@ -3,18 +3,16 @@ import {
     useAcknowledgeSharedMeetupMutation,
     useGetSharedMeetupQuery,
 } from "@/api/generated";
-import { Avatar } from "@/components/Avatar/Avatar";
-import { Banner } from "@/components/Banner/Banner";
-import { ListCard } from "@/components/Card/Card";
+import { Call112Button } from "@/components/Call112Button/Call112Button";
 import { Header } from "@/components/Header/Header";
-import { ListRow } from "@/components/ListRow/ListRow";
 import { Page } from "@/components/Page/Page";
 import { QueryView } from "@/components/QueryView/QueryView";
 import { Text } from "@/components/Text/Text";
-import { formatDay, formatTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import { useEffect } from "react";
+import { MeetupStateBadge } from "./MeetupStateBadge";
+import { PlanHero } from "./PlanHero";
 
 /** A trusted friend's view of a plan that was shared with her. */
 export function SharedMeetupScreen({ route }: ScreenProps<"SharedMeetup">) {
@@ -36,7 +34,7 @@ export function SharedMeetupScreen({ route }: ScreenProps<"SharedMeetup">) {
             header={<Header hasBackButton title={t("meetups.shared.header")} />}
             onRefresh={query.refetch}
         >
-            <QueryView query={query} skeletonHeights={[120, 200]}>
+            <QueryView query={query} skeletonHeights={[56, 200]}>
                 {(meetup) => <SharedPlan meetup={meetup} />}
             </QueryView>
         </Page>
@@ -44,42 +42,32 @@ export function SharedMeetupScreen({ route }: ScreenProps<"SharedMeetup">) {
 }
 
 function SharedPlan({ meetup }: { meetup: SharedMeetup }) {
-    const { t, locale } = useTranslation();
-    const name = meetup.senderName;
+    const { t } = useTranslation();
+    const { senderName: name, partnerName, isCancelled } = meetup;
     return (
         <>
-            <Avatar name={name} size={64} />
             <Text variant="heading">{t("meetups.shared.title", { name })}</Text>
-            {meetup.isCancelled && (
-                <Banner
-                    tone="warning"
-                    icon="event-busy"
-                    message={t("meetups.shared.cancelled")}
-                />
-            )}
-            <ListCard>
-                <ListRow
-                    icon="event"
-                    title={formatDay(meetup.startsAt, locale)}
-                    subtitle={formatTime(meetup.startsAt)}
-                />
-                <ListRow
-                    icon="place"
-                    title={meetup.place}
-                    subtitle={meetup.address}
-                />
-                {meetup.partnerName && (
-                    <ListRow
-                        icon="person"
-                        title={t("meetups.shared.partner", {
-                            name: meetup.partnerName,
-                        })}
+            <PlanHero
+                badge={
+                    <MeetupStateBadge
+                        state={isCancelled ? "cancelled" : "planned"}
                     />
+                }
+                startsAt={meetup.startsAt}
+                placeName={meetup.place}
+                placeDetails={meetup.address}
+                isCancelled={isCancelled}
+            >
+                {partnerName && (
+                    <Text>
+                        {t("meetups.shared.partner", { name: partnerName })}
+                    </Text>
                 )}
-            </ListCard>
+            </PlanHero>
             <Text color="textMuted">
                 {t("meetups.shared.advice", { name })}
             </Text>
+            <Call112Button variant="dangerOutline" />
         </>
     );
 }

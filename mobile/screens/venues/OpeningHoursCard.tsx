@@ -1,6 +1,7 @@
 import type { VenueOpeningPeriod } from "@/api/generated";
 import { Card } from "@/components/Card/Card";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useNow } from "@/hooks/useNow";
 import { useTranslation } from "@/localization/useTranslation";
 import { spacing } from "@/theme";
@@ -16,6 +17,7 @@ export function OpeningHoursCard({
 }) {
     const { t } = useTranslation();
     const currentWeekday = getISODay(useNow(millisecondsInMinute));
+    const hasLargeText = useHasLargeText();
     return (
         <Card>
             {weekdayKeys.map((weekdayKey, index) => {
@@ -26,7 +28,11 @@ export function OpeningHoursCard({
                     .map(({ opens, closes }) => `${opens}–${closes}`)
                     .join("\n");
                 return (
-                    <View key={weekdayKey} accessible style={styles.row}>
+                    <View
+                        key={weekdayKey}
+                        accessible
+                        style={!hasLargeText && styles.row}
+                    >
                         <Text variant={variant}>
                             {t(`venues.weekdays.${weekdayKey}`)}
                         </Text>
@@ -45,6 +51,10 @@ export function OpeningHoursCard({
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: "row", gap: spacing.md },
-    hours: { flex: 1, textAlign: "right", fontVariant: ["tabular-nums"] },
+    row: {
+        flexDirection: "row",
+        justifyContent: "space-between",
+        gap: spacing.md,
+    },
+    hours: { fontVariant: ["tabular-nums"] },
 });

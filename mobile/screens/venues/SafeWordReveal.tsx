@@ -14,12 +14,15 @@ interface SafeWordRevealProps {
     venueId: string;
     /** Avoids the request, so that the word also shows offline. */
     cachedSafeWord?: string;
+    /** Pass it when the screen shows another place. */
+    venueName?: string;
 }
 
 /** A row that shows the safe word on a tap. It hides the word again when the app leaves the foreground. */
 export function SafeWordReveal({
     venueId,
     cachedSafeWord,
+    venueName,
 }: SafeWordRevealProps) {
     const { t } = useTranslation();
     const styles = useStyles();
@@ -63,7 +66,13 @@ export function SafeWordReveal({
         <View>
             <ListRow
                 icon="storefront"
-                title={t("venues.safeWord.rowTitle")}
+                title={
+                    venueName === undefined
+                        ? t("venues.safeWord.rowTitle")
+                        : t("venues.safeWord.namedRowTitle", {
+                              name: venueName,
+                          })
+                }
                 subtitle={t(
                     isRevealed
                         ? "venues.safeWord.hide"

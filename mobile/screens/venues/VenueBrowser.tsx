@@ -1,6 +1,6 @@
 import type { Venue } from "@/api/generated";
 import { Button } from "@/components/Button/Button";
-import { Chip, ChipGroup } from "@/components/Chip/Chip";
+import { Chip } from "@/components/Chip/Chip";
 import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { StateView } from "@/components/StateView/StateView";
 import { useDevicePosition } from "@/hooks/useDevicePosition";
@@ -87,7 +87,14 @@ export function VenueBrowser({
                     value={filter.searchText}
                     onChange={(searchText) => updateFilter({ searchText })}
                 />
-                <ChipGroup>
+                <ScrollView
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    alwaysBounceHorizontal={false}
+                    keyboardShouldPersistTaps="handled"
+                    style={styles.filterBar}
+                    contentContainerStyle={styles.filters}
+                >
                     <Chip
                         icon="schedule"
                         label={t("venues.openNow")}
@@ -108,7 +115,7 @@ export function VenueBrowser({
                             })
                         }
                     />
-                </ChipGroup>
+                </ScrollView>
                 <ErrorBanner error={refreshError} onRetry={onRefresh} />
             </View>
             {renderResults()}
@@ -125,5 +132,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.page,
         paddingBottom: spacing.md,
     },
+    filterBar: { marginHorizontal: -spacing.page },
+    filters: { gap: spacing.sm, paddingHorizontal: spacing.page },
     emptyState: { flexGrow: 1, paddingHorizontal: spacing.page },
 });

@@ -1,18 +1,15 @@
 import { Badge } from "@/components/Badge/Badge";
 import { Card } from "@/components/Card/Card";
 import { Icon } from "@/components/Icon/Icon";
-import { IconTile } from "@/components/IconTile/IconTile";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
+import { VenueIllustration } from "@/components/VenueIllustration/VenueIllustration";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
-import { createThemedStyles, spacing } from "@/theme";
+import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
-import {
-    categoryIcons,
-    formatOpenState,
-    formatVenueSummary,
-} from "./venueFormat";
+import { StyleSheet, View } from "react-native";
+import { formatOpenState, formatVenueSummary } from "./venueFormat";
 import type { ListedVenue } from "./venueSearch";
 
 interface VenueCardProps {
@@ -20,12 +17,12 @@ interface VenueCardProps {
     onExplainSafeWord: () => void;
 }
 
-const iconTileSize = 52;
+const illustrationSize = 56;
 
 export function VenueCard({ venue, onExplainSafeWord }: VenueCardProps) {
     const { t, locale } = useTranslation();
-    const styles = useStyles();
     const navigation = useNavigation();
+    const hasLargeText = useHasLargeText();
     const summary = formatVenueSummary(venue, t, locale);
     const openState = formatOpenState(venue, t);
     return (
@@ -37,10 +34,12 @@ export function VenueCard({ venue, onExplainSafeWord }: VenueCardProps) {
                     navigation.navigate("VenueDetail", { venueId: venue.id })
                 }
             >
-                <IconTile
-                    icon={categoryIcons[venue.category]}
-                    size={iconTileSize}
-                />
+                {!hasLargeText && (
+                    <VenueIllustration
+                        category={venue.category}
+                        size={illustrationSize}
+                    />
+                )}
                 <View style={styles.text}>
                     <Text variant="button">{venue.name}</Text>
                     <Text variant="caption" color="textMuted">
@@ -58,7 +57,10 @@ export function VenueCard({ venue, onExplainSafeWord }: VenueCardProps) {
             {venue.safeWordSupported && (
                 <Touchable
                     label={t("venues.safeWord.explainBadge")}
-                    style={styles.badge}
+                    style={[
+                        styles.badge,
+                        hasLargeText ? styles.largeBadge : styles.indentedBadge,
+                    ]}
                     onPress={onExplainSafeWord}
                 >
                     <Badge
@@ -71,9 +73,8 @@ export function VenueCard({ venue, onExplainSafeWord }: VenueCardProps) {
     );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-    // The border separates the card from the dark map.
-    card: { gap: 0, padding: 0, borderWidth: 1, borderColor: colors.divider },
+const styles = StyleSheet.create({
+    card: { gap: 0, padding: 0 },
     row: {
         flexDirection: "row",
         alignItems: "center",
@@ -84,9 +85,11 @@ const useStyles = createThemedStyles((colors) => ({
     badge: {
         alignSelf: "flex-start",
         justifyContent: "center",
-        marginTop: -spacing.lg,
+        marginTop: -spacing.md,
         marginBottom: spacing.xs,
-        marginLeft: 14 + iconTileSize + spacing.md,
+        marginLeft: 14,
         marginRight: spacing.sm,
     },
-}));
+    largeBadge: { marginTop: 0, marginBottom: 14 },
+    indentedBadge: { marginLeft: 14 + illustrationSize + spacing.md },
+});

@@ -20,7 +20,7 @@ export function VenueDetailScreen({ route }: ScreenProps<"VenueDetail">) {
             header={<Header hasBackButton hasEmergencyButton />}
             footer={
                 !isLocked &&
-                query.data?.isActive && <VenueActions venueId={venueId} />
+                query.data?.isActive && <PlanButton venueId={venueId} />
             }
         >
             {isLocked ? (
@@ -34,7 +34,7 @@ export function VenueDetailScreen({ route }: ScreenProps<"VenueDetail">) {
     );
 }
 
-function VenueActions({ venueId }: { venueId: string }) {
+function PlanButton({ venueId }: { venueId: string }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     if (!useIsVerified()) {
@@ -47,21 +47,10 @@ function VenueActions({ venueId }: { venueId: string }) {
         );
     }
     return (
-        <>
-            <Button
-                icon="event"
-                label={t("venues.planMeetup")}
-                onPress={() =>
-                    navigation.navigate("MeetupPlanner", { venueId })
-                }
-            />
-            <Button
-                variant="secondary"
-                isCompact
-                icon="qr-code-scanner"
-                label={t("venues.checkIn")}
-                onPress={() => navigation.navigate("CheckIn", { venueId })}
-            />
-        </>
+        <Button
+            icon="event"
+            label={t("venues.planMeetup")}
+            onPress={() => navigation.navigate("MeetupPlanner", { venueId })}
+        />
     );
 }

@@ -13,11 +13,12 @@ import { useTranslation } from "@/localization/useTranslation";
 import { spacing } from "@/theme";
 import { computeDistanceKm } from "@/utils/geo";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { MapPreview } from "./MapPreview";
 import { OpeningHoursCard } from "./OpeningHoursCard";
 import { SafeWordReveal } from "./SafeWordReveal";
-import { SafeWordSteps } from "./SafeWordSteps";
+import { SafeWordSheet } from "./SafeWordSheet";
 import { formatOpenState, formatVenueSummary } from "./venueFormat";
 
 export function VenueDetails({ venue }: { venue: Venue }) {
@@ -74,6 +75,8 @@ function InactiveNotice() {
 
 function PartnerDetails({ venue }: { venue: Venue }) {
     const { t } = useTranslation();
+    const navigation = useNavigation();
+    const isVerified = useIsVerified();
     return (
         <>
             <ChipGroup>
@@ -84,6 +87,16 @@ function PartnerDetails({ venue }: { venue: Venue }) {
                     label={formatOpenState(venue, t)}
                 />
             </ChipGroup>
+            {isVerified && (
+                <Button
+                    variant="secondary"
+                    icon="qr-code-scanner"
+                    label={t("venues.checkIn")}
+                    onPress={() =>
+                        navigation.navigate("CheckIn", { venueId: venue.id })
+                    }
+                />
+            )}
             {venue.safeWordSupported ? (
                 <SafeWordSection venueId={venue.id} />
             ) : (
@@ -100,8 +113,9 @@ function SafeWordSection({ venueId }: { venueId: string }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isVerified = useIsVerified();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
     return (
-        <Section title={t("venues.safeWord.badge")}>
+        <Section title={t("venues.safeWord.sectionTitle")}>
             <ListCard>
                 {isVerified ? (
                     <SafeWordReveal venueId={venueId} />
@@ -113,8 +127,15 @@ function SafeWordSection({ venueId }: { venueId: string }) {
                         onPress={() => navigation.navigate("Verification")}
                     />
                 )}
-                <SafeWordSteps />
+                <ListRow
+                    icon="help-outline"
+                    title={t("venues.safeWord.sheetTitle")}
+                    onPress={() => setIsSheetOpen(true)}
+                />
             </ListCard>
+            {isSheetOpen && (
+                <SafeWordSheet onClose={() => setIsSheetOpen(false)} />
+            )}
         </Section>
     );
 }

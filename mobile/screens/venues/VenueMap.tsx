@@ -2,9 +2,9 @@ import { Button } from "@/components/Button/Button";
 import { useDevicePosition } from "@/hooks/useDevicePosition";
 import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
-import { spacing } from "@/theme";
+import { createThemedStyles, radii, spacing } from "@/theme";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { VenueCard } from "./VenueCard";
 import { getMapCenter, type ListedVenue } from "./venueSearch";
@@ -21,6 +21,7 @@ export function VenueMap({
     onExplainSafeWord,
 }: VenueMapProps) {
     const { t } = useTranslation();
+    const styles = useStyles();
     const { map, haptics } = useServices();
     const { position } = useDevicePosition();
     const [selectedId, setSelectedId] = useState<string>();
@@ -43,6 +44,7 @@ export function VenueMap({
             />
             <Button
                 isCompact
+                variant="secondary"
                 icon="format-list-bulleted"
                 label={t("venues.showList")}
                 style={styles.listButton}
@@ -64,14 +66,16 @@ export function VenueMap({
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
     container: { flex: 1, overflow: "hidden" },
     listButton: { position: "absolute", top: spacing.md, right: spacing.page },
-    // The bottom offset keeps Google's logo visible.
+    // The bottom offset keeps Google's logo visible. The outline separates the card from the dark map.
     card: {
         position: "absolute",
         left: spacing.page,
         right: spacing.page,
         bottom: spacing.xxl,
+        borderRadius: radii.card,
+        boxShadow: `0 0 0 1px ${colors.inputBorder}`,
     },
-});
+}));

@@ -3,28 +3,26 @@ import { ListCard } from "@/components/Card/Card";
 import { ListRow } from "@/components/ListRow/ListRow";
 import { QueryView } from "@/components/QueryView/QueryView";
 import { Text } from "@/components/Text/Text";
+import { VenueIllustration } from "@/components/VenueIllustration/VenueIllustration";
 import { useDevicePosition } from "@/hooks/useDevicePosition";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { useState } from "react";
-import { categoryIcons, formatVenueSummary } from "./venueFormat";
+import { formatVenueSummary } from "./venueFormat";
 import { type ListedVenue, searchVenues } from "./venueSearch";
 import { VenueSearchField } from "./VenueSearchField";
 
 interface VenuePickerProps {
     selectedVenueId?: string;
     onSelect: (venue: Venue) => void;
-    isInSheet?: boolean;
 }
 
-/** A searchable radio list of the partner venues, for a page or sheet that scrolls. */
-export function VenuePicker({
-    selectedVenueId,
-    onSelect,
-    isInSheet,
-}: VenuePickerProps) {
+/** A searchable radio list of the partner venues, for a Sheet. */
+export function VenuePicker({ selectedVenueId, onSelect }: VenuePickerProps) {
     const { t, locale } = useTranslation();
     const query = useListVenuesQuery();
     const { position } = useDevicePosition();
+    const hasLargeText = useHasLargeText();
     const [searchText, setSearchText] = useState("");
 
     function renderRow(venue: ListedVenue) {
@@ -32,7 +30,14 @@ export function VenuePicker({
         return (
             <ListRow
                 key={venue.id}
-                icon={categoryIcons[venue.category]}
+                leading={
+                    !hasLargeText && (
+                        <VenueIllustration
+                            category={venue.category}
+                            size={44}
+                        />
+                    )
+                }
                 title={venue.name}
                 subtitle={
                     venue.safeWordSupported
@@ -53,7 +58,7 @@ export function VenuePicker({
             <VenueSearchField
                 value={searchText}
                 onChange={setSearchText}
-                isInSheet={isInSheet}
+                isInSheet
             />
             <QueryView query={query} skeletonHeights={[64, 64, 64]}>
                 {({ items }) => {

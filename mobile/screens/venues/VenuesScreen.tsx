@@ -3,6 +3,7 @@ import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
 import { QueryView } from "@/components/QueryView/QueryView";
 import { StateView } from "@/components/StateView/StateView";
+import { VenueIllustration } from "@/components/VenueIllustration/VenueIllustration";
 import { useIsLocked } from "@/hooks/useIsLocked";
 import { useTranslation } from "@/localization/useTranslation";
 import { LockedState } from "@/screens/verification/LockedState";
@@ -47,7 +48,9 @@ export function VenuesScreen() {
             <QueryView query={query} skeletonHeights={[46, 150, 110, 110, 110]}>
                 {() => (
                     <StateView
-                        icon="storefront"
+                        illustration={
+                            <VenueIllustration category="cafe" size={112} />
+                        }
                         title={t("venues.emptyTitle")}
                         message={t("venues.emptyMessage")}
                     />

@@ -1,5 +1,4 @@
-import type { Locale, Venue, VenueCategory } from "@/api/generated";
-import type { IconName } from "@/components/Icon/Icon";
+import type { Locale, Venue } from "@/api/generated";
 import { formatTime } from "@/localization/format";
 import type { Translate } from "@/localization/translator";
 import { millisecondsInDay } from "date-fns/constants";
@@ -15,12 +14,6 @@ export const weekdayKeys = [
     "saturday",
     "sunday",
 ] as const;
-
-export const categoryIcons: Record<VenueCategory, IconName> = {
-    cafe: "local-cafe",
-    bar: "local-bar",
-    restaurant: "restaurant",
-};
 
 /** "350 m", "1.2 km" or "24 km" */
 export function formatDistance(distanceKm: number, locale: Locale): string {

@@ -23,7 +23,7 @@ async function launchIntoPlanner() {
 }
 
 async function typePlace(placeText) {
-    await pressControl("Somewhere else", "checkbox");
+    await pressControl("Elsewhere", "radio");
     await typeText("Place", placeText);
 }
 
@@ -130,6 +130,20 @@ test("the other member's change arrives live and is confirmed from the card", as
     expect(
         (await fixture.lena.get(`/meetups/${meetup.id}`)).confirmed.place.name,
     ).toBe("Englischer Garten");
+});
+
+test("after an unconfirmed move, the detail says which plan the friend and the safe word belong to", async () => {
+    const meetup = await fixture.planMeetup({
+        notifiedFriendIds: [fixture.friend.id],
+    });
+    await server.advanceClock(0);
+    await fixture.moveMeetup(meetup, "Englischer Garten");
+    await launchIntoChat(fixture.lena);
+
+    await openMeetupDetail();
+
+    expect(await screen.findByText("Has the earlier plan")).toBeOnTheScreen();
+    expect(screen.getByText("Safe word at Café Lindenblatt")).toBeOnTheScreen();
 });
 
 test("saving while the friend list cannot load keeps the notified friends", async () => {

@@ -138,6 +138,19 @@ test("a timer can be armed after the other member blocks", async () => {
     expect(await screen.findByText(/^Your timer is set for/)).toBeOnTheScreen();
 });
 
+test("arming without a trusted friend warns first and leads to the friend list", async () => {
+    const fixture = await createMeetupFixture(server);
+    await fixture.lena.delete(`/trusted-friends/${fixture.friend.id}`);
+    await launchIntoTimerSheet(fixture, await fixture.planMeetup());
+    await screen.findByText(/nobody would be alerted/);
+
+    await pressControl("Add one");
+
+    expect(
+        await screen.findByRole("heading", { name: "Trusted friends" }),
+    ).toBeOnTheScreen();
+});
+
 test("the reminder warning ends once notifications are allowed in the settings app", async () => {
     const fixture = await createMeetupFixture(server);
     const app = await launchIntoTimerSheet(

@@ -6,6 +6,8 @@ import {
     server,
     typeText,
 } from "../support/app";
+import { createMeetupFixture } from "../support/meetup";
+import { showCodeToCamera } from "../support/meetupScreens";
 
 const safeWord = "Blauer Kolibri";
 
@@ -57,6 +59,20 @@ test("the safe word shows only between a tap and leaving the app", async () => {
     setForeground(false);
 
     expect(screen.queryByText(safeWord)).toBeNull();
+});
+
+test("a scan without a meetup leads to the planner", async () => {
+    const { lena, getVenueCode } = await createMeetupFixture(server);
+    const app = await launchApp({ user: lena });
+    await openTab("Venues");
+    await pressControl(/^Café Lindenblatt/);
+    await pressControl("Check in");
+    await showCodeToCamera(app, (await getVenueCode()).payload);
+    await screen.findByText(/^You have no meetup planned/);
+
+    await pressControl("Plan meetup here");
+
+    expect(await screen.findByText("Who are you meeting?")).toBeOnTheScreen();
 });
 
 test("the tab is locked after the trial", async () => {

@@ -39,8 +39,13 @@ test("list, map and detail", async () => {
     await pressControl(page, /^Kaffeehaus Föhnwind, /);
     await captureAfterText(page, "Plan meetup here", "venue-detail");
     await pressControl(page, /Safe word at this venue/);
-    await captureAfterText(page, "Kardamom-Kakao", "venue-safe-word");
-    await page.getByText("Sunday", { exact: true }).scrollIntoViewIfNeeded();
+    await page
+        .getByText("Kardamom-Kakao")
+        .evaluate((element) => element.scrollIntoView({ block: "center" }));
+    await captureScreen(page, "venue-safe-word");
+    await page
+        .getByText("Opening hours")
+        .evaluate((element) => element.scrollIntoView());
     await captureScreen(page, "venue-hours");
 });
 
@@ -64,6 +69,18 @@ test("loading, offline, empty, denied and trial", async () => {
         "Verify ID to meet here",
         "venue-detail-trial",
     );
+});
+
+test("detail loading, offline and without a safe word", async () => {
+    await server.post("/dev/venues", {});
+    const page = await openVenues();
+    await page.route("**/venues/*", () => {});
+    await pressControl(page, /^Café Lindenblatt, /);
+    await captureScreen(page, "venue-detail-loading");
+    await captureAfterText(page, "Try again", "venue-detail-offline");
+    await page.unroute("**/venues/*");
+    await pressControl(page, "Try again");
+    await captureAfterText(page, "no safe word", "venue-detail-no-safe-word");
 });
 
 test("no longer a partner", async () => {
@@ -100,4 +117,8 @@ test("web pages", async () => {
     await captureWebPage(page, "web-venue-qr-offline", tabletViewport);
     await server.post(`/dev/venues/${venue.id}/deactivate`);
     await captureWebPage(page, "web-venue-inactive");
+    await captureWebPage(
+        await openPage(`${venue.qrPageUrl}0`),
+        "web-venue-revoked",
+    );
 });

@@ -5,6 +5,7 @@ import { Header } from "@/components/Header/Header";
 import { Icon } from "@/components/Icon/Icon";
 import { Page } from "@/components/Page/Page";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { formatTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { useGoBack } from "@/navigation/useGoBack";
@@ -66,15 +67,17 @@ export function CheckInCompletePage({
 
 function SuccessMark() {
     const markStyles = useMarkStyles();
+    const hasHalos = !useHasLargeText();
     return (
-        <View aria-hidden style={markStyles.container}>
-            {haloSizes.map((size) => (
-                <Animated.View
-                    key={size}
-                    entering={ZoomIn.delay(size).duration(500)}
-                    style={[markStyles.halo, { width: size, height: size }]}
-                />
-            ))}
+        <View aria-hidden style={hasHalos && markStyles.container}>
+            {hasHalos &&
+                haloSizes.map((size) => (
+                    <Animated.View
+                        key={size}
+                        entering={ZoomIn.delay(size).duration(500)}
+                        style={[markStyles.halo, { width: size, height: size }]}
+                    />
+                ))}
             <Animated.View
                 entering={ZoomIn.springify()}
                 style={markStyles.disc}

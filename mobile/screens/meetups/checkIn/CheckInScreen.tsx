@@ -44,6 +44,7 @@ export function CheckInScreen({ route }: ScreenProps<"CheckIn">) {
             {phase === "waiting" && (
                 <WaitingView
                     title={title}
+                    placeName={meetup?.place.name}
                     expiresAt={flow.expiresAt}
                     isUpdateFailing={flow.isUpdateFailing}
                 />

@@ -47,6 +47,7 @@ function CodeForm({ flow }: { flow: CheckInFlow }) {
                 }
                 keyboardType="number-pad"
                 autoComplete="off"
+                maxFontSizeMultiplier={1.3}
                 style={styles.input}
             />
             <Button

@@ -1,15 +1,16 @@
-import { isConnectionError } from "@/api/errors";
 import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
-import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { StateView } from "@/components/StateView/StateView";
 import { Text } from "@/components/Text/Text";
 import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
+import { spacing } from "@/theme";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { usePermission } from "../usePermission";
 import { CodeSheet } from "./CodeSheet";
+import { ScanErrorBanner } from "./ScanErrorBanner";
 import type { CheckInFlow } from "./useCheckIn";
 import { Viewfinder } from "./Viewfinder";
 
@@ -85,19 +86,7 @@ export function ScanView({
 
     function renderStatus() {
         if (error && !isTyping) {
-            return isConnectionError(error) ? (
-                <Banner
-                    tone="danger"
-                    icon="cloud-off"
-                    message={t("meetups.checkIn.offline")}
-                    action={{
-                        label: t("common.retry"),
-                        onPress: flow.resumeScanning,
-                    }}
-                />
-            ) : (
-                <ErrorBanner error={error} />
-            );
+            return <ScanErrorBanner flow={flow} />;
         }
         return flow.attempt?.state === "waiting" ? (
             <Banner
@@ -123,12 +112,16 @@ export function ScanView({
                     />
                 )}
             </Viewfinder>
-            <Text variant="section" isCentered>
-                {t("meetups.checkIn.scanningTitle")}
-            </Text>
-            {renderStatus()}
+            <View style={styles.status}>
+                <Text variant="section" isCentered>
+                    {t("meetups.checkIn.scanningTitle")}
+                </Text>
+                {renderStatus()}
+            </View>
             {typeButton}
             {codeSheet}
         </>
     );
 }
+
+const styles = StyleSheet.create({ status: { gap: spacing.sm } });

@@ -1,4 +1,5 @@
 import { Badge } from "@/components/Badge/Badge";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { createThemedStyles, radii, spacing, useColors } from "@/theme";
 import type { ReactNode } from "react";
@@ -7,8 +8,12 @@ import Svg, { Path } from "react-native-svg";
 
 const cornerMarks =
     "M2 22V12A10 10 0 0 1 12 2h10M78 2h10a10 10 0 0 1 10 10v10M98 78v10a10 10 0 0 1-10 10H78M22 98H12A10 10 0 0 1 2 88V78";
+/** Everything but the square between the corner marks. It extends past the viewBox to the view's edges. */
+const surroundings =
+    "M-500-500h1100v1100h-1100zM12 3a9 9 0 0 0-9 9v76a9 9 0 0 0 9 9h76a9 9 0 0 0 9-9V12a9 9 0 0 0-9-9z";
 
 interface ViewfinderProps {
+    /** Omitted at large text sizes, where it would cover the scan area. */
     label?: string;
     isBusy: boolean;
     /** The camera preview. */
@@ -18,12 +23,19 @@ interface ViewfinderProps {
 export function Viewfinder({ label, isBusy, children }: ViewfinderProps) {
     const { t } = useTranslation();
     const styles = useStyles();
-    const { onScrim } = useColors();
+    const { scrim, onScrim } = useColors();
+    const hasLargeText = useHasLargeText();
     return (
         <View style={styles.viewfinder}>
             {children}
-            <View aria-hidden style={styles.marks}>
-                <Svg width="100%" height="100%" viewBox="0 0 100 100">
+            <View aria-hidden style={StyleSheet.absoluteFill}>
+                <Svg width="100%" height="100%" viewBox="-16 -16 132 132">
+                    <Path
+                        d={surroundings}
+                        fill={scrim}
+                        fillRule="evenodd"
+                        opacity={0.7}
+                    />
                     <Path
                         d={cornerMarks}
                         fill="none"
@@ -33,7 +45,7 @@ export function Viewfinder({ label, isBusy, children }: ViewfinderProps) {
                     />
                 </Svg>
             </View>
-            {label !== undefined && (
+            {label !== undefined && !hasLargeText && (
                 <View style={styles.label}>
                     <Badge tone="overlay" icon="storefront" label={label} />
                 </View>
@@ -54,12 +66,11 @@ export function Viewfinder({ label, isBusy, children }: ViewfinderProps) {
 const useStyles = createThemedStyles((colors) => ({
     viewfinder: {
         flex: 1,
-        minHeight: 220,
+        minHeight: 240,
         borderRadius: radii.hero,
         overflow: "hidden",
         backgroundColor: colors.scrim,
     },
-    marks: { position: "absolute", inset: "14%" },
     label: {
         position: "absolute",
         top: spacing.md,

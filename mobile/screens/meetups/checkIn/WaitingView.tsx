@@ -1,3 +1,4 @@
+import { Badge } from "@/components/Badge/Badge";
 import { Banner } from "@/components/Banner/Banner";
 import { StateView } from "@/components/StateView/StateView";
 import { Text } from "@/components/Text/Text";
@@ -21,12 +22,14 @@ const circumference = 2 * Math.PI * ring.r;
 
 interface WaitingViewProps {
     title: string;
+    placeName?: string;
     expiresAt: number;
     isUpdateFailing: boolean;
 }
 
 export function WaitingView({
     title,
+    placeName,
     expiresAt,
     isUpdateFailing,
 }: WaitingViewProps) {
@@ -61,7 +64,13 @@ export function WaitingView({
                 message={t("meetups.checkIn.waitingMessage", {
                     count: Math.max(Math.ceil(remainingSeconds / 60), 1),
                 })}
-            />
+            >
+                {placeName !== undefined && (
+                    <View style={styles.place}>
+                        <Badge icon="storefront" label={placeName} />
+                    </View>
+                )}
+            </StateView>
         </>
     );
 }
@@ -102,6 +111,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         justifyContent: "center",
     },
+    place: { alignSelf: "center" },
     ring: { position: "absolute", transform: [{ rotate: "-90deg" }] },
     time: { fontVariant: ["tabular-nums"] },
 });

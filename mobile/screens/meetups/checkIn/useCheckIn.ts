@@ -61,6 +61,7 @@ export function useCheckIn(params: MeetupRoutes["CheckIn"]) {
     return {
         phase: getPhase(query.currentData, attempt, dismissedAttemptId),
         meetup: query.currentData,
+        venueId: params.venueId,
         attempt,
         /** In the phone's clock, whatever its offset from the server's. */
         expiresAt:

@@ -1,6 +1,7 @@
 import { chatPagesApi } from "@/api/chatPages";
 import { Avatar } from "@/components/Avatar/Avatar";
 import { Button } from "@/components/Button/Button";
+import { ListCard } from "@/components/Card/Card";
 import { Header } from "@/components/Header/Header";
 import { ListRow } from "@/components/ListRow/ListRow";
 import { Page } from "@/components/Page/Page";
@@ -11,7 +12,7 @@ import { Text } from "@/components/Text/Text";
 import { useTranslation } from "@/localization/useTranslation";
 import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 export function ConnectionPickerPage({
     onSelect,
@@ -35,24 +36,33 @@ export function ConnectionPickerPage({
                 query={query}
                 items={query.data?.pages.flatMap(({ items }) => items) ?? []}
                 keyExtractor={({ id }) => id}
-                skeletonHeights={[72, 72, 72]}
+                skeletonHeights={[80, 80, 80]}
                 ListHeaderComponent={
-                    <Text variant="heading" style={styles.heading}>
-                        {t("meetups.planner.who")}
-                    </Text>
+                    <View style={styles.heading}>
+                        <Text variant="heading">
+                            {t("meetups.planner.who")}
+                        </Text>
+                        <Text color="textMuted">
+                            {t("meetups.planner.whoNote")}
+                        </Text>
+                    </View>
                 }
                 renderItem={({ item: { id, partner } }) => (
-                    <ListRow
-                        leading={
-                            <Avatar
-                                name={partner.displayName}
-                                photoUrl={partner.photoUrl}
-                                size={56}
+                    <View style={styles.item}>
+                        <ListCard>
+                            <ListRow
+                                leading={
+                                    <Avatar
+                                        name={partner.displayName}
+                                        photoUrl={partner.photoUrl}
+                                        size={56}
+                                    />
+                                }
+                                title={partner.displayName}
+                                onPress={() => onSelect(id)}
                             />
-                        }
-                        title={partner.displayName}
-                        onPress={() => onSelect(id)}
-                    />
+                        </ListCard>
+                    </View>
                 )}
                 emptyState={
                     <StateView
@@ -77,4 +87,7 @@ export function ConnectionPickerPage({
     );
 }
 
-const styles = StyleSheet.create({ heading: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+    heading: { gap: spacing.xs, paddingBottom: spacing.lg },
+    item: { paddingBottom: spacing.md },
+});

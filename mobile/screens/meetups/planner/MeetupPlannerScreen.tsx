@@ -1,4 +1,3 @@
-import { useGetChatQuery } from "@/api/generated";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
 import { QueryView } from "@/components/QueryView/QueryView";
@@ -6,6 +5,7 @@ import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import type { ComponentProps } from "react";
 import { useMeetup } from "../useMeetup";
+import { usePartnerQuery } from "../usePartnerQuery";
 import { ConnectionPickerPage } from "./ConnectionPickerPage";
 import { PlannerPage } from "./PlannerPage";
 
@@ -36,8 +36,7 @@ function NewMeetupPlanner({
     connectionId: string;
     venueId?: string;
 }) {
-    // No message precedes sequence 1, so this loads the partner alone.
-    const query = useGetChatQuery({ id: connectionId, before: 1 });
+    const query = usePartnerQuery(connectionId);
     if (!query.data) {
         return <LoadingPage query={query} />;
     }
@@ -54,13 +53,16 @@ function NewMeetupPlanner({
 function StoredMeetupPlanner({ meetupId }: { meetupId: string }) {
     const query = useMeetup(meetupId);
     const meetup = query.data;
+    const photoUrl = usePartnerQuery(meetup?.connectionId ?? "", {
+        skip: !meetup,
+    }).currentData?.partner.photoUrl;
     if (!meetup) {
         return <LoadingPage query={query} />;
     }
     return (
         <PlannerPage
             connectionId={meetup.connectionId}
-            partner={{ name: meetup.partner?.name ?? "" }}
+            partner={{ name: meetup.partner?.name ?? "", photoUrl }}
             meetup={meetup}
         />
     );

@@ -62,12 +62,14 @@ export function PlanFields() {
                 <Text variant="labelStrong">{t("meetups.planner.where")}</Text>
                 <ChipGroup>
                     <Chip
+                        selectionRole="radio"
                         icon="verified-user"
                         label={t("meetups.safeVenue")}
                         isSelected={placeKind.value === "venue"}
                         onPress={() => selectPlaceKind("venue")}
                     />
                     <Chip
+                        selectionRole="radio"
                         label={t("meetups.planner.otherPlace")}
                         isSelected={placeKind.value === "text"}
                         onPress={() => selectPlaceKind("text")}
@@ -126,7 +128,6 @@ function VenueField({ startsAt }: { startsAt: Date }) {
                     onClose={() => setIsPickerOpen(false)}
                 >
                     <VenuePicker
-                        isInSheet
                         selectedVenueId={field.value}
                         onSelect={({ id }) => {
                             field.onChange(id);
@@ -147,6 +148,7 @@ function PlaceTextField() {
     return (
         <TextField
             label={t("meetups.planner.place")}
+            placeholder={t("meetups.planner.placePlaceholder")}
             hint={t("meetups.planner.placeHint")}
             value={field.value}
             onChangeText={field.onChange}
@@ -157,4 +159,4 @@ function PlaceTextField() {
     );
 }
 
-const styles = StyleSheet.create({ place: { gap: spacing.md } });
+const styles = StyleSheet.create({ place: { gap: spacing.sm } });

@@ -7,6 +7,7 @@ import { Card } from "@/components/Card/Card";
 import { IconTile } from "@/components/IconTile/IconTile";
 import { Text } from "@/components/Text/Text";
 import { useToast } from "@/components/Toast/ToastProvider";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useNow } from "@/hooks/useNow";
 import { formatDay, formatTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
@@ -162,9 +163,12 @@ function TimerHeading({
     title: string;
     isDanger?: boolean;
 }) {
+    const hasLargeText = useHasLargeText();
     return (
         <View style={styles.heading}>
-            <IconTile icon="timer" size={48} isDanger={isDanger} />
+            {!hasLargeText && (
+                <IconTile icon="timer" size={48} isDanger={isDanger} />
+            )}
             <View style={styles.headingText}>
                 <Text variant="caption" color="textMuted">
                     {caption}

@@ -15,7 +15,6 @@ export function TimerErrorBanner({ error, deadline }: TimerErrorBannerProps) {
     if (!error) {
         return null;
     }
-    const cause = getErrorMessage(error, t);
     const consequence =
         deadline === undefined
             ? t("meetups.timer.notArmed")
@@ -23,11 +22,10 @@ export function TimerErrorBanner({ error, deadline }: TimerErrorBannerProps) {
     return (
         <Banner
             tone="danger"
-            message={
-                getErrorCode(error) === "timer_fired"
-                    ? cause
-                    : `${consequence} ${cause}`
+            title={
+                getErrorCode(error) === "timer_fired" ? undefined : consequence
             }
+            message={getErrorMessage(error, t)}
         />
     );
 }

@@ -4,13 +4,17 @@ import { Chip, ChipGroup } from "@/components/Chip/Chip";
 import { Sheet } from "@/components/Sheet/Sheet";
 import { Text } from "@/components/Text/Text";
 import { useToast } from "@/components/Toast/ToastProvider";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useNow } from "@/hooks/useNow";
-import { formatTime } from "@/localization/format";
+import { formatDay, formatTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
+import { spacing } from "@/theme";
 import { addMinutes } from "date-fns/addMinutes";
 import { max } from "date-fns/max";
 import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { NoFriendsBanner } from "./NoFriendsBanner";
 import { ReminderPermissionBanner } from "./ReminderPermissionBanner";
 import { TimerErrorBanner } from "./TimerErrorBanner";
 
@@ -28,7 +32,8 @@ interface TimerSheetProps {
 }
 
 export function TimerSheet({ meetupId, mode, from, onClose }: TimerSheetProps) {
-    const { t } = useTranslation();
+    const { t, locale } = useTranslation();
+    const hasLargeText = useHasLargeText();
     const showToast = useToast();
     const [armTimer, { error, isLoading }] = useArmSafetyTimerMutation();
     const [selectedMinutes, setSelectedMinutes] = useState(
@@ -45,14 +50,11 @@ export function TimerSheet({ meetupId, mode, from, onClose }: TimerSheetProps) {
     const time = formatTime(deadline);
 
     async function handleSave() {
-        if (
-            (
-                await armTimer({
-                    id: meetupId,
-                    body: { deadline: deadline.toISOString() },
-                })
-            ).data
-        ) {
+        const { data } = await armTimer({
+            id: meetupId,
+            body: { deadline: deadline.toISOString() },
+        });
+        if (data) {
             showToast(t("meetups.timer.saved", { time }));
             onClose();
         }
@@ -60,17 +62,23 @@ export function TimerSheet({ meetupId, mode, from, onClose }: TimerSheetProps) {
 
     return (
         <Sheet title={t(`meetups.timer.${mode}Title`)} onClose={onClose}>
-            <Text color="textMuted">{t("meetups.timer.explanation")}</Text>
+            {mode === "arm" && (
+                <Text color="textMuted">{t("meetups.timer.explanation")}</Text>
+            )}
+            <Text variant="labelStrong">{`${t("meetups.timer.deadline")} · ${formatDay(deadline, locale)}`}</Text>
             <ChipGroup>
                 {modes[mode].minuteOptions.map((minutes) => (
                     <Chip
                         key={minutes}
+                        selectionRole="radio"
+                        style={!hasLargeText && styles.option}
                         label={formatTime(addMinutes(origin, minutes))}
                         isSelected={minutes === selectedMinutes}
                         onPress={() => setSelectedMinutes(minutes)}
                     />
                 ))}
             </ChipGroup>
+            {mode === "arm" && <NoFriendsBanner />}
             {mode === "arm" && <ReminderPermissionBanner />}
             <TimerErrorBanner
                 error={error}
@@ -84,3 +92,7 @@ export function TimerSheet({ meetupId, mode, from, onClose }: TimerSheetProps) {
         </Sheet>
     );
 }
+
+const styles = StyleSheet.create({
+    option: { flexGrow: 1, paddingHorizontal: spacing.xs },
+});
