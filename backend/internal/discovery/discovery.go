@@ -24,12 +24,13 @@ type Service struct {
 	core.Dependencies
 	profiles *profile.Service
 	cursors  cursorCodec
+	index    *syncedIndex
 }
 
 // NewService returns a Service.
 func NewService(dependencies core.Dependencies, profiles *profile.Service) (*Service, error) {
 	cursors, err := newCursorCodec(dependencies.Keyring)
-	return &Service{Dependencies: dependencies, profiles: profiles, cursors: cursors}, err
+	return &Service{Dependencies: dependencies, profiles: profiles, cursors: cursors, index: newSyncedIndex(dependencies.DB)}, err
 }
 
 // ListCards returns the page after cursor, or the first page for a nil cursor.

@@ -18,44 +18,36 @@ UPDATE discovery_profiles SET
     gender_bit = DEFAULT, shown_gender_bits = DEFAULT, min_age = DEFAULT, max_age = DEFAULT, preferences_consented_at = NULL
 WHERE user_id = $1;
 
--- name: ListCandidatesInCells :many
--- Reads the cells in array order and stops at row_limit. after_user_id applies to after_cell_id only.
--- (SELECT $n) hides a value from the planner, which then reuses one plan; planning costs more than execution.
--- NOT IN hashes the exclusions once; NOT EXISTS would probe four indexes for every row.
-SELECT candidates.user_id, cells.cell_id::integer AS cell_id
-FROM unnest((SELECT @cell_ids::integer[])) WITH ORDINALITY AS cells (cell_id, ordinal)
-CROSS JOIN LATERAL (
-    SELECT members.user_id
-    FROM discovery_profiles members
-    WHERE members.is_discoverable
-        AND members.cell_id = cells.cell_id
-        AND members.user_id > CASE WHEN cells.cell_id = @after_cell_id::integer
-            THEN @after_user_id::uuid ELSE '00000000-0000-0000-0000-000000000000' END
-        AND members.date_of_birth > (SELECT @born_after::date) AND members.date_of_birth <= (SELECT @born_by::date)
-        AND members.gender_bit & @shown_gender_bits::integer <> 0
-        AND members.shown_gender_bits & @viewer_gender_bit::integer <> 0
-        AND members.min_age <= (SELECT @viewer_age::integer) AND members.max_age >= (SELECT @viewer_age::integer)
-        AND members.user_id <> (SELECT @viewer_id::uuid)
-        AND members.user_id NOT IN (
-            SELECT passes.to_id FROM passes WHERE passes.from_id = (SELECT @viewer_id::uuid)
-            UNION ALL SELECT likes.to_id FROM likes WHERE likes.from_id = (SELECT @viewer_id::uuid)
-            UNION ALL SELECT blocks.blocked_id FROM blocks WHERE blocks.blocker_id = (SELECT @viewer_id::uuid)
-            UNION ALL SELECT blocks.blocker_id FROM blocks WHERE blocks.blocked_id = (SELECT @viewer_id::uuid))
-    ORDER BY members.user_id
-    LIMIT (SELECT @row_limit::integer)
-) candidates
-ORDER BY cells.ordinal, candidates.user_id
-LIMIT (SELECT @row_limit::integer);
+-- name: GetDiscoveryVersion :one
+SELECT version FROM discovery_version;
 
--- name: ListOccupiedCells :one
-SELECT coalesce(array_agg(occupied_cells.cell_id), '{}')::integer[]
-FROM (SELECT unnest(@first_cell_ids::integer[]) AS first_id, unnest(@last_cell_ids::integer[]) AS last_id) ranges
-JOIN occupied_cells ON occupied_cells.cell_id BETWEEN ranges.first_id AND ranges.last_id;
+-- name: GetSearchState :one
+-- (SELECT $n) hides the value from the planner, which then reuses one plan; planning costs more than execution.
+SELECT version, ARRAY(
+    SELECT passes.to_id FROM passes WHERE passes.from_id = (SELECT @viewer_id::uuid)
+    UNION ALL SELECT likes.to_id FROM likes WHERE likes.from_id = (SELECT @viewer_id::uuid)
+    UNION ALL SELECT blocks.blocked_id FROM blocks WHERE blocks.blocker_id = (SELECT @viewer_id::uuid)
+    UNION ALL SELECT blocks.blocker_id FROM blocks WHERE blocks.blocked_id = (SELECT @viewer_id::uuid)
+)::uuid[] AS excluded_ids
+FROM discovery_version;
 
--- name: LockOccupiedCells :exec
--- Waits for every transaction that has marked a cell, and admits readers.
-LOCK TABLE occupied_cells IN EXCLUSIVE MODE;
+-- name: ListIndexRows :many
+SELECT entry_id, user_id, cell_id, date_of_birth, gender_bit, shown_gender_bits, min_age, max_age
+FROM discovery_profiles
+WHERE is_discoverable AND user_id > @after_user_id
+ORDER BY user_id
+LIMIT @row_limit;
 
--- name: DeleteVacantCells :exec
-DELETE FROM occupied_cells WHERE NOT EXISTS (
-    SELECT FROM discovery_profiles members WHERE members.is_discoverable AND members.cell_id = occupied_cells.cell_id);
+-- name: ListChangedIndexRows :many
+-- Returns one row per change, with the member's current values. cell_id is NULL if she is not discoverable.
+SELECT changes.entry_id, coalesce(members.user_id, '00000000-0000-0000-0000-000000000000') AS user_id,
+    members.cell_id, members.date_of_birth,
+    coalesce(members.gender_bit, 0) AS gender_bit, coalesce(members.shown_gender_bits, 0) AS shown_gender_bits,
+    coalesce(members.min_age, 0) AS min_age, coalesce(members.max_age, 0) AS max_age
+FROM discovery_changes changes
+LEFT JOIN discovery_profiles members ON members.entry_id = changes.entry_id AND members.is_discoverable
+WHERE changes.version > (SELECT @after_version::bigint) AND changes.version <= (SELECT @last_version::bigint);
+
+-- name: DeleteOldDiscoveryChanges :exec
+-- A trigger cannot read the injected clock, so created_at is compared with PostgreSQL's own.
+DELETE FROM discovery_changes WHERE created_at < now() - interval '10 minutes';

@@ -1,0 +1,145 @@
+package discovery_test
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
+
+	"isara/backend/dev/testserver"
+	"isara/backend/internal/api"
+	"isara/backend/internal/database"
+	"isara/backend/internal/discovery"
+)
+
+func TestRemovalOnAnotherInstanceAppliesToTheNextSearch(t *testing.T) {
+	removals := map[string]func(member *testserver.Client) testserver.Response{
+		"move": func(member *testserver.Client) testserver.Response {
+			return member.Put("/discover/location", offsetNorth(30))
+		},
+		"preferences": func(member *testserver.Client) testserver.Response {
+			return putPreferences(member, api.DiscoverPreferences{MinAge: 70, MaxAge: 80})
+		},
+		"deletion": func(member *testserver.Client) testserver.Response { return member.Delete("/me") },
+	}
+	for name, removeMember := range removals {
+		t.Run(name, func(t *testing.T) {
+			server := startServer(t)
+			secondInstance := server.StartSecondInstance()
+			viewer, member := createMemberAt(server, marienplatz), createMemberAt(server, marienplatz)
+			require.Equal(t, []uuid.UUID{member.ID}, listCandidateIDs(t, secondInstance, viewer))
+
+			removeMember(member).RequireSuccess()
+
+			assert.Empty(t, listCandidateIDs(t, secondInstance, viewer))
+		})
+	}
+}
+
+func TestBannedMemberLeavesTheIndex(t *testing.T) {
+	server := startServer(t)
+	viewer, member := createMemberAt(server, marienplatz), createMemberAt(server, marienplatz)
+	require.Equal(t, []uuid.UUID{member.ID}, listCandidateIDs(t, server, viewer))
+
+	server.ExecSQL("UPDATE users SET is_banned = true WHERE id = $1", member.ID)
+
+	assert.Empty(t, listCandidateIDs(t, server, viewer))
+}
+
+func TestNewMemberEntersALoadedIndex(t *testing.T) {
+	server := startServer(t)
+	viewer := createMemberAt(server, marienplatz)
+	require.Empty(t, listCardIDs(viewer))
+
+	member := createMemberAt(server, offsetNorth(3))
+
+	assert.Equal(t, []uuid.UUID{member.ID}, listCardIDs(viewer))
+}
+
+func TestIndexIsReloadedAfterUnreadChangesWereDeleted(t *testing.T) {
+	server := startServer(t)
+	viewer := createMemberAt(server, marienplatz)
+	require.Empty(t, listCardIDs(viewer))
+	member := createMemberAt(server, marienplatz)
+
+	server.ExecSQL("DELETE FROM discovery_changes")
+
+	assert.Equal(t, []uuid.UUID{member.ID}, listCardIDs(viewer))
+}
+
+func TestOnlyOldChangesAreDeleted(t *testing.T) {
+	server := startServer(t)
+	member := createMemberAt(server, marienplatz)
+	server.ExecSQL("UPDATE discovery_changes SET created_at = now() - interval '11 minutes'")
+	member.Put("/discover/location", offsetNorth(3)).RequireSuccess()
+
+	server.RunDueWork()
+
+	assert.Equal(t, 1, server.CountRows("discovery_changes"))
+}
+
+func TestPositionInTheSameCellRecordsNoChange(t *testing.T) {
+	server := startServer(t)
+	member := createMemberAt(server, marienplatz)
+	expectedCount := server.CountRows("discovery_changes")
+
+	member.Put("/discover/location", marienplatz).RequireSuccess()
+
+	assert.Equal(t, expectedCount, server.CountRows("discovery_changes"))
+}
+
+func TestNextPageFollowsACursorWhoseMemberHasLeft(t *testing.T) {
+	server := startServer(t)
+	viewer := createMemberAt(server, marienplatz)
+	for range discovery.PageSize - 1 {
+		createMemberAt(server, marienplatz)
+	}
+	lastOfPage, firstOfNextPage := createMemberAt(server, offsetNorth(3)), createMemberAt(server, offsetNorth(5))
+	cursor := *getFirstPage(viewer).NextCursor
+
+	lastOfPage.Delete("/me").RequireSuccess()
+
+	nextPage := testserver.Decode[api.DiscoverPage](viewer.Get("/discover?cursor=" + cursor))
+	require.Len(t, nextPage.Items, 1)
+	assert.Equal(t, firstOfNextPage.ID, nextPage.Items[0].ID)
+}
+
+func TestIndexMissesNoChangeThatCommitsDuringSynchronization(t *testing.T) {
+	server := startServer(t)
+	service, random := server.Services.Discovery, newRandom(5)
+	members := generateMembers(random, marienplatz, 120, 9)
+	insertMembers(t, server, members)
+	client := createMemberAt(server, marienplatz)
+	viewer := randomMember{
+		position: marienplatz, dateOfBirth: testserver.StartTime.AddDate(-30, -2, 0),
+		preferences: api.DiscoverPreferences{MinAge: 18, MaxAge: 80},
+	}
+	server.ExecSQL("UPDATE users SET date_of_birth = $2 WHERE id = $1", client.ID, viewer.dateOfBirth)
+
+	var group errgroup.Group
+	for index := range members {
+		member := &members[index]
+		member.position = offsetInRandomDirection(random, marienplatz, 12*random.Float64())
+		group.Go(func() error { return service.SetLocation(t.Context(), member.id, member.position) })
+		group.Go(func() error { return service.SyncIndex(t.Context()) })
+	}
+	require.NoError(t, group.Wait())
+
+	assert.Equal(t, scanNaively(viewer, 10, members), listCardIDs(client))
+}
+
+func TestMembersOfTheFirstReleaseAreFoundAfterMigration(t *testing.T) {
+	const firstReleaseVersion = 20
+	server := startServer(t)
+	viewer, member := createMemberAt(server, marienplatz), createMemberAt(server, offsetNorth(3))
+	migrator, err := database.NewMigrator(server.Config.DatabaseURL)
+	require.NoError(t, err)
+	t.Cleanup(func() { _, _ = migrator.Close() })
+	require.NoError(t, migrator.Migrate(firstReleaseVersion))
+
+	require.NoError(t, migrator.Up())
+
+	assert.Equal(t, []uuid.UUID{member.ID}, listCandidateIDs(t, server.StartSecondInstance(), viewer))
+}
