@@ -70,9 +70,9 @@ func (m memberIndex) deleteEntry(entryID int32) {
 	}
 }
 
-func (m memberIndex) listCandidates(search Search, excludedIDs []uuid.UUID, after *Candidate) []Candidate {
-	isExcluded := make(map[uuid.UUID]bool, len(excludedIDs))
-	for _, id := range excludedIDs {
+func (m memberIndex) listCandidates(search Search, after *Candidate) []Candidate {
+	isExcluded := make(map[uuid.UUID]bool, len(search.excludedIDs))
+	for _, id := range search.excludedIDs {
 		isExcluded[id] = true
 	}
 	candidates := make([]Candidate, 0, PageSize)

@@ -17,6 +17,10 @@ type Search struct {
 	Origin   geo.Cell
 	RadiusKm float64
 	Filter   Filter
+	// excludedIDs holds the viewer, the members whom she has liked or passed, and blocks in both directions.
+	excludedIDs []uuid.UUID
+	// indexVersion is the value of discovery_version when the search was loaded.
+	indexVersion int64
 }
 
 // Filter holds the viewer's preferences, and what the other members' preferences are compared with.
@@ -34,12 +38,13 @@ type Candidate struct {
 	Cell   geo.Cell
 }
 
-// LoadSearch reads the stored position and filters of a member who has completed onboarding.
+// LoadSearch reads the stored position, filters and exclusions of a member who has completed onboarding.
 func (s *Service) LoadSearch(ctx context.Context, viewerID uuid.UUID) (Search, error) {
-	viewer, err := s.DB.GetDiscoveryProfile(ctx, viewerID)
+	state, err := s.DB.GetSearchState(ctx, viewerID)
 	if err != nil {
 		return Search{}, err
 	}
+	viewer := state.DiscoveryProfile
 	if viewer.CellID == nil {
 		return Search{}, apperror.New(apperror.Conflict, "location_required", "caller has set neither a location nor a city")
 	}
@@ -53,20 +58,19 @@ func (s *Service) LoadSearch(ctx context.Context, viewerID uuid.UUID) (Search, e
 	if viewer.MaxAge < unlimitedAge {
 		filter.BornAfter = computeLatestBirthDate(viewer.MaxAge+1, now)
 	}
-	return Search{ViewerID: viewerID, Origin: geo.Cell(*viewer.CellID), RadiusKm: float64(viewer.DistanceKm), Filter: filter}, nil
+	return Search{
+		ViewerID: viewerID, Origin: geo.Cell(*viewer.CellID), RadiusKm: float64(viewer.DistanceKm), Filter: filter,
+		excludedIDs: append(state.ExcludedIds, viewerID), indexVersion: state.IndexVersion,
+	}, nil
 }
 
 // ListCandidates returns up to PageSize members, ordered by distance, cell and user ID. after is nil for the first page.
-// The result reflects every transaction that committed before the call, on any instance.
+// The result reflects every transaction that committed before LoadSearch, on any instance.
 func (s *Service) ListCandidates(ctx context.Context, search Search, after *Candidate) ([]Candidate, error) {
-	state, err := s.DB.GetSearchState(ctx, search.ViewerID)
-	if err != nil {
+	if err := s.index.syncToVersion(ctx, search.indexVersion); err != nil {
 		return nil, err
 	}
-	if err := s.index.syncToVersion(ctx, state.Version); err != nil {
-		return nil, err
-	}
-	return s.index.listCandidates(search, append(state.ExcludedIds, search.ViewerID), after), nil
+	return s.index.listCandidates(search, after), nil
 }
 
 // SyncIndex loads the index or applies the pending changes, which an idle instance would otherwise leave to a search.

@@ -5,7 +5,6 @@ import (
 	"sync"
 	"time"
 
-	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
 
 	"isara/backend/internal/database"
@@ -34,10 +33,10 @@ func newSyncedIndex(db *database.DB) *syncedIndex {
 	return &syncedIndex{db: db, syncLock: semaphore.NewWeighted(1), version: unloadedVersion}
 }
 
-func (s *syncedIndex) listCandidates(search Search, excludedIDs []uuid.UUID, after *Candidate) []Candidate {
+func (s *syncedIndex) listCandidates(search Search, after *Candidate) []Candidate {
 	s.mutex.RLock()
 	defer s.mutex.RUnlock()
-	return s.members.listCandidates(search, excludedIDs, after)
+	return s.members.listCandidates(search, after)
 }
 
 // syncToVersion returns once the index contains every change up to targetVersion, which must be committed.

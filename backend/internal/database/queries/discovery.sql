@@ -22,14 +22,15 @@ WHERE user_id = $1;
 SELECT version FROM discovery_version;
 
 -- name: GetSearchState :one
--- (SELECT $n) hides the value from the planner, which then reuses one plan; planning costs more than execution.
-SELECT version, ARRAY(
-    SELECT passes.to_id FROM passes WHERE passes.from_id = (SELECT @viewer_id::uuid)
-    UNION ALL SELECT likes.to_id FROM likes WHERE likes.from_id = (SELECT @viewer_id::uuid)
-    UNION ALL SELECT blocks.blocked_id FROM blocks WHERE blocks.blocker_id = (SELECT @viewer_id::uuid)
-    UNION ALL SELECT blocks.blocker_id FROM blocks WHERE blocks.blocked_id = (SELECT @viewer_id::uuid)
+-- One round trip reads everything that a search needs besides the in-memory index.
+SELECT sqlc.embed(viewer), (SELECT version FROM discovery_version) AS index_version, ARRAY(
+    SELECT passes.to_id FROM passes WHERE passes.from_id = viewer.user_id
+    UNION ALL SELECT likes.to_id FROM likes WHERE likes.from_id = viewer.user_id
+    UNION ALL SELECT blocks.blocked_id FROM blocks WHERE blocks.blocker_id = viewer.user_id
+    UNION ALL SELECT blocks.blocker_id FROM blocks WHERE blocks.blocked_id = viewer.user_id
 )::uuid[] AS excluded_ids
-FROM discovery_version;
+FROM discovery_profiles viewer
+WHERE viewer.user_id = @viewer_id;
 
 -- name: ListIndexRows :many
 SELECT entry_id, user_id, cell_id, date_of_birth, gender_bit, shown_gender_bits, min_age, max_age
@@ -40,6 +41,7 @@ LIMIT @row_limit;
 
 -- name: ListChangedIndexRows :many
 -- Returns one row per change, with the member's current values. cell_id is NULL if she is not discoverable.
+-- (SELECT $n) hides a value from the planner, which then reuses one plan; planning costs more than execution.
 SELECT changes.entry_id, coalesce(members.user_id, '00000000-0000-0000-0000-000000000000') AS user_id,
     members.cell_id, members.date_of_birth,
     coalesce(members.gender_bit, 0) AS gender_bit, coalesce(members.shown_gender_bits, 0) AS shown_gender_bits,
