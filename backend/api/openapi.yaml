@@ -2642,6 +2642,7 @@ components:
         - name
         - phone
         - status
+        - hasIntroductionFailed
       properties:
         id:
           type: string
@@ -2655,6 +2656,9 @@ components:
         memberId:
           type: string
           format: uuid
+        hasIntroductionFailed:
+          type: boolean
+          description: The introduction SMS was refused, past the quota or retried for 24 hours. Alerts are still attempted.
         pendingMemberName:
           type: string
           description: The approved name of the account that awaits confirmation.

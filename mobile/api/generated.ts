@@ -1757,6 +1757,8 @@ export type TrustedFriend = {
     phone: string;
     status: TrustedFriendStatus;
     memberId?: string;
+    /** The introduction SMS was refused, past the quota or retried for 24 hours. Alerts are still attempted. */
+    hasIntroductionFailed: boolean;
     /** The approved name of the account that awaits confirmation. */
     pendingMemberName?: string;
 };

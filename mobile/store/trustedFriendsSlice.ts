@@ -10,6 +10,8 @@ const friendSchema = z.object({
     name: z.string(),
     phone: z.string(),
     status: z.enum(["sms", "connectionPending", "connected", "optedOut"]),
+    // The default applies to state that was stored without this field.
+    hasIntroductionFailed: z.boolean().default(false),
     pendingMemberName: z.string().optional(),
 }) satisfies z.ZodType<TrustedFriend>;
 

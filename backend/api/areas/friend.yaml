@@ -97,13 +97,16 @@ components:
       enum: [sms, connectionPending, connected, optedOut]
     TrustedFriend:
       type: object
-      required: [id, name, phone, status]
+      required: [id, name, phone, status, hasIntroductionFailed]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
         phone: { type: string }
         status: { $ref: "#/components/schemas/TrustedFriendStatus" }
         memberId: { type: string, format: uuid }
+        hasIntroductionFailed:
+          type: boolean
+          description: The introduction SMS was refused, past the quota or retried for 24 hours. Alerts are still attempted.
         pendingMemberName: { type: string, description: The approved name of the account that awaits confirmation. }
     FriendConnectionRequest:
       type: object

@@ -11,6 +11,7 @@ func (a *App) wireAlarms() error {
 	a.Services.Alarms = alarm.NewService(a.Dependencies)
 	web.RegisterFriendPage(a.Router, a.Services.Friends)
 	web.RegisterAlertPage(a.Router, a.Services.Alarms)
+	a.addJob("record introduction results", friend.SweepInterval, a.Services.Friends.RecordIntroductionResults)
 	a.addJob("delete expired friend opt-outs", retentionInterval, a.Services.Friends.DeleteExpiredOptOuts)
 	a.addJob("delete old alarm positions", retentionInterval, a.Services.Alarms.DeleteOldPositions)
 	return nil

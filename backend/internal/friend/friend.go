@@ -113,5 +113,9 @@ func toAPIFriend(row database.TrustedFriend) api.TrustedFriend {
 	case row.MemberID != nil:
 		status = api.TrustedFriendStatusConnected
 	}
-	return api.TrustedFriend{ID: row.ID, Name: row.Name, Phone: row.Phone, Status: status, MemberID: row.MemberID}
+	return api.TrustedFriend{
+		ID: row.ID, Name: row.Name, Phone: row.Phone, Status: status, MemberID: row.MemberID,
+		// Every other status results from using the link, so the SMS has arrived.
+		HasIntroductionFailed: row.HasIntroductionFailed && status == api.TrustedFriendStatusSms,
+	}
 }

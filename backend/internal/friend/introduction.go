@@ -144,19 +144,18 @@ func (s *Service) sendIntroduction(ctx context.Context, tx *database.Tx, row dat
 		return err
 	}
 	token := rand.Text()
-	err = tx.SetFriendToken(ctx, database.SetFriendTokenParams{
-		ID: row.ID, TokenHash: s.hashToken(token), ConnectExpiresAt: s.Clock.Now().Add(connectLifetime),
+	text := i18n.Translate(owner.Locale, "friend.smsIntroduction", i18n.Data{
+		"Name": owner.Name, "Link": s.Config.PublicURL + PagePath + token,
+	})
+	smsID, err := s.Outbox.AddSMS(ctx, tx, notification.SMS{
+		Queue: notification.DefaultQueue, SenderID: row.OwnerID, Phone: row.Phone, Text: text,
 	})
 	if err != nil {
 		return err
 	}
-	text := i18n.Translate(owner.Locale, "friend.smsIntroduction", i18n.Data{
-		"Name": owner.Name, "Link": s.Config.PublicURL + PagePath + token,
+	return tx.SetFriendIntroduction(ctx, database.SetFriendIntroductionParams{
+		ID: row.ID, TokenHash: s.hashToken(token), ConnectExpiresAt: s.Clock.Now().Add(connectLifetime), SmsID: smsID,
 	})
-	_, err = s.Outbox.AddSMS(ctx, tx, notification.SMS{
-		Queue: notification.DefaultQueue, SenderID: row.OwnerID, Phone: row.Phone, Text: text,
-	})
-	return err
 }
 
 func (s *Service) notifyOwner(ctx context.Context, tx *database.Tx, row database.TrustedFriend, messageID string) error {
@@ -164,7 +163,7 @@ func (s *Service) notifyOwner(ctx context.Context, tx *database.Tx, row database
 	if err != nil {
 		return err
 	}
-	s.Hub.PublishAfterCommit(tx, row.OwnerID, api.Event{Type: api.EventTypeFriend, ResourceID: row.ID})
+	s.publishChange(tx, row)
 	_, err = s.Outbox.AddPush(ctx, tx, notification.Push{
 		Queue:       notification.DefaultQueue,
 		RecipientID: row.OwnerID,

@@ -37,8 +37,6 @@ export const alarm: typeof en.alarm = {
         helplines: "%{count} jetzt erreichbar",
         taxi: "Von deinem Standort",
         timeline: "Treffen, Check-ins, Alarme",
-        friendOptedOut: "%{name} hat sich abgemeldet",
-        friendPending: "%{name} möchte sich verbinden",
     },
     test: {
         title: "Alarm testen",
@@ -56,7 +54,7 @@ export const alarm: typeof en.alarm = {
         title: "Alarm startet in",
         announcement:
             "Dein Alarm wird in 5 Sekunden gesendet, wenn du nicht abbrichst.",
-        recipients: "An %{names}",
+        recipients: "Geht an %{names}",
         cancel: "Alarm abbrechen",
         sendNow: "Jetzt senden",
     },
@@ -104,6 +102,7 @@ export const alarm: typeof en.alarm = {
         pending: "Noch nicht gesendet, Versuch läuft",
         sms: "SMS gesendet, noch keine Antwort",
         push: "Mitteilung gesendet, noch keine Antwort",
+        unconfirmed: "Gesendet, nicht bestätigt",
         failed: "Nicht gesendet",
         cancelled: "Nicht gesendet, vorher beendet",
         acknowledged: "Bestätigt um %{time}",
@@ -111,16 +110,16 @@ export const alarm: typeof en.alarm = {
     location: {
         title: "Letzter bekannter Standort",
         measuredAt: "von %{time}",
-        ageMinutes: "vor %{minutes} Min",
+        ageMinutes: "vor %{minutes}\u00a0min",
         ageHours: "vor %{hours} Stunden",
         accuracy: "auf %{meters}\u00a0m genau",
         openMap: "Karte öffnen",
-        denied: "Ohne Zugriff fehlt im Alarm dein Standort.",
+        denied: "Ohne deine Erlaubnis enthält ein Alarm keinen Standort.",
         allow: "Erlauben",
     },
     ownText: {
-        label: "SMS von meinem Handy",
-        labelWithoutFriends: "SMS von meinem Handy",
+        label: "Selbst SMS senden",
+        labelWithoutFriends: "Selbst SMS senden",
         hint: "Geht ohne mobile Daten",
         alarm: "ALARM: Ich brauche Hilfe. Wenn du mich nicht erreichst, ruf die 112 an.",
         test: "TEST, kein Notfall. Ich probiere meinen Alarm aus.",
@@ -159,7 +158,7 @@ export const alarm: typeof en.alarm = {
             timer: "%{name} hat sich nicht zurückgemeldet",
         },
         summaries: {
-            manual: "Ausgelöst: %{time}.",
+            manual: "%{time}.",
             test: "%{time}. Das ist ein Test. Es gibt keinen Notfall.",
             timer: "Geplant: %{time}. Das ist eine automatische Nachricht: Vielleicht ist nur das Handy aus.",
         },
@@ -193,13 +192,24 @@ export const alarm: typeof en.alarm = {
         typeNumber: "Nummer eingeben",
         notifications:
             "Erlaube Mitteilungen, damit du erfährst, wenn ein Alarm nicht gesendet wurde oder sich jemand abmeldet.",
+        notices: {
+            introductionFailed: "SMS an %{name} fehlgeschlagen",
+            optedOut: "%{name} hat sich abgemeldet",
+            connectionPending: "%{name} möchte sich verbinden",
+        },
+        failureWarning:
+            "Die SMS an %{name} ließ sich nicht senden. Auch deine Alarme kommen vielleicht nicht an.",
+        checkNumber: "Nummer prüfen",
         statuses: {
+            introductionFailed: "SMS fehlgeschlagen, Nummer prüfen",
             sms: "Bekommt Alarme per SMS",
             connectionPending: "Per SMS, möchte sich verbinden",
             connected: "Bekommt Alarme in der App",
             optedOut: "Abgemeldet, bekommt keine Alarme",
         },
         explanations: {
+            introductionFailed:
+                "Die SMS an diese Nummer ließ sich nicht senden. Ist sie falsch, entferne %{name} und trag die richtige ein. Stimmt sie, sende den Link noch einmal.",
             sms: "%{name} bekommt deine Alarme per SMS. Mit dem Link aus der ersten SMS kann %{name} 7 Tage lang ein Isara-Konto verbinden.",
             connectionPending:
                 "%{name} bekommt deine Alarme per SMS, bis du das Konto bestätigst.",
@@ -229,7 +239,7 @@ export const alarm: typeof en.alarm = {
         phoneHint:
             "Außerhalb Deutschlands mit Ländervorwahl, zum Beispiel +43.",
         introduction:
-            "Die Person bekommt eine SMS, die erklärt, worum es geht. Dating wird nicht erwähnt, und sie kann jederzeit ablehnen.",
+            "Die Person bekommt eine erklärende SMS und kann sich jederzeit abmelden. Von Dating steht darin nichts.",
         submit: "Eintragen",
         added: "%{name} ist jetzt deine Vertrauensperson.",
     },
@@ -256,11 +266,12 @@ export const alarm: typeof en.alarm = {
         },
     },
     connect: {
-        title: "Alarme hier bekommen",
+        title: "Alarme auch in der App",
         message:
-            "Verbinde dein Konto, um Alarme auch in dieser App zu bekommen. Wer dir den Link geschickt hat, sieht deinen Profilnamen und muss bestätigen.",
+            "Verbinde dein Konto, damit dich Alarme auch hier erreichen. Wer dir den Link geschickt hat, sieht deinen Profilnamen und muss bestätigen.",
         submit: "Mein Konto verbinden",
         signedOut: "Melde dich an, um dein Konto zu verbinden.",
+        expiredTitle: "Du brauchst einen neuen Link",
         requestedTitle: "Fast geschafft",
         requestedMessage:
             "%{name} muss noch bestätigen. Bis dahin bekommst du Alarme per SMS.",

@@ -3,7 +3,7 @@ import type * as en from "../en/safety";
 export const safety: typeof en.safety = {
     helplines: {
         title: "Hilfetelefone",
-        intro: "Dein Anliegen muss nicht „schlimm genug“ sein. Tippe auf eine Nummer, um anzurufen.",
+        intro: "Kein Anliegen ist zu klein. Tippe auf eine Nummer, um anzurufen.",
         call: "%{name} anrufen, %{phone}",
         open: "Jetzt erreichbar",
         closed: "Gerade geschlossen",
@@ -40,7 +40,7 @@ export const safety: typeof en.safety = {
         alarmOpen: "Noch aktiv",
         alarmEnded: "Beendet",
         companion: "Gespräch mit Mona",
-        duration: { one: "1 Minute", other: "%{count} Minuten" },
+        duration: { one: "1\u00a0Minute", other: "%{count}\u00a0Minuten" },
         noTranscript:
             "Isara speichert nur Zeit und Thema eines Gesprächs, nie den Inhalt.",
     },

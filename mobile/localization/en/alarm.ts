@@ -35,8 +35,6 @@ export const alarm = {
         helplines: "%{count} open now",
         taxi: "From where you are",
         timeline: "Meetups, check-ins, alarms",
-        friendOptedOut: "%{name} has opted out",
-        friendPending: "%{name} wants to connect",
     },
     test: {
         title: "Test your alarm",
@@ -51,7 +49,7 @@ export const alarm = {
             "The call is free and works without credit. Once you're signed in, you can also alert your friends from here.",
     },
     countdown: {
-        title: "Sending your alarm in",
+        title: "Sending your alarm\u00a0in",
         announcement: "Your alarm will be sent in 5 seconds unless you cancel.",
         recipients: "To %{names}",
         cancel: "Cancel alarm",
@@ -101,6 +99,7 @@ export const alarm = {
         pending: "Not sent yet, still trying",
         sms: "Text sent, no reply yet",
         push: "Notification sent, no reply yet",
+        unconfirmed: "Sent, not confirmed",
         failed: "Not sent",
         cancelled: "Not sent, the alarm ended first",
         acknowledged: "Confirmed at %{time}",
@@ -108,7 +107,7 @@ export const alarm = {
     location: {
         title: "Last known location",
         measuredAt: "from %{time}",
-        ageMinutes: "%{minutes} min ago",
+        ageMinutes: "%{minutes}\u00a0min ago",
         ageHours: "%{hours} hours ago",
         accuracy: "within %{meters}\u00a0m",
         openMap: "Open map",
@@ -117,7 +116,7 @@ export const alarm = {
     },
     ownText: {
         label: "Text them from my phone",
-        labelWithoutFriends: "Text someone from my phone",
+        labelWithoutFriends: "Text from my phone",
         hint: "Works without mobile data",
         alarm: "ALARM: I need help. If you can't reach me, call 112.",
         test: "TEST, no emergency. I'm trying out my alarm.",
@@ -156,7 +155,7 @@ export const alarm = {
             timer: "%{name} missed a confirmation",
         },
         summaries: {
-            manual: "Raised: %{time}.",
+            manual: "%{time}.",
             test: "%{time}. This is a test. There is no emergency.",
             timer: "Due: %{time}. This is an automatic message: the phone may just be off.",
         },
@@ -172,7 +171,7 @@ export const alarm = {
         safeWord: "Staff at this venue know the safe word “%{safeWord}”.",
         endedTitle: "The alarm from %{name} was ended",
         endedMessage:
-            "Ended: %{time}. The location is no longer shared. We can't tell how %{name} is, so please check yourself.",
+            "Ended: %{time}. The location is no longer shared. We can't tell how %{name} is, so please get in touch.",
         signedOut:
             "Sign in to see this alert, or use the link that you get by text.",
         signedOutTitle: "A friend sent you an alert",
@@ -190,13 +189,24 @@ export const alarm = {
         typeNumber: "Type a number",
         notifications:
             "Allow notifications, so Isara can tell you if an alarm wasn't sent or a friend opts out.",
+        notices: {
+            introductionFailed: "The text to %{name} failed",
+            optedOut: "%{name} has opted out",
+            connectionPending: "%{name} wants to connect",
+        },
+        failureWarning:
+            "The text to %{name} couldn't be sent, so your alarms may not arrive either.",
+        checkNumber: "Check the number",
         statuses: {
+            introductionFailed: "Text failed, check the number",
             sms: "Gets alarms by text",
             connectionPending: "By text, wants to connect",
             connected: "Gets alarms in the app",
             optedOut: "Opted out, gets no alarms",
         },
         explanations: {
+            introductionFailed:
+                "The text to this number couldn't be sent. If it's wrong, remove %{name} and add the right one. If it's right, send the link again.",
             sms: "%{name} gets your alarms by text. With the link in the introduction, %{name} can connect an Isara account for 7 days.",
             connectionPending:
                 "%{name} gets your alarms by text until you confirm the account.",
@@ -256,6 +266,7 @@ export const alarm = {
             "Connect your account to get their alarms in this app too. The person who sent you the link sees the name on your profile, and has to confirm.",
         submit: "Connect my account",
         signedOut: "Sign in to connect your account.",
+        expiredTitle: "You need a new link",
         requestedTitle: "Almost done",
         requestedMessage:
             "%{name} still has to confirm. Until then, you get alarms by text.",

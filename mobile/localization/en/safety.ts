@@ -1,7 +1,7 @@
 export const safety = {
     helplines: {
         title: "Helplines",
-        intro: "You don't need a reason that feels big enough. Tap a number to call.",
+        intro: "No worry is too small. Tap a number to call.",
         call: "Call %{name}, %{phone}",
         open: "Open now",
         closed: "Closed now",
@@ -38,7 +38,7 @@ export const safety = {
         alarmOpen: "Still open",
         alarmEnded: "Ended",
         companion: "Talk with Mona",
-        duration: { one: "1 minute", other: "%{count} minutes" },
+        duration: { one: "1\u00a0minute", other: "%{count}\u00a0minutes" },
         noTranscript:
             "Isara keeps only the time and topic of a talk, never what was said.",
     },

@@ -1,3 +1,4 @@
+import { getErrorCode } from "@/api/errors";
 import { useRequestFriendConnectionMutation } from "@/api/generated";
 import { Button } from "@/components/Button/Button";
 import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
@@ -20,13 +21,22 @@ export function ConnectFriendScreen({ route }: ScreenProps<"ConnectFriend">) {
     const [requestConnection, { data, isLoading, error }] =
         useRequestFriendConnectionMutation();
     const header = <Header hasBackButton />;
+    const doneButton = <Button label={t("common.done")} onPress={goBack} />;
 
+    if (getErrorCode(error) === "friend_link_expired") {
+        return (
+            <Page header={header} footer={doneButton}>
+                <StateView
+                    icon="link-off"
+                    title={t("alarm.connect.expiredTitle")}
+                    message={t("errors.friend_link_expired")}
+                />
+            </Page>
+        );
+    }
     if (data) {
         return (
-            <Page
-                header={header}
-                footer={<Button label={t("common.done")} onPress={goBack} />}
-            >
+            <Page header={header} footer={doneButton}>
                 <StateView
                     icon="how-to-reg"
                     title={t("alarm.connect.requestedTitle")}

@@ -5,7 +5,9 @@ import { ListRow } from "@/components/ListRow/ListRow";
 import { Page } from "@/components/Page/Page";
 import { Skeleton } from "@/components/Skeleton/Skeleton";
 import { StateView } from "@/components/StateView/StateView";
+import { Text } from "@/components/Text/Text";
 import { TextField } from "@/components/TextField/TextField";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import type { ContactNumber } from "@/services/contacts/ContactService";
 import { useServices } from "@/services/ServicesContext";
@@ -57,13 +59,13 @@ export function ContactListScreen() {
 function ContactSearch({ numbers }: { numbers: ContactNumber[] }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const hasLargeText = useHasLargeText();
     const [searchText, setSearchText] = useState("");
     return (
         <>
             <View style={styles.padded}>
                 <TextField
                     label={t("alarm.contacts.search")}
-                    hint={t("alarm.contacts.privacy")}
                     value={searchText}
                     onChangeText={setSearchText}
                     autoCorrect={false}
@@ -80,7 +82,7 @@ function ContactSearch({ numbers }: { numbers: ContactNumber[] }) {
                 maintainVisibleContentPosition={{ disabled: true }}
                 renderItem={({ item: { name, phone } }) => (
                     <ListRow
-                        leading={<Avatar name={name} />}
+                        leading={!hasLargeText && <Avatar name={name} />}
                         title={name || phone}
                         subtitle={name && phone}
                         onPress={() =>
@@ -88,6 +90,11 @@ function ContactSearch({ numbers }: { numbers: ContactNumber[] }) {
                         }
                     />
                 )}
+                ListHeaderComponent={
+                    <Text variant="caption" color="textMuted">
+                        {t("alarm.contacts.privacy")}
+                    </Text>
+                }
                 ListEmptyComponent={
                     <StateView
                         icon="person-search"

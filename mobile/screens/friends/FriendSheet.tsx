@@ -9,16 +9,15 @@ import { Sheet } from "@/components/Sheet/Sheet";
 import { Text } from "@/components/Text/Text";
 import { useToast } from "@/components/Toast/ToastProvider";
 import { useTranslation } from "@/localization/useTranslation";
+import { getDisplayStatus } from "./getDisplayStatus";
 
 interface FriendSheetProps {
     friend: TrustedFriend;
     onClose: () => void;
 }
 
-export function FriendSheet({
-    friend: { id, name, status },
-    onClose,
-}: FriendSheetProps) {
+export function FriendSheet({ friend, onClose }: FriendSheetProps) {
+    const { id, name, phone, status } = friend;
     const { t } = useTranslation();
     const showToast = useToast();
     const [resendIntroduction, resending] =
@@ -37,8 +36,13 @@ export function FriendSheet({
 
     return (
         <Sheet title={name} onClose={onClose}>
+            <Text variant="bodyStrong" selectable>
+                {phone}
+            </Text>
             <Text color="textMuted">
-                {t(`alarm.friends.explanations.${status}`, { name })}
+                {t(`alarm.friends.explanations.${getDisplayStatus(friend)}`, {
+                    name,
+                })}
             </Text>
             <ErrorBanner error={deletion.error ?? resending.error} />
             {status === "sms" && (

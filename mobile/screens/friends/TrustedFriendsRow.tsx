@@ -1,33 +1,35 @@
 import { ListRow } from "@/components/ListRow/ListRow";
 import { useTranslation } from "@/localization/useTranslation";
 import { useNavigation } from "@react-navigation/native";
+import { getDisplayStatus } from "./getDisplayStatus";
 import { maxFriendCount, useTrustedFriends } from "./useTrustedFriends";
+
+/** The statuses that replace the count, most urgent first. */
+const noticeStatuses = [
+    "introductionFailed",
+    "optedOut",
+    "connectionPending",
+] as const;
 
 export function TrustedFriendsRow() {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { friends, isLoaded } = useTrustedFriends();
-    const changedFriend = friends.find(
-        ({ status }) => status === "optedOut" || status === "connectionPending",
+    const [notice] = noticeStatuses.flatMap((status) =>
+        friends
+            .filter((friend) => getDisplayStatus(friend) === status)
+            .map(({ name }) => t(`alarm.friends.notices.${status}`, { name })),
     );
-    const subtitle = changedFriend
-        ? t(
-              changedFriend.status === "optedOut"
-                  ? "alarm.rows.friendOptedOut"
-                  : "alarm.rows.friendPending",
-              {
-                  name: changedFriend.name,
-              },
-          )
-        : t("alarm.friends.count", {
-              friendCount: friends.length,
-              maxFriendCount,
-          });
+    const countLabel = t("alarm.friends.count", {
+        friendCount: friends.length,
+        maxFriendCount,
+    });
     return (
         <ListRow
             icon="people"
             title={t("alarm.friends.title")}
-            subtitle={isLoaded ? subtitle : undefined}
+            subtitle={isLoaded ? (notice ?? countLabel) : undefined}
+            isDanger={friends.some((friend) => friend.hasIntroductionFailed)}
             onPress={() => navigation.navigate("TrustedFriends")}
         />
     );

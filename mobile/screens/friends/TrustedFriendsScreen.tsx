@@ -1,36 +1,26 @@
-import { Avatar } from "@/components/Avatar/Avatar";
 import { Button } from "@/components/Button/Button";
-import { ListCard } from "@/components/Card/Card";
 import { Header } from "@/components/Header/Header";
-import { ListRow } from "@/components/ListRow/ListRow";
 import { NotificationPrompt } from "@/components/NotificationPrompt/NotificationPrompt";
 import { Page } from "@/components/Page/Page";
 import { QueryView } from "@/components/QueryView/QueryView";
-import { Section } from "@/components/Section/Section";
 import { StateView } from "@/components/StateView/StateView";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
-import { ConnectionRequestCard } from "./ConnectionRequestCard";
-import { FriendSheet } from "./FriendSheet";
+import { FriendList } from "./FriendList";
 import { maxFriendCount, useTrustedFriends } from "./useTrustedFriends";
 
 export function TrustedFriendsScreen() {
     const { t } = useTranslation();
     const { friends, isLoaded, query } = useTrustedFriends();
-    const [selectedId, setSelectedId] = useState<string>();
-    const selectedFriend = friends.find(({ id }) => id === selectedId);
+    const hasLargeText = useHasLargeText();
+    const isFull = friends.length >= maxFriendCount;
+    const addButtons = isLoaded && !isFull && <AddFriendButtons />;
     return (
         <Page
             header={<Header title={t("alarm.friends.title")} hasBackButton />}
-            footer={
-                isLoaded && (
-                    <AddFriendActions
-                        isFull={friends.length >= maxFriendCount}
-                    />
-                )
-            }
+            footer={!hasLargeText && addButtons}
             onRefresh={query.refetch}
         >
             <QueryView query={query} skeletonHeights={[56, 200]}>
@@ -43,41 +33,7 @@ export function TrustedFriendsScreen() {
                         />
                     ) : (
                         <>
-                            {friends
-                                .filter(
-                                    ({ status }) =>
-                                        status === "connectionPending",
-                                )
-                                .map((friend) => (
-                                    <ConnectionRequestCard
-                                        key={friend.id}
-                                        friend={friend}
-                                    />
-                                ))}
-                            <Section
-                                title={t("alarm.friends.count", {
-                                    friendCount: friends.length,
-                                    maxFriendCount,
-                                })}
-                                description={t("alarm.friends.description")}
-                            >
-                                <ListCard>
-                                    {friends.map(
-                                        ({ id, name, phone, status }) => (
-                                            <ListRow
-                                                key={id}
-                                                leading={<Avatar name={name} />}
-                                                title={name}
-                                                subtitle={`${phone}\n${t(`alarm.friends.statuses.${status}`)}`}
-                                                isDanger={status === "optedOut"}
-                                                onPress={() =>
-                                                    setSelectedId(id)
-                                                }
-                                            />
-                                        ),
-                                    )}
-                                </ListCard>
-                            </Section>
+                            <FriendList friends={friends} />
                             <NotificationPrompt
                                 message={t("alarm.friends.notifications")}
                             />
@@ -85,26 +41,19 @@ export function TrustedFriendsScreen() {
                     )
                 }
             </QueryView>
-            {selectedFriend && (
-                <FriendSheet
-                    friend={selectedFriend}
-                    onClose={() => setSelectedId(undefined)}
-                />
+            {hasLargeText && addButtons}
+            {isFull && (
+                <Text variant="caption" color="textMuted" isCentered>
+                    {t("errors.friend_limit")}
+                </Text>
             )}
         </Page>
     );
 }
 
-function AddFriendActions({ isFull }: { isFull: boolean }) {
+function AddFriendButtons() {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    if (isFull) {
-        return (
-            <Text variant="caption" color="textMuted" isCentered>
-                {t("errors.friend_limit")}
-            </Text>
-        );
-    }
     return (
         <>
             <Button

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import {
     annaPhone,
@@ -9,8 +10,10 @@ import {
     openTab,
     pressControl,
     server,
+    storeSession,
     typeText,
 } from "../support/app";
+import { network } from "../support/network";
 
 async function openFriends(user, prepareServices?) {
     const app = await launchApp({ user, prepareServices });
@@ -85,6 +88,52 @@ test("a removed friend leaves the list", async () => {
     expect(await screen.findByText("1 of 5")).toBeOnTheScreen();
 });
 
+async function createUserWithFailedIntroduction() {
+    await server.post("/dev/gateways", { refusedRecipients: [annaPhone] });
+    return createUserWithFriends(server);
+}
+
+test("the Safety tab names the friend whose introduction failed", async () => {
+    await launchApp({ user: await createUserWithFailedIntroduction() });
+
+    await openTab("Safety");
+
+    expect(
+        await screen.findByText("The text to Anna failed"),
+    ).toBeOnTheScreen();
+});
+
+test("a successful resend clears the failure of an introduction", async () => {
+    await openFriends(await createUserWithFailedIntroduction());
+    await pressControl("Check the number");
+    await server.post("/dev/gateways", { refusedRecipients: [] });
+
+    await pressControl("Send the link again");
+
+    expect(
+        await screen.findByRole("button", {
+            name: /^Anna,.*Gets alarms by text/s,
+        }),
+    ).toBeOnTheScreen();
+});
+
+test("friends stored without hasIntroductionFailed are loaded", async () => {
+    const anna = { id: "1", name: "Anna", phone: annaPhone, status: "sms" };
+    await AsyncStorage.setItem(
+        "persist:trustedFriends",
+        JSON.stringify({
+            items: JSON.stringify([anna]),
+            _persist: JSON.stringify({ version: 1, rehydrated: true }),
+        }),
+    );
+    await storeSession(await server.createUser());
+    network.isOnline = false;
+
+    await openFriends(undefined);
+
+    expect(await screen.findByText(/Gets alarms by text/)).toBeOnTheScreen();
+});
+
 test("the deep link that launches the app requests a connection", async () => {
     await createUserWithFriends(server);
     const token = await waitForIntroductionToken(server, annaPhone);
@@ -99,6 +148,18 @@ test("the deep link that launches the app requests a connection", async () => {
     expect(
         await screen.findByText(/^Lena still has to confirm/),
     ).toBeOnTheScreen();
+});
+
+test("an expired link asks for a new one", async () => {
+    await launchApp({
+        user: await server.createUser(),
+        prepareServices: ({ links }) =>
+            (links.initialUrl = "isara://connect/EXPIRED"),
+    });
+
+    await pressControl("Connect my account");
+
+    expect(await screen.findByText("You need a new link")).toBeOnTheScreen();
 });
 
 test("the owner confirms the account that used the link", async () => {

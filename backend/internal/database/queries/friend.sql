@@ -19,8 +19,21 @@ INSERT INTO trusted_friends (id, owner_id, name, phone, created_at) VALUES ($1, 
 -- name: DeleteTrustedFriend :exec
 DELETE FROM trusted_friends WHERE id = $1 AND owner_id = $2;
 
--- name: SetFriendToken :exec
-UPDATE trusted_friends SET token_hash = $2, connect_expires_at = @connect_expires_at::timestamptz WHERE id = $1;
+-- name: SetFriendIntroduction :exec
+UPDATE trusted_friends
+SET token_hash = $2, connect_expires_at = @connect_expires_at::timestamptz, introduction_sms_id = @sms_id::uuid
+WHERE id = $1;
+
+-- name: RecordIntroductionResults :many
+UPDATE trusted_friends SET introduction_sms_id = NULL, has_introduction_failed = results.status = 'failed'
+FROM (
+    SELECT friends.id AS friend_id, sms.status
+    FROM trusted_friends AS friends JOIN notifications AS sms ON sms.id = friends.introduction_sms_id
+    WHERE friends.introduction_sms_id IS NOT NULL AND sms.status <> 'pending'
+    FOR NO KEY UPDATE OF friends SKIP LOCKED
+) AS results
+WHERE trusted_friends.id = results.friend_id
+RETURNING trusted_friends.*;
 
 -- name: SetFriendPendingMember :exec
 UPDATE trusted_friends SET pending_member_id = @member_id::uuid, connect_expires_at = NULL WHERE id = $1;

@@ -1,0 +1,7 @@
+import type { TrustedFriend, TrustedFriendStatus } from "@/api/generated";
+
+export type DisplayStatus = TrustedFriendStatus | "introductionFailed";
+
+export function getDisplayStatus(friend: TrustedFriend): DisplayStatus {
+    return friend.hasIntroductionFailed ? "introductionFailed" : friend.status;
+}
