@@ -1,3 +1,4 @@
+import { Toast } from "@/components/Toast/Toast";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import {
     brandGradient,
@@ -61,6 +62,7 @@ function PageLayout({
     const bottomInset = isAboveTabBar ? 0 : insets.bottom;
     const refreshControlProps = useRefreshControl(onRefresh);
     const [footerHeight, setFooterHeight] = useState(0);
+    const footerClearance = footer ? footerHeight : 0;
     return (
         <View
             style={[
@@ -93,9 +95,7 @@ function PageLayout({
             >
                 {isScrollable ? (
                     <KeyboardAwareScrollView
-                        bottomOffset={
-                            (footer ? footerHeight : 0) + fieldNoteClearance
-                        }
+                        bottomOffset={footerClearance + fieldNoteClearance}
                         style={styles.fill}
                         contentContainerStyle={styles.content}
                         keyboardShouldPersistTaps="handled"
@@ -109,6 +109,21 @@ function PageLayout({
                     </KeyboardAwareScrollView>
                 ) : (
                     <View style={styles.fill}>{children}</View>
+                )}
+                {/* The toast floats above scrolling content. A fixed page makes room, since its controls cannot scroll clear. */}
+                {isFocused && (
+                    <KeyboardStickyView
+                        enabled={isScrollable}
+                        offset={{ opened: bottomInset }}
+                        style={
+                            isScrollable && [
+                                styles.floatingToast,
+                                { bottom: footerClearance },
+                            ]
+                        }
+                    >
+                        <Toast />
+                    </KeyboardStickyView>
                 )}
                 {footer && (
                     <KeyboardStickyView
@@ -131,6 +146,7 @@ function PageLayout({
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    floatingToast: { position: "absolute", left: 0, right: 0, zIndex: 1 },
     content: {
         flexGrow: 1,
         gap: spacing.lg,

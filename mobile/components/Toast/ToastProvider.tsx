@@ -1,5 +1,3 @@
-import { Text } from "@/components/Text/Text";
-import { createThemedStyles, radii, spacing } from "@/theme";
 import {
     createContext,
     type ReactNode,
@@ -9,30 +7,34 @@ import {
     useState,
 } from "react";
 import { AccessibilityInfo } from "react-native";
-import Animated, { FadeInUp, FadeOut } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const minDurationMs = 4000;
 const readingMsPerCharacter = 100;
-/** Below the header, a toast covers neither Emergency nor a footer, and no keyboard covers it. */
-const headerClearance = 72;
 
-const ToastContext = createContext<(message: string) => void>(() => {
+interface CurrentToast {
+    message: string;
+    dismiss: () => void;
+}
+
+export const CurrentToastContext = createContext<CurrentToast | undefined>(
+    undefined,
+);
+
+const ShowToastContext = createContext<(message: string) => void>(() => {
     throw new Error("useToast requires a ToastProvider ancestor");
 });
 
 /** Returns `showToast`, for the brief confirmation of an action whose screen has moved on. */
 export function useToast(): (message: string) => void {
-    return useContext(ToastContext);
+    return useContext(ShowToastContext);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-    const styles = useStyles();
-    const insets = useSafeAreaInsets();
-    // An object, so that repeating a message restarts the timer and announces it again.
-    const [toast, setToast] = useState<{ message: string }>();
+    // A new object for each call, so that repeating a message restarts the timer and announces it again.
+    const [toast, setToast] = useState<CurrentToast>();
     const showToast = useCallback(
-        (message: string) => setToast({ message }),
+        (message: string) =>
+            setToast({ message, dismiss: () => setToast(undefined) }),
         [],
     );
 
@@ -42,7 +44,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
         }
         AccessibilityInfo.announceForAccessibility(toast.message);
         const timer = setTimeout(
-            () => setToast(undefined),
+            toast.dismiss,
             Math.max(
                 minDurationMs,
                 toast.message.length * readingMsPerCharacter,
@@ -52,34 +54,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     }, [toast]);
 
     return (
-        <ToastContext value={showToast}>
-            {children}
-            {toast && (
-                <Animated.View
-                    entering={FadeInUp.duration(180)}
-                    exiting={FadeOut}
-                    style={[
-                        styles.toast,
-                        { top: insets.top + headerClearance },
-                    ]}
-                >
-                    <Text variant="label" color="background">
-                        {toast.message}
-                    </Text>
-                </Animated.View>
-            )}
-        </ToastContext>
+        <ShowToastContext value={showToast}>
+            <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+        </ShowToastContext>
     );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-    toast: {
-        position: "absolute",
-        left: spacing.page,
-        right: spacing.page,
-        padding: spacing.lg,
-        borderRadius: radii.input,
-        backgroundColor: colors.text,
-        pointerEvents: "none",
-    },
-}));

@@ -1,0 +1,34 @@
+import { screen } from "@testing-library/react-native";
+import { createUserWithFriends } from "../support/alarm";
+import { launchApp, openTab, pressControl, server } from "../support/app";
+
+const message = "Anna no longer gets your alarms.";
+
+async function showRemovalToast() {
+    await launchApp({ user: await createUserWithFriends(server) });
+    await openTab("Safety");
+    await pressControl(/^Trusted friends/);
+    await pressControl(/^Anna/);
+    await pressControl("Remove from my list");
+    await screen.findByText(message);
+}
+
+test("a tap dismisses a toast", async () => {
+    await showRemovalToast();
+
+    await pressControl(message);
+
+    expect(screen.queryByText(message)).toBeNull();
+});
+
+test("a toast moves to the next focused screen", async () => {
+    await showRemovalToast();
+
+    await pressControl("Type a number");
+
+    await screen.findByText("Add a trusted friend");
+    expect(
+        screen.getAllByText(message, { includeHiddenElements: true }),
+    ).toHaveLength(1);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+});
