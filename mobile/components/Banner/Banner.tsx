@@ -77,7 +77,10 @@ export function Banner({
                     <Touchable
                         label={action.label}
                         onPress={action.onPress}
-                        style={styles.action}
+                        style={[
+                            styles.action,
+                            !hasLargeText && styles.overlappingAction,
+                        ]}
                     >
                         <Text
                             variant="labelStrong"
@@ -111,11 +114,8 @@ const styles = StyleSheet.create({
     },
     title: { width: "100%" },
     message: { flexGrow: 1, flexShrink: 1 },
-    // The touch target extends into the body's padding.
-    action: {
-        maxWidth: "100%",
-        justifyContent: "center",
-        marginVertical: -spacing.md,
-    },
+    action: { maxWidth: "100%", justifyContent: "center" },
+    // The touch target extends into the body's padding, unless large text fills it.
+    overlappingAction: { marginVertical: -spacing.md },
     actionLabel: { textDecorationLine: "underline" },
 });

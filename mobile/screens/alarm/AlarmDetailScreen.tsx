@@ -58,7 +58,10 @@ export function AlarmDetailScreen({ route }: ScreenProps<"AlarmDetail">) {
                                     : undefined
                             }
                         >
-                            <RecipientList recipients={recipients} />
+                            <RecipientList
+                                recipients={recipients}
+                                isEnded={resolvedAt !== undefined}
+                            />
                         </Section>
                         <LocationCard
                             location={location}

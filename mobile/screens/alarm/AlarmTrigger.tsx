@@ -8,10 +8,9 @@ import { selectLocationPermission } from "@/store/alarmSlice";
 import { useAppSelector } from "@/store/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { HoldButton } from "./HoldButton";
-import { LocationPermissionBanner } from "./LocationPermissionBanner";
 import { useTriggerAlarm } from "./useTriggerAlarm";
 
-/** The hold button, with whom it reaches and what it would lack. */
+/** The hold button, with whom it reaches. */
 export function AlarmTrigger() {
     const { t, locale } = useTranslation();
     const navigation = useNavigation();
@@ -48,7 +47,6 @@ export function AlarmTrigger() {
                         : t("alarm.hold.unknownRecipients")}
                 </Text>
             )}
-            <LocationPermissionBanner />
         </>
     );
 }

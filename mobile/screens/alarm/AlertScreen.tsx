@@ -3,18 +3,16 @@ import { useGetAlertQuery } from "@/api/generated";
 import { Badge } from "@/components/Badge/Badge";
 import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
-import { Call112Button } from "@/components/Call112Button/Call112Button";
 import { Header } from "@/components/Header/Header";
-import { Page } from "@/components/Page/Page";
 import { QueryView } from "@/components/QueryView/QueryView";
 import { StateView } from "@/components/StateView/StateView";
-import { Text } from "@/components/Text/Text";
 import { formatDayAndTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import { selectIsSignedIn } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
 import { useIsFocused } from "@react-navigation/native";
+import { AlarmPage } from "./AlarmPage";
 import { OpenAlertView } from "./OpenAlertView";
 import { SignInBanner } from "./SignInBanner";
 
@@ -36,8 +34,7 @@ export function AlertScreen({ route, navigation }: ScreenProps<"Alert">) {
         getErrorCode(query.error),
     );
     return (
-        <Page
-            palette="dark"
+        <AlarmPage
             header={
                 <Header
                     hasBackButton
@@ -51,14 +48,7 @@ export function AlertScreen({ route, navigation }: ScreenProps<"Alert">) {
                     }
                 />
             }
-            footer={
-                <>
-                    <Text variant="caption" color="textMuted" isCentered>
-                        {t("alarm.notContacted")}
-                    </Text>
-                    <Call112Button />
-                </>
-            }
+            disclaimer={t("alarm.notContacted")}
         >
             {!isSignedIn && query.data && (
                 <SignInBanner message={t("alarm.alert.signedOut")} />
@@ -105,7 +95,7 @@ export function AlertScreen({ route, navigation }: ScreenProps<"Alert">) {
                     }
                 </QueryView>
             )}
-        </Page>
+        </AlarmPage>
     );
 }
 

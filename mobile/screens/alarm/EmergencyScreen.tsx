@@ -1,9 +1,7 @@
-import { Call112Button } from "@/components/Call112Button/Call112Button";
 import { ListCard } from "@/components/Card/Card";
 import { Header } from "@/components/Header/Header";
-import { Page } from "@/components/Page/Page";
 import { StateView } from "@/components/StateView/StateView";
-import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { TrustedFriendsRow } from "@/screens/friends/TrustedFriendsRow";
 import { AlarmMeetupRow } from "@/screens/meetups/AlarmMeetupRow";
@@ -11,8 +9,10 @@ import { selectAccountStage, selectMe } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
 import { spacing } from "@/theme";
 import { StyleSheet, View } from "react-native";
+import { AlarmPage } from "./AlarmPage";
 import { AlarmTrigger } from "./AlarmTrigger";
 import { HelplinesRow, TaxiRow } from "./HelpRows";
+import { LocationPermissionBanner } from "./LocationPermissionBanner";
 import { OpenAlarmBanners } from "./OpenAlarmBanners";
 
 export function EmergencyScreen() {
@@ -21,23 +21,18 @@ export function EmergencyScreen() {
     const hasAccount = useAppSelector(selectMe) !== null;
     const stage = useAppSelector(selectAccountStage);
     const lacksSafetyTab = stage !== "active" && stage !== "signedOut";
+    // At large text sizes, a banner above the hold button would push it out of view.
+    const hasLargeText = useHasLargeText();
     return (
-        <Page
-            palette="dark"
+        <AlarmPage
             header={<Header title={t("common.emergency")} hasBackButton />}
-            footer={
-                <>
-                    <Text variant="caption" color="textMuted" isCentered>
-                        {t("alarm.disclaimer")}
-                    </Text>
-                    <Call112Button />
-                </>
-            }
+            disclaimer={t("alarm.disclaimer")}
         >
-            <OpenAlarmBanners />
+            {!hasLargeText && <OpenAlarmBanners />}
             {hasAccount ? (
                 <View style={styles.trigger}>
                     <AlarmTrigger />
+                    <LocationPermissionBanner />
                 </View>
             ) : (
                 <StateView
@@ -46,13 +41,14 @@ export function EmergencyScreen() {
                     message={t("alarm.signedOut.message")}
                 />
             )}
+            {hasLargeText && <OpenAlarmBanners />}
             <AlarmMeetupRow />
             <ListCard>
                 <HelplinesRow />
                 <TaxiRow />
                 {lacksSafetyTab && <TrustedFriendsRow />}
             </ListCard>
-        </Page>
+        </AlarmPage>
     );
 }
 

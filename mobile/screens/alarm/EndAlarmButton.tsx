@@ -3,38 +3,25 @@ import { Button } from "@/components/Button/Button";
 import { ConfirmSheet } from "@/components/ConfirmSheet/ConfirmSheet";
 import { useToast } from "@/components/Toast/ToastProvider";
 import { useTranslation } from "@/localization/useTranslation";
-import { alarmClosed } from "@/store/alarmSlice";
+import { alarmClosed, alarmWithdrawn } from "@/store/alarmSlice";
 import { useAppDispatch } from "@/store/hooks";
 import { useState } from "react";
 
 interface EndAlarmButtonProps {
     alarmId: string;
+    /** Withdraws the alarm on the device, without waiting for the server. */
+    isUnsent?: boolean;
     onEnded?: () => void;
 }
 
-/** The alarm counts as ended only once the server has answered. */
-export function EndAlarmButton({ alarmId, onEnded }: EndAlarmButtonProps) {
+interface EndSheetProps extends Omit<EndAlarmButtonProps, "isUnsent"> {
+    onClose: () => void;
+}
+
+export function EndAlarmButton({ isUnsent, ...props }: EndAlarmButtonProps) {
     const { t } = useTranslation();
-    const dispatch = useAppDispatch();
-    const showToast = useToast();
-    const [endAlarm, { isLoading, error, reset }] = useEndAlarmMutation();
     const [isConfirming, setIsConfirming] = useState(false);
-
-    function closeSheet() {
-        setIsConfirming(false);
-        reset();
-    }
-
-    async function handleConfirm() {
-        const result = await endAlarm({ id: alarmId });
-        if (!result.error) {
-            closeSheet();
-            onEnded?.();
-            dispatch(alarmClosed(alarmId));
-            showToast(t("alarm.end.done"));
-        }
-    }
-
+    const EndSheet = isUnsent ? UnsentAlarmSheet : SentAlarmSheet;
     return (
         <>
             <Button
@@ -43,17 +30,61 @@ export function EndAlarmButton({ alarmId, onEnded }: EndAlarmButtonProps) {
                 onPress={() => setIsConfirming(true)}
             />
             {isConfirming && (
-                <ConfirmSheet
-                    title={t("alarm.end.title")}
-                    message={t("alarm.end.message")}
-                    confirmLabel={t("alarm.end.confirm")}
-                    cancelLabel={t("alarm.end.keep")}
-                    isLoading={isLoading}
-                    error={error}
-                    onConfirm={handleConfirm}
-                    onClose={closeSheet}
-                />
+                <EndSheet {...props} onClose={() => setIsConfirming(false)} />
             )}
         </>
+    );
+}
+
+/** The alarm counts as ended only once the server has answered. */
+function SentAlarmSheet({ alarmId, onEnded, onClose }: EndSheetProps) {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const showToast = useToast();
+    const [endAlarm, { isLoading, error }] = useEndAlarmMutation();
+
+    async function handleConfirm() {
+        const result = await endAlarm({ id: alarmId });
+        if (!result.error) {
+            onClose();
+            onEnded?.();
+            dispatch(alarmClosed(alarmId));
+            showToast(t("alarm.end.done"));
+        }
+    }
+
+    return (
+        <ConfirmSheet
+            title={t("alarm.end.title")}
+            message={t("alarm.end.message")}
+            confirmLabel={t("alarm.end.confirm")}
+            cancelLabel={t("alarm.end.keep")}
+            isLoading={isLoading}
+            error={error}
+            onConfirm={handleConfirm}
+            onClose={onClose}
+        />
+    );
+}
+
+function UnsentAlarmSheet({ alarmId, onEnded, onClose }: EndSheetProps) {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+
+    function handleConfirm() {
+        dispatch(alarmWithdrawn(alarmId));
+        onEnded?.();
+    }
+
+    return (
+        <ConfirmSheet
+            title={t("alarm.end.title")}
+            message={t("alarm.end.unsentMessage")}
+            confirmLabel={t("alarm.end.unsentConfirm")}
+            cancelLabel={t("alarm.end.unsentKeep")}
+            isDestructive
+            onConfirm={handleConfirm}
+            onClose={onClose}
+        />
     );
 }

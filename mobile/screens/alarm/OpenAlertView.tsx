@@ -7,11 +7,14 @@ import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
 import { Card } from "@/components/Card/Card";
 import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
+import { IconTile } from "@/components/IconTile/IconTile";
 import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { formatDayAndTime, formatTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
-import { View } from "react-native";
+import { spacing } from "@/theme";
+import { StyleSheet, View } from "react-native";
 import { describeLocation } from "./describeAlarm";
 import { LocationCard } from "./LocationCard";
 
@@ -22,10 +25,24 @@ export function OpenAlertView({ alert }: { alert: Alert }) {
         useAcknowledgeAlertMutation();
     const { kind, location, senderName: name } = alert;
     const title = t(`alarm.alert.titles.${kind}`, { name });
+    const hasLargeText = useHasLargeText();
     useAnnouncement(title);
     return (
         <>
-            <Text variant="title">{title}</Text>
+            <View style={styles.titleRow}>
+                {!hasLargeText && (
+                    <IconTile
+                        icon={
+                            kind === "timer" ? "timer" : "notifications-active"
+                        }
+                        size={56}
+                        isDanger={kind !== "test"}
+                    />
+                )}
+                <Text variant="heading" style={styles.title}>
+                    {title}
+                </Text>
+            </View>
             <Text color="textMuted">
                 {t(`alarm.alert.summaries.${kind}`, {
                     time: formatDayAndTime(alert.triggeredAt, locale),
@@ -100,3 +117,8 @@ function MeetupCard({
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+    title: { flex: 1 },
+});

@@ -3,6 +3,7 @@ import { Avatar } from "@/components/Avatar/Avatar";
 import { ListCard } from "@/components/Card/Card";
 import { Icon } from "@/components/Icon/Icon";
 import { ListRow } from "@/components/ListRow/ListRow";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { formatTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 
@@ -14,12 +15,18 @@ const statusIcons = {
     acknowledged: { name: "done-all", color: "primary" },
 } as const;
 
+interface RecipientListProps {
+    recipients: AlarmRecipient[];
+    /** No reply can arrive any more. */
+    isEnded?: boolean;
+}
+
 export function RecipientList({
     recipients,
-}: {
-    recipients: AlarmRecipient[];
-}) {
+    isEnded = false,
+}: RecipientListProps) {
     const { t } = useTranslation();
+    const hasLargeText = useHasLargeText();
 
     function describeDelivery({
         status,
@@ -35,6 +42,9 @@ export function RecipientList({
         if (isCancelled) {
             return t("alarm.delivery.cancelled");
         }
+        if (isEnded && acceptedChannel) {
+            return t("alarm.delivery.unconfirmed");
+        }
         return t(
             `alarm.delivery.${acceptedChannel ?? (status === "failed" ? "failed" : "pending")}`,
         );
@@ -46,7 +56,9 @@ export function RecipientList({
                 {recipients.map((recipient) => (
                     <ListRow
                         key={recipient.id}
-                        leading={<Avatar name={recipient.name} />}
+                        leading={
+                            !hasLargeText && <Avatar name={recipient.name} />
+                        }
                         title={recipient.name}
                         subtitle={describeDelivery(recipient)}
                         trailing={

@@ -5,15 +5,16 @@ import { Call112Button } from "@/components/Call112Button/Call112Button";
 import { ListCard } from "@/components/Card/Card";
 import { Header } from "@/components/Header/Header";
 import { ListRow } from "@/components/ListRow/ListRow";
-import { Page } from "@/components/Page/Page";
 import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { AlarmMeetupRow } from "@/screens/meetups/AlarmMeetupRow";
 import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AlarmPage } from "./AlarmPage";
 import type { AlarmSummary } from "./describeAlarm";
 import { HelplinesRow, TaxiRow } from "./HelpRows";
 import { LocationPermissionBanner } from "./LocationPermissionBanner";
@@ -42,10 +43,13 @@ export function StatusLayout({
     const { t } = useTranslation();
     const navigation = useNavigation();
     const ownText = useOwnPhoneText(kind === "test");
+    // Large text would push the urgent buttons out of view, so 112 stays in the footer and the message follows them.
+    const hasLargeText = useHasLargeText();
+    const is112InContent = isUrgent && !hasLargeText;
+    const messageText = <Text color="textMuted">{message}</Text>;
     useAnnouncement(title);
     return (
-        <Page
-            palette="dark"
+        <AlarmPage
             header={
                 <Header
                     hasBackButton
@@ -59,23 +63,23 @@ export function StatusLayout({
                     }
                 />
             }
-            footer={
+            disclaimer={t("alarm.notContacted")}
+            actions={
                 <>
-                    <Text variant="caption" color="textMuted" isCentered>
-                        {t("alarm.notContacted")}
-                    </Text>
-                    {!isUrgent && <Call112Button />}
-                    {endButton}
+                    {!is112InContent && <Call112Button />}
+                    {!hasLargeText && endButton}
                 </>
             }
         >
             <View style={styles.group}>
-                <Text variant="title">{title}</Text>
-                <Text color="textMuted">{message}</Text>
+                <Text variant={hasLargeText ? "heading" : "title"}>
+                    {title}
+                </Text>
+                {!hasLargeText && messageText}
             </View>
             {isUrgent && (
                 <View style={styles.group}>
-                    <Call112Button />
+                    {is112InContent && <Call112Button />}
                     <Button
                         icon="sms"
                         label={ownText.label}
@@ -83,7 +87,9 @@ export function StatusLayout({
                     />
                 </View>
             )}
+            {hasLargeText && messageText}
             {children}
+            {hasLargeText && endButton}
             {kind !== "timer" && <LocationPermissionBanner />}
             <AlarmMeetupRow />
             <ListCard>
@@ -109,7 +115,7 @@ export function StatusLayout({
                     />
                 )}
             </ListCard>
-        </Page>
+        </AlarmPage>
     );
 }
 

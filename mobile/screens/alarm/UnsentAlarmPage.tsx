@@ -1,17 +1,16 @@
 import { Banner } from "@/components/Banner/Banner";
-import { Button } from "@/components/Button/Button";
-import { ConfirmSheet } from "@/components/ConfirmSheet/ConfirmSheet";
 import { useTranslation } from "@/localization/useTranslation";
 import { useGoBack } from "@/navigation/useGoBack";
 import { selectIsSignedIn } from "@/store/accountSlice";
-import { alarmWithdrawn, type DeviceAlarm } from "@/store/alarmSlice";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { useState } from "react";
+import { type DeviceAlarm } from "@/store/alarmSlice";
+import { useAppSelector } from "@/store/hooks";
+import { EndAlarmButton } from "./EndAlarmButton";
 import { SignInBanner } from "./SignInBanner";
 import { StatusLayout } from "./StatusLayout";
 
 export function UnsentAlarmPage({ alarm }: { alarm: DeviceAlarm }) {
     const { t } = useTranslation();
+    const goBack = useGoBack();
     const isSignedIn = useAppSelector(selectIsSignedIn);
     const isQueued = alarm.phase === "queued";
     return (
@@ -23,7 +22,9 @@ export function UnsentAlarmPage({ alarm }: { alarm: DeviceAlarm }) {
             )}
             isUrgent={isQueued}
             canRepeat={alarm.isTest}
-            endButton={<WithdrawButton alarmId={alarm.id} />}
+            endButton={
+                <EndAlarmButton alarmId={alarm.id} isUnsent onEnded={goBack} />
+            }
         >
             {!isSignedIn && (
                 <SignInBanner message={t("alarm.queued.signedOut")} />
@@ -36,38 +37,5 @@ export function UnsentAlarmPage({ alarm }: { alarm: DeviceAlarm }) {
                 />
             )}
         </StatusLayout>
-    );
-}
-
-function WithdrawButton({ alarmId }: { alarmId: string }) {
-    const { t } = useTranslation();
-    const dispatch = useAppDispatch();
-    const goBack = useGoBack();
-    const [isConfirming, setIsConfirming] = useState(false);
-
-    function handleConfirm() {
-        dispatch(alarmWithdrawn(alarmId));
-        goBack();
-    }
-
-    return (
-        <>
-            <Button
-                variant="secondary"
-                label={t("alarm.end.label")}
-                onPress={() => setIsConfirming(true)}
-            />
-            {isConfirming && (
-                <ConfirmSheet
-                    title={t("alarm.end.title")}
-                    message={t("alarm.end.unsentMessage")}
-                    confirmLabel={t("alarm.end.unsentConfirm")}
-                    cancelLabel={t("alarm.end.unsentKeep")}
-                    isDestructive
-                    onConfirm={handleConfirm}
-                    onClose={() => setIsConfirming(false)}
-                />
-            )}
-        </>
     );
 }

@@ -5,6 +5,7 @@ import { IconTile } from "@/components/IconTile/IconTile";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
 import { emergencyNumber, useCallNumber } from "@/hooks/useCallNumber";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { useTranslation } from "@/localization/useTranslation";
 import { spacing } from "@/theme";
@@ -30,6 +31,7 @@ export function HelplineList({ ids }: { ids?: readonly string[] }) {
 function HelplineRow({ helpline }: { helpline: CurrentHelpline }) {
     const { t, locale } = useTranslation();
     const callNumber = useCallNumber();
+    const hasLargeText = useHasLargeText();
     const openUrl = useOpenUrl();
     const { name, phone, url, isOpen } = helpline;
     const details = `${helpline.description[locale]} · ${helpline.hours[locale]}`;
@@ -71,7 +73,9 @@ function HelplineRow({ helpline }: { helpline: CurrentHelpline }) {
                         )}
                     </View>
                 </View>
-                <IconTile icon="call" size={44} isDanger={isEmergency} />
+                {!hasLargeText && (
+                    <IconTile icon="call" size={44} isDanger={isEmergency} />
+                )}
             </Touchable>
             {url !== undefined && (
                 <Button

@@ -4,9 +4,11 @@ import { Header } from "@/components/Header/Header";
 import { ListRow } from "@/components/ListRow/ListRow";
 import { Page } from "@/components/Page/Page";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { AlarmTrigger } from "@/screens/alarm/AlarmTrigger";
 import { HelplinesRow, TaxiRow } from "@/screens/alarm/HelpRows";
+import { LocationPermissionBanner } from "@/screens/alarm/LocationPermissionBanner";
 import { OpenAlarmBanners } from "@/screens/alarm/OpenAlarmBanners";
 import { TestAlarmRow } from "@/screens/alarm/TestAlarmRow";
 import { useOpenAlarms } from "@/screens/alarm/useOpenAlarms";
@@ -20,20 +22,26 @@ export function SafetyScreen() {
     const navigation = useNavigation();
     const { reachableFriends } = useTrustedFriends();
     const { ownAlarm } = useOpenAlarms();
+    // At large text sizes, nothing precedes the hold button and 112 is in the footer, so neither needs a scroll.
+    const hasLargeText = useHasLargeText();
+    const callButton = <Call112Button variant="dangerOutline" />;
     return (
         <Page
             header={
                 <Header title={t("common.tabs.safety")} hasEmergencyButton />
             }
+            footer={hasLargeText && callButton}
         >
-            <OpenAlarmBanners />
+            {!hasLargeText && <OpenAlarmBanners />}
             <Card>
                 <AlarmTrigger />
-                <Call112Button variant="dangerOutline" />
+                {!hasLargeText && callButton}
                 <Text variant="caption" color="textMuted" isCentered>
                     {t("alarm.disclaimer")}
                 </Text>
             </Card>
+            {hasLargeText && <OpenAlarmBanners />}
+            <LocationPermissionBanner />
             <SafetyTimerCard />
             <ListCard>
                 <TrustedFriendsRow />

@@ -9,6 +9,7 @@ import { Section } from "@/components/Section/Section";
 import { Skeleton } from "@/components/Skeleton/Skeleton";
 import { Text } from "@/components/Text/Text";
 import { useCallNumber } from "@/hooks/useCallNumber";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
 import { HelplineList } from "./HelplineList";
@@ -58,6 +59,7 @@ export function TaxiScreen() {
 
 function BookingCard() {
     const { t } = useTranslation();
+    const hasLargeText = useHasLargeText();
     const { links } = useServices();
     const { linkQuery, status, openBooking } = useTaxiBooking();
     const urlTemplate = linkQuery.data?.urlTemplate;
@@ -81,7 +83,7 @@ function BookingCard() {
     }
     return (
         <Card>
-            <IconTile icon="local-taxi" size={56} />
+            {!hasLargeText && <IconTile icon="local-taxi" size={56} />}
             <Text variant="section">{t("safety.taxi.bookTitle")}</Text>
             <Text color="textMuted">{t("safety.taxi.bookHint")}</Text>
             {status === "permissionDenied" && (

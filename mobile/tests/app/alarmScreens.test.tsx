@@ -56,6 +56,20 @@ test("the header leads back to an open alarm, where it can be ended", async () =
     expect((await user.get("/alarms")).sent).toEqual([]);
 });
 
+test("an ended alarm no longer waits for a reply", async () => {
+    const user = await createUserWithFriends(server);
+    const { id } = await postAlarm(user);
+    await expectOneAlertPerFriend();
+    await user.post(`/alarms/${id}/end`);
+    await launchApp({ user });
+    await openTab("Safety");
+
+    await pressControl(/^Timeline/);
+    await pressControl(/^Alarm,/);
+
+    expect(await screen.findAllByText("Sent, not confirmed")).toHaveLength(2);
+});
+
 test("the header offers a new alarm while an earlier one is still open", async () => {
     const user = await createUserWithFriends(server);
     await postAlarm(user);
