@@ -32,6 +32,16 @@ func TestPageShowsPositionWithItsAgeAndWhatToDo(t *testing.T) {
 	}
 }
 
+func TestPageGivesTheAgeOfAnOldPositionInHours(t *testing.T) {
+	t.Parallel()
+	f := startWithFriends(t)
+	f.sendAlarm(nil)
+
+	f.AdvanceClock(9 * time.Hour)
+
+	assert.Contains(t, f.readAlertPage(http.StatusOK), "9 hours ago")
+}
+
 func TestPageSaysWhenTheLocationIsUnavailable(t *testing.T) {
 	t.Parallel()
 	f := startWithFriends(t)

@@ -51,6 +51,11 @@ func (v alertView) GetAgeMinutes() int {
 	return v.Location.AgeSeconds / 60
 }
 
+// GetAgeHours returns the age of the position in whole hours.
+func (v alertView) GetAgeHours() int {
+	return v.GetAgeMinutes() / 60
+}
+
 // BuildGeoURL returns an RFC 5870 link. It holds only numbers, so it may bypass the template's scheme filter.
 func (v alertView) BuildGeoURL() template.URL {
 	return template.URL(fmt.Sprintf("geo:%[1]s?q=%[1]s", v.formatCoordinatePair()))

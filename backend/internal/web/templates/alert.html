@@ -1,9 +1,10 @@
 {{define "title"}}{{.Translate (print "alertPage.pageTitle." .Page.Kind)}}{{end}}
 {{define "head"}}
 <style nonce="{{.Nonce}}">
-.summary { display: grid; gap: 8px; }
+.summary.real { border-color: var(--danger); background: var(--danger); color: #fff; }
+.button.call { border: 1px solid var(--danger-text); background: var(--surface); color: var(--danger-text); }
 .acknowledged { padding: 14px 16px; border-radius: 12px; background: var(--primary-container); color: var(--primary); font-weight: 600; }
-.coordinates { font-size: 22px; font-weight: 600; font-variant-numeric: tabular-nums; user-select: all; }
+.coordinates { font-size: min(22px, 6.2vw); font-weight: 600; font-variant-numeric: tabular-nums; user-select: all; }
 .links { display: flex; flex-wrap: wrap; justify-content: space-around; gap: 0 16px; }
 .links a { padding: 10px 0; font-weight: 600; }
 ol { display: grid; gap: 8px; padding-left: 24px; }
@@ -13,12 +14,14 @@ ol { display: grid; gap: 8px; padding-left: 24px; }
 {{$alert := .Page}}{{$name := $alert.SenderName}}
 {{if eq $alert.Kind "test"}}<p class="notice">{{.Translate "alertPage.testNotice"}}</p>{{end}}
 {{if $alert.ResolvedAt}}
+<section class="card">
 <h1>{{.Translate "alertPage.endedTitle" "Name" $name}}</h1>
 <p>{{.Translate "alertPage.endedText" "Name" $name "Time" ($alert.FormatTime $alert.ResolvedAt)}}</p>
+</section>
 <a class="button danger" href="tel:112">{{.Translate "alertPage.call112"}}</a>
 <p class="muted">{{.Translate "alertPage.disclaimer"}}</p>
 {{else}}
-<div class="summary">
+<div class="card summary{{if ne $alert.Kind "test"}} real{{end}}">
 <h1>{{.Translate (print "alertPage.title." $alert.Kind) "Name" $name}}</h1>
 <p>{{.Translate (print "alertPage.summary." $alert.Kind) "Name" $name "Time" ($alert.FormatTime $alert.TriggeredAt)}}
 {{if $alert.IsDelayed}}{{.Translate "alertPage.delayed"}}{{end}}</p>
@@ -29,13 +32,15 @@ ol { display: grid; gap: 8px; padding-left: 24px; }
 {{else}}
 <form method="post"><button class="button">{{.Translate "alertPage.acknowledge"}}</button></form>
 {{end}}
+<a class="button call" href="tel:112">{{.Translate "alertPage.call112"}}</a>
 <section class="card">
 <h2>{{.Translate "alertPage.locationTitle"}}</h2>
 {{with $alert.Location}}
 <div>
 <p class="coordinates">{{printf "%.5f, %.5f" .Lat .Lng}}</p>
 <p class="muted">
-{{if $alert.GetAgeMinutes}}{{$.Translate "alertPage.locationAge" "Time" ($alert.FormatTime .MeasuredAt) "Minutes" $alert.GetAgeMinutes}}
+{{if ge $alert.GetAgeHours 2}}{{$.Translate "alertPage.locationAgeHours" "Time" ($alert.FormatTime .MeasuredAt) "Hours" $alert.GetAgeHours}}
+{{else if $alert.GetAgeMinutes}}{{$.Translate "alertPage.locationAge" "Time" ($alert.FormatTime .MeasuredAt) "Minutes" $alert.GetAgeMinutes}}
 {{else}}{{$.Translate "alertPage.locationFresh" "Time" ($alert.FormatTime .MeasuredAt)}}{{end}}
 {{with .AccuracyMeters}}{{$.Translate "alertPage.locationAccuracy" "Meters" .}}{{end}}
 </p>

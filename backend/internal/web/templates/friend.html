@@ -1,14 +1,15 @@
 {{define "title"}}{{.Translate "friendPage.pageTitle"}}{{end}}
-{{define "head"}}
-{{end}}
 {{define "content"}}
 {{$name := .Page.OwnerName}}
 {{if .Page.IsOptedOut}}
+<section class="card">
 <h1>{{.Translate "friendPage.optedOutTitle"}}</h1>
 <p>{{.Translate "friendPage.optedOutText" "Name" $name}}</p>
 <form method="post"><button class="button secondary" name="choice" value="optIn">{{.Translate "friendPage.optIn"}}</button></form>
+</section>
 {{else}}
 <h1>{{.Translate "friendPage.title" "Name" $name}}</h1>
+<p>{{.Translate "friendPage.lead"}}</p>
 <section class="card">
 <h2>{{.Translate "friendPage.meaningTitle"}}</h2>
 <p>{{.Translate "friendPage.meaningText" "Name" $name}}</p>
