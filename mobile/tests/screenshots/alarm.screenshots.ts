@@ -86,6 +86,7 @@ test("a sent alarm", async () => {
     await pressControl(page, "End alarm");
     await captureAfterText(page, "End this alarm?", "alarm-end-sheet");
     await pressControl(page, "Yes, end it");
+    await waitForText(page, "Alarm ended");
     await pressControl(page, /^Timeline/);
     await pressControl(page, /^Alarm,/);
     await captureAfterText(page, "Last known location", "alarm-detail");
@@ -101,14 +102,34 @@ test("the countdown and an unsent alarm", async () => {
     await page.clock.install();
     await openTab(page, "Safety");
     await holdButton(page);
-    await page.clock.pauseAt((await page.evaluate("Date.now()")) + 1500);
+    await page.clock.pauseAt((await page.evaluate("Date.now()")) + 1000);
+    // The screen's fade-in needs animation frames, which the paused clock withholds.
+    await page.clock.runFor(600);
     await captureScreen(page, "alarm-countdown");
 
     await page.route("**/alarms", (route) => route.abort());
     await page.clock.resume();
     await captureAfterText(page, "Alarm queued", "alarm-queued");
+    await pressControl(page, "End alarm");
+    await captureAfterText(page, "Stop sending", "alarm-withdraw-sheet");
+    await pressControl(page, "Keep trying");
+    await pressControl(page, "Back");
+    await captureAfterText(page, "hasn't been sent", "safety-alarm-unsent");
+    await openTab(page, "Companion");
+    await pressControl(page, "Profile and settings");
+    await pressControl(page, "Sign out");
+    await captureAfterText(page, "It would be lost", "settings-sign-out-alarm");
+    await pressControl(page, "Go to alarm");
+
     await page.unroute("**/alarms");
     await captureAfterText(page, "Alerting your friends", "alarm-pending");
+    await page.route("**/alarms/**", (route) => route.abort());
+    await captureAfterText(page, "may be out of date", "alarm-offline");
+    await pressControl(page, "End alarm");
+    await pressControl(page, "Yes, end it");
+    await captureAfterText(page, "can't be reached", "alarm-end-error");
+    await pressControl(page, "Keep it open");
+    await page.unroute("**/alarms/**");
     await lena.delete("/auth/sessions");
     await captureAfterText(page, "You've been signed out", "alarm-signed-out");
 });
@@ -146,6 +167,33 @@ test("the friend's alert in the app and on the web", async () => {
     await server.advanceClock(48 * 3600);
     await captureAfterText(appPage, "has expired", "alert-expired");
     await captureWebPage(webPage, "web-alert-expired");
+});
+
+test("a test alarm without a location, for the member and her friends", async () => {
+    const lena = await createUserWithFriends(server);
+    const anna = await server.createUser({ displayName: "Anna" });
+    await connectAnna(server, lena, anna);
+    const page = await openApp(lena);
+    await page.getByTestId("tab-Safety").waitFor();
+    await page.evaluate("window.fakeServices.location.permission = 'blocked'");
+    await openTab(page, "Safety");
+    await pressControl(page, /^Test your alarm/);
+    await pressControl(page, "Send test alarm");
+    await captureAfterText(page, "Alert sent, no reply yet", "alarm-test");
+
+    const alertLink = await waitForAlertLink(server, denizPhone);
+    await requestPage(alertLink, "POST");
+    await captureWebPage(await openPage(alertLink), "web-alert-test");
+
+    const annaPage = await openApp(anna);
+    await pressControl(annaPage, "I've seen this");
+    await waitForText(annaPage, "You confirmed");
+    await annaPage.route("**/alerts/*", (route) => route.abort());
+    await captureAfterText(
+        annaPage,
+        "may be out of date",
+        "alert-test-offline",
+    );
 });
 
 test("requests without an answer, and an alert without a session", async () => {

@@ -5,6 +5,7 @@ import {
     pressControl,
     server,
     setUpBrowser,
+    waitForText,
 } from "../browser/support/browser";
 import {
     connectAnna,
@@ -14,7 +15,7 @@ import {
     waitForIntroductionLink,
     waitForIntroductionToken,
 } from "../support/alarm";
-import { captureWebPage } from "./capture";
+import { captureScreen, captureWebPage } from "./capture";
 import { captureAfterText } from "./captureAfterText";
 
 setUpBrowser();
@@ -29,6 +30,11 @@ test("adding the first friend", async () => {
     await openFriends(page);
     await captureAfterText(page, "Who should know", "friends-empty");
 
+    await page.evaluate("window.fakeServices.contacts.permission = 'blocked'");
+    await pressControl(page, "Choose from contacts");
+    await captureAfterText(page, "No access", "contacts-blocked");
+    await pressControl(page, "Back");
+
     await page.evaluate("window.fakeServices.contacts.permission = 'denied'");
     await pressControl(page, "Choose from contacts");
     await captureAfterText(page, "Pick from your contacts", "contacts-denied");
@@ -42,6 +48,28 @@ test("adding the first friend", async () => {
     await pressControl(page, /^Praxis/);
     await pressControl(page, "Add friend");
     await captureAfterText(page, "can't receive texts", "friend-add-error");
+});
+
+test("a friend whose introduction failed", async () => {
+    await server.post("/dev/gateways", { refusedRecipients: [denizPhone] });
+    const page = await openApp(await createUserWithFriends(server));
+    await openTab(page, "Safety");
+    await captureAfterText(
+        page,
+        "The text to Deniz failed",
+        "safety-friend-failed",
+    );
+    await pressControl(page, /^Trusted friends/);
+    await captureAfterText(page, "may not arrive", "friends-failed");
+    await pressControl(page, "Check the number");
+    await captureAfterText(page, "If it's wrong", "friend-sheet-failed");
+
+    await page.clock.install();
+    await pressControl(page, "Remove from my list");
+    await waitForText(page, "no longer gets your alarms");
+    await waitForText(page, "1 of 5");
+    await page.clock.pauseAt((await page.evaluate("Date.now()")) + 1000);
+    await captureScreen(page, "friends-toast");
 });
 
 test("a list that has never loaded", async () => {
@@ -86,6 +114,11 @@ test("a full list, and the friend's side of connecting", async () => {
         "Almost done",
         "friend-connect-requested",
     );
+    await denizPage.evaluate(
+        `window.fakeServices.links.receiveUrl("isara://connect/EXPIRED")`,
+    );
+    await pressControl(denizPage, "Connect my account");
+    await captureAfterText(denizPage, "has expired", "friend-connect-expired");
 
     const page = await openApp(lena);
     await openFriends(page);
