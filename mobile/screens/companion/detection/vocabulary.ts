@@ -115,7 +115,10 @@ type ConceptVocabulary = ViolenceVocabulary &
     DangerVocabulary &
     DangerHintVocabulary &
     SpikingVocabulary &
-    SelfHarmVocabulary;
+    SelfHarmVocabulary & {
+        /** A subject of ordinary talk, such as food or hobbies, which cancels weak evidence. */
+        everydaySubject: PhraseList;
+    };
 
 export type Concept = keyof ConceptVocabulary;
 

@@ -1,6 +1,7 @@
 import type { Vocabulary } from "../vocabulary";
 import { danger } from "./danger";
 import { dangerHints } from "./dangerHints";
+import { everydaySubjects } from "./everydaySubjects";
 import { harmlessPhrases } from "./harmlessPhrases";
 import { selfHarm } from "./selfHarm";
 import { spelling } from "./spelling";
@@ -16,5 +17,6 @@ export const english: Vocabulary = {
         ...dangerHints,
         ...spiking,
         ...selfHarm,
+        everydaySubject: everydaySubjects,
     },
 };
