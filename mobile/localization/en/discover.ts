@@ -11,22 +11,23 @@ export const discover = {
     previewTitle: "Age %{age}",
     previewNotice: "Verify your ID to see and like",
     openProfile: "%{title}, %{distance}. Open profile",
+    about: "About me",
     interests: "Interests",
     photo: "Photo %{number} of %{total}",
     previousPhoto: "Previous photo",
     nextPhoto: "Next photo",
     decrease: "%{label}: decrease",
     increase: "%{label}: increase",
-    notDiscoverable: "Others can't see you in Discover right now.",
-    ownProfile: "My profile",
+    notDiscoverable: "Others can't see you.",
+    ownProfile: "Profile",
     emptyTitle: "That's everyone for now",
     emptyMessage:
-        "There's nobody new within %{distanceKm} km. New members appear once they've passed their ID check.",
+        "There's nobody new within %{distanceKm}\u00A0km. Come back a little later.",
     widenDistance: "Look further away",
     changeFilters: "Change filters",
     checkAgain: "Check again",
     unavailableTitle: "This profile isn't available",
-    unavailableMessage: "It can't be shown at the moment.",
+    unavailableMessage: "You can still report or block this person.",
     goBack: "Go back",
     failed: {
         like: "Your like wasn't sent. %{reason}",
@@ -43,7 +44,7 @@ export const discover = {
     origin: {
         title: "Where should we look?",
         privacy:
-            "We round your position to about 1 km. Others only see a rough distance, like “Under 5 km”.",
+            "We round your position to about 1\u00A0km. Others only see a rough distance, like “Under\u00A05\u00A0km”.",
         useLocation: "Use my location",
         openSettings: "Allow location in settings",
         chooseCity: "Or choose a city",
@@ -88,9 +89,10 @@ export const discover = {
         ageTitle: "Age",
         minAge: "Youngest",
         maxAge: "Oldest",
-        consentTitle: "I agree that Isara stores this",
+        consentTitle: "May Isara store your filters?",
         consentBody:
-            "It can reveal your sexual orientation. It only filters Discover, and you can withdraw at any time.",
+            "They can reveal your sexual orientation. We use them only for Discover and never show them on your profile. You can withdraw your consent at any time.",
+        consent: "Agree and save",
         withdraw: "Withdraw consent and delete",
         deleted: "Your filters were deleted.",
     },
@@ -100,6 +102,6 @@ export const discoverErrors = {
     location_required: "Share your location or choose a city first.",
     discover_cursor_invalid:
         "Your location has changed. Please load the list again.",
-    preferences_consent_required: "Tick the box to save your filters.",
+    preferences_consent_required: "We need your consent to save your filters.",
     age_range_invalid: "The youngest age can't be above the oldest.",
 };

@@ -4,12 +4,14 @@ import { ChipGroup } from "@/components/Chip/Chip";
 import { Icon } from "@/components/Icon/Icon";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
-import { spacing, useColors } from "@/theme";
+import { spacing, ThemeScope, useColors } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 import { PhotoPager } from "./PhotoPager";
+import { useIsShortScreen } from "./useIsShortScreen";
 
 export function listCardPhotoUrls({
     profile,
@@ -23,6 +25,8 @@ export function CardPhoto({ card }: { card: DiscoverCard }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { scrim } = useColors();
+    const hasLargeText = useHasLargeText();
+    const isShortScreen = useIsShortScreen();
     const { id, profile, preview, distanceBandKm } = card;
     const title = profile
         ? `${profile.displayName}, ${profile.age}`
@@ -32,10 +36,9 @@ export function CardPhoto({ card }: { card: DiscoverCard }) {
         <>
             <View style={styles.titleRow}>
                 <Text
-                    variant="title"
+                    variant={isShortScreen ? "heading" : "title"}
                     color="onScrim"
-                    numberOfLines={2}
-                    style={styles.title}
+                    style={styles.fill}
                 >
                     {title}
                 </Text>
@@ -44,7 +47,9 @@ export function CardPhoto({ card }: { card: DiscoverCard }) {
                 )}
             </View>
             <ChipGroup>
-                <Badge icon="verified" label={t("discover.idVerified")} />
+                <ThemeScope palette="light">
+                    <Badge icon="verified" label={t("discover.idVerified")} />
+                </ThemeScope>
                 <Text variant="label" color="onScrim">
                     {distance}
                 </Text>
@@ -52,7 +57,7 @@ export function CardPhoto({ card }: { card: DiscoverCard }) {
         </>
     );
     return (
-        <View style={styles.photo}>
+        <View style={[styles.photo, hasLargeText && styles.tallPhoto]}>
             <PhotoPager photoUrls={listCardPhotoUrls(card)} />
             {preview && (
                 <View style={styles.previewNotice}>
@@ -63,11 +68,14 @@ export function CardPhoto({ card }: { card: DiscoverCard }) {
                     />
                 </View>
             )}
-            <LinearGradient
-                colors={["transparent", scrim]}
-                style={styles.fade}
-            />
-            <View style={{ backgroundColor: scrim }}>
+            <View style={styles.captionArea}>
+                <View style={styles.scrim}>
+                    <LinearGradient
+                        colors={["transparent", scrim]}
+                        style={styles.fade}
+                    />
+                    <View style={[styles.fill, { backgroundColor: scrim }]} />
+                </View>
                 {profile ? (
                     <Touchable
                         label={t("discover.openProfile", { title, distance })}
@@ -91,6 +99,8 @@ export function CardPhoto({ card }: { card: DiscoverCard }) {
 
 const styles = StyleSheet.create({
     photo: { flexGrow: 1, minHeight: 200, justifyContent: "flex-end" },
+    // Keeps the face above a caption in large text.
+    tallPhoto: { minHeight: 400 },
     previewNotice: {
         flexGrow: 1,
         alignSelf: "center",
@@ -98,12 +108,15 @@ const styles = StyleSheet.create({
         padding: spacing.md,
         paddingBottom: 0,
     },
-    fade: { height: 40, pointerEvents: "none" },
+    captionArea: { paddingTop: 52, pointerEvents: "box-none" },
+    scrim: { position: "absolute", inset: 0, pointerEvents: "none" },
+    // The gradient ends inside the title, which hides its edge.
+    fade: { height: 72 },
+    fill: { flex: 1 },
     caption: {
         gap: spacing.xs,
         paddingHorizontal: spacing.lg,
         paddingBottom: 14,
     },
     titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-    title: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
 import { connectionShown } from "@/store/discoverSlice";
 import { useAppDispatch } from "@/store/hooks";
+import { ThemeScope } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect } from "react";
 import { ConnectedPhotos } from "./ConnectedPhotos";
@@ -51,37 +52,39 @@ export function ConnectedSheet({ connectionId }: { connectionId: string }) {
 
     return (
         isVisible && (
-            <Sheet onClose={closeSheet}>
-                <ConnectedPhotos
-                    name={partner?.displayName}
-                    photoUrl={partner?.photoUrl}
-                />
-                <Text variant="title" isCentered>
-                    {t("discover.connected.title")}
-                </Text>
-                <Text color="textMuted" isCentered>
-                    {partner
-                        ? t("discover.connected.message", {
-                              name: partner.displayName,
-                          })
-                        : t("discover.connected.messageUnnamed")}
-                </Text>
-                <Banner
-                    icon="verified-user"
-                    message={t("discover.connected.advice")}
-                />
-                <Button
-                    icon="chat-bubble"
-                    label={t("discover.connected.openChat")}
-                    onPress={openChat}
-                />
-                <Button
-                    variant="text"
-                    isCompact
-                    label={t("discover.connected.later")}
-                    onPress={closeSheet}
-                />
-            </Sheet>
+            <ThemeScope palette="brand">
+                <Sheet onClose={closeSheet}>
+                    <ConnectedPhotos
+                        name={partner?.displayName}
+                        photoUrl={partner?.photoUrl}
+                    />
+                    <Text variant="title" isCentered>
+                        {t("discover.connected.title")}
+                    </Text>
+                    <Text color="textMuted" isCentered>
+                        {partner
+                            ? t("discover.connected.message", {
+                                  name: partner.displayName,
+                              })
+                            : t("discover.connected.messageUnnamed")}
+                    </Text>
+                    <Banner
+                        icon="verified-user"
+                        message={t("discover.connected.advice")}
+                    />
+                    <Button
+                        icon="chat-bubble"
+                        label={t("discover.connected.openChat")}
+                        onPress={openChat}
+                    />
+                    <Button
+                        variant="text"
+                        isCompact
+                        label={t("discover.connected.later")}
+                        onPress={closeSheet}
+                    />
+                </Sheet>
+            </ThemeScope>
         )
     );
 }

@@ -3,7 +3,6 @@ import { Button } from "@/components/Button/Button";
 import { ErrorState } from "@/components/ErrorState/ErrorState";
 import { CoupleIllustration } from "@/components/Portrait/CoupleIllustration";
 import { RemoteImage } from "@/components/RemoteImage/RemoteImage";
-import { Skeleton } from "@/components/Skeleton/Skeleton";
 import { StateView } from "@/components/StateView/StateView";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
@@ -11,11 +10,10 @@ import { radii } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { listCardPhotoUrls } from "./CardPhoto";
+import { CardSkeleton } from "./CardSkeleton";
 import { maxDistanceKm } from "./DistanceSheet";
 import { MemberCard, waitingCardScale } from "./MemberCard";
 import { useDeck } from "./useDeck";
-
-export const deckSkeletonHeights = [400, 44, 52];
 
 interface DeckProps {
     settings: DiscoverSettings;
@@ -44,7 +42,7 @@ export function Deck({ settings, onChangeDistance }: DeckProps) {
         );
     }
     if (isLoading) {
-        return <Skeleton heights={deckSkeletonHeights} />;
+        return <CardSkeleton />;
     }
     if (error) {
         return <ErrorState error={error} onRetry={refetch} />;

@@ -7,8 +7,6 @@ import { Banner } from "@/components/Banner/Banner";
 import { ErrorState } from "@/components/ErrorState/ErrorState";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
-import { QueryView } from "@/components/QueryView/QueryView";
-import { Skeleton } from "@/components/Skeleton/Skeleton";
 import { StateView } from "@/components/StateView/StateView";
 import { useIsLocked } from "@/hooks/useIsLocked";
 import { useIsVerified } from "@/hooks/useIsVerified";
@@ -18,23 +16,44 @@ import { TrialBanner } from "@/screens/verification/TrialBanner";
 import { useAppDispatch } from "@/store/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Deck, deckSkeletonHeights } from "./Deck";
+import { CardSkeleton } from "./CardSkeleton";
+import { Deck } from "./Deck";
 import { DiscoverToolbar } from "./DiscoverToolbar";
 import { DistanceSheet } from "./DistanceSheet";
 import { OriginPicker } from "./OriginPicker";
+import { useIsShortScreen } from "./useIsShortScreen";
 import { useSearchOrigin } from "./useSearchOrigin";
 
 export function DiscoverScreen() {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const isLocked = useIsLocked();
-    const settingsQuery = useGetDiscoverSettingsQuery(undefined, {
+    const {
+        data: settings,
+        error,
+        isFetching,
+        refetch,
+    } = useGetDiscoverSettingsQuery(undefined, {
         skip: isLocked,
     });
 
     function refreshDiscover() {
         dispatch(api.util.invalidateTags(["Discover"]));
         return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    }
+
+    function renderContent() {
+        if (isLocked) {
+            return <LockedState />;
+        }
+        if (settings) {
+            return <DiscoverContent settings={settings} />;
+        }
+        return error && !isFetching ? (
+            <ErrorState error={error} onRetry={refetch} />
+        ) : (
+            <CardSkeleton />
+        );
     }
 
     return (
@@ -44,16 +63,7 @@ export function DiscoverScreen() {
             }
             onRefresh={refreshDiscover}
         >
-            {isLocked ? (
-                <LockedState />
-            ) : (
-                <QueryView
-                    query={settingsQuery}
-                    skeletonHeights={deckSkeletonHeights}
-                >
-                    {(settings) => <DiscoverContent settings={settings} />}
-                </QueryView>
-            )}
+            {renderContent()}
         </Page>
     );
 }
@@ -62,12 +72,13 @@ function DiscoverContent({ settings }: { settings: DiscoverSettings }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isVerified = useIsVerified();
+    const isShortScreen = useIsShortScreen();
     const { status, error, sendPosition } = useSearchOrigin(settings);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const openSheet = () => setIsSheetOpen(true);
 
     if (status === "locating") {
-        return <Skeleton heights={deckSkeletonHeights} />;
+        return <CardSkeleton />;
     }
     if (status === "failed") {
         return <ErrorState error={error} onRetry={sendPosition} />;
@@ -86,7 +97,8 @@ function DiscoverContent({ settings }: { settings: DiscoverSettings }) {
     }
     return (
         <>
-            <TrialBanner />
+            {/* A preview card leads to the ID check too. */}
+            {!isShortScreen && <TrialBanner />}
             {isVerified && !settings.isDiscoverable && (
                 <Banner
                     icon="visibility-off"

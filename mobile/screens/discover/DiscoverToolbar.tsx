@@ -1,15 +1,17 @@
 import type { DiscoverSettings } from "@/api/generated";
-import { Chip, ChipGroup } from "@/components/Chip/Chip";
+import { Chip } from "@/components/Chip/Chip";
 import { IconButton } from "@/components/IconButton/IconButton";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { selectDeck } from "@/store/discoverSlice";
 import { useAppSelector } from "@/store/hooks";
+import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useDecisions } from "./useDecisions";
 
-/** Below this width, in points at the default text size, a city's name leaves no room for the Filters label. */
-const cityAndLabelMinWidth = 375;
+/** Below these widths, in points at the default text size, the distance leaves no room for the Filters label. */
+const filtersLabelMinWidths = { withCity: 375, withoutCity: 340 };
 
 interface DiscoverToolbarProps {
     settings: DiscoverSettings;
@@ -25,14 +27,16 @@ export function DiscoverToolbar({
     const { sendUndo } = useDecisions();
     const { undoableCard } = useAppSelector(selectDeck);
     const { width, fontScale } = useWindowDimensions();
-    const FiltersButton =
-        city && width / fontScale < cityAndLabelMinWidth ? IconButton : Chip;
+    const hasLargeText = useHasLargeText();
+    const originIcon = city ? "location-city" : "near-me";
+    const minWidth = filtersLabelMinWidths[city ? "withCity" : "withoutCity"];
+    const FiltersButton = width / fontScale < minWidth ? IconButton : Chip;
     return (
         <View style={styles.toolbar}>
-            <View style={styles.chips}>
-                <ChipGroup>
+            <View style={styles.filters}>
+                <View style={styles.distance}>
                     <Chip
-                        icon={city ? "location-city" : "near-me"}
+                        icon={hasLargeText ? undefined : originIcon}
                         label={
                             city
                                 ? t("discover.distance.aroundCity", {
@@ -43,12 +47,12 @@ export function DiscoverToolbar({
                         }
                         onPress={onChangeDistance}
                     />
-                    <FiltersButton
-                        icon={preferences ? "filter-alt" : "tune"}
-                        label={t("discover.filters")}
-                        onPress={() => navigation.navigate("DiscoverFilters")}
-                    />
-                </ChipGroup>
+                </View>
+                <FiltersButton
+                    icon={preferences ? "filter-alt" : "tune"}
+                    label={t("discover.filters")}
+                    onPress={() => navigation.navigate("DiscoverFilters")}
+                />
             </View>
             <IconButton
                 icon="undo"
@@ -63,6 +67,12 @@ export function DiscoverToolbar({
 }
 
 const styles = StyleSheet.create({
-    toolbar: { flexDirection: "row" },
-    chips: { flex: 1 },
+    toolbar: { flexDirection: "row", alignItems: "center" },
+    filters: {
+        flex: 1,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.sm,
+    },
+    distance: { flexShrink: 1 },
 });

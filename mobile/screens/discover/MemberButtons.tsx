@@ -3,8 +3,11 @@ import { useMemberActions } from "@/hooks/useMemberActions";
 import { useTranslation } from "@/localization/useTranslation";
 import type { TargetMember } from "@/store/moderationSlice";
 import { spacing } from "@/theme";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Decision } from "./useDecisions";
+
+/** In points at the default text size. With less room, the buttons stack. */
+const minDecisionWidth = 72;
 
 interface DecisionButtonsProps {
     onDecide: (decision: Decision) => void;
@@ -14,13 +17,18 @@ interface DecisionButtonsProps {
 
 export function DecisionButtons({ onDecide, onVerify }: DecisionButtonsProps) {
     const { t } = useTranslation();
+    const { fontScale } = useWindowDimensions();
+    const buttonStyle = [
+        styles.decision,
+        { flexBasis: minDecisionWidth * fontScale },
+    ];
     return (
         <View style={styles.row}>
             <Button
                 variant="secondary"
                 icon="close"
                 label={t("discover.pass")}
-                style={styles.decision}
+                style={buttonStyle}
                 onPress={() => onDecide("pass")}
             />
             <Button
@@ -30,7 +38,7 @@ export function DecisionButtons({ onDecide, onVerify }: DecisionButtonsProps) {
                 accessibilityLabel={t(
                     onVerify ? "discover.verifyToLike" : "discover.like",
                 )}
-                style={styles.decision}
+                style={buttonStyle}
                 onPress={onVerify ?? (() => onDecide("like"))}
             />
         </View>
@@ -61,8 +69,8 @@ export function ReportAndBlockButtons({ member }: { member: TargetMember }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: "row", gap: spacing.md },
-    decision: { flex: 1, paddingHorizontal: spacing.sm },
+    row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+    decision: { flexGrow: 1, paddingHorizontal: spacing.sm },
     secondaryRow: {
         flexDirection: "row",
         flexWrap: "wrap",

@@ -11,8 +11,7 @@ import { InterestBadges } from "./InterestBadges";
 import { DecisionButtons, ReportAndBlockButtons } from "./MemberButtons";
 import { useCardSwipe } from "./useCardSwipe";
 import { useDecisions } from "./useDecisions";
-
-const shownInterestCount = 3;
+import { useIsShortScreen } from "./useIsShortScreen";
 
 /** The scale of the card that waits behind the top one. */
 export const waitingCardScale = 0.94;
@@ -32,7 +31,9 @@ export function MemberCard({ card }: { card: DiscoverCard }) {
     const { sendDecision } = useDecisions();
     const { gesture, cardStyle, likeStampStyle, passStampStyle, startExit } =
         useCardSwipe(!preview, (decision) => void sendDecision(card, decision));
-    const interests = (profile ?? preview)?.interests ?? [];
+    const maxInterestCount = useIsShortScreen() ? 2 : 3;
+    const interests =
+        (profile ?? preview)?.interests.slice(0, maxInterestCount) ?? [];
 
     return (
         <Animated.View
@@ -46,12 +47,7 @@ export function MemberCard({ card }: { card: DiscoverCard }) {
                             <Text numberOfLines={2}>{profile.bio}</Text>
                         ) : (
                             interests.length > 0 && (
-                                <InterestBadges
-                                    interests={interests.slice(
-                                        0,
-                                        shownInterestCount,
-                                    )}
-                                />
+                                <InterestBadges interests={interests} />
                             )
                         )}
                         <View>

@@ -1,24 +1,19 @@
 import { getErrorCode } from "@/api/errors";
-import { type MemberProfile, useGetMemberQuery } from "@/api/generated";
-import { Badge } from "@/components/Badge/Badge";
+import { useGetMemberQuery } from "@/api/generated";
 import { Button } from "@/components/Button/Button";
-import { ChipGroup } from "@/components/Chip/Chip";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
 import { QueryView } from "@/components/QueryView/QueryView";
-import { Section } from "@/components/Section/Section";
 import { StateView } from "@/components/StateView/StateView";
-import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import { selectDeck } from "@/store/discoverSlice";
 import { useAppSelector } from "@/store/hooks";
-import { radii, spacing } from "@/theme";
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
-import { InterestBadges } from "./InterestBadges";
+import { View } from "react-native";
 import { DecisionButtons, ReportAndBlockButtons } from "./MemberButtons";
-import { PhotoPager } from "./PhotoPager";
+import { ProfileDetails } from "./ProfileDetails";
 import { useDecisions } from "./useDecisions";
 
 export function MemberProfileScreen({
@@ -27,6 +22,7 @@ export function MemberProfileScreen({
 }: ScreenProps<"MemberProfile">) {
     const { userId, card } = route.params;
     const { t } = useTranslation();
+    const hasLargeText = useHasLargeText();
     const { sendDecision } = useDecisions();
     const query = useGetMemberQuery({ id: userId });
     const dismissal = useAppSelector(selectDeck).dismissals[userId];
@@ -52,7 +48,6 @@ export function MemberProfileScreen({
                     message={t("discover.unavailableMessage")}
                 >
                     <Button
-                        variant="tonal"
                         label={t("discover.goBack")}
                         onPress={navigation.goBack}
                     />
@@ -73,7 +68,7 @@ export function MemberProfileScreen({
                             }
                         />
                     )}
-                    <ReportAndBlockButtons member={member} />
+                    {!hasLargeText && <ReportAndBlockButtons member={member} />}
                 </View>
             }
         >
@@ -88,48 +83,7 @@ export function MemberProfileScreen({
                     />
                 )}
             </QueryView>
+            {hasLargeText && <ReportAndBlockButtons member={member} />}
         </Page>
     );
 }
-
-interface ProfileDetailsProps {
-    profile: MemberProfile;
-    distanceBandKm?: number;
-}
-
-function ProfileDetails({ profile, distanceBandKm }: ProfileDetailsProps) {
-    const { t } = useTranslation();
-    const { displayName, age, bio, interests, photoUrls } = profile;
-    return (
-        <>
-            <View style={styles.photos}>
-                <PhotoPager photoUrls={photoUrls} isSwipeable />
-            </View>
-            <View style={styles.heading}>
-                <Text variant="title">{`${displayName}, ${age}`}</Text>
-                <ChipGroup>
-                    <Badge icon="verified" label={t("discover.idVerified")} />
-                    {distanceBandKm !== undefined && (
-                        <Badge
-                            icon="near-me"
-                            label={t("discover.distanceBand", {
-                                distanceKm: distanceBandKm,
-                            })}
-                        />
-                    )}
-                </ChipGroup>
-            </View>
-            {bio !== "" && <Text>{bio}</Text>}
-            {interests.length > 0 && (
-                <Section title={t("discover.interests")}>
-                    <InterestBadges interests={interests} />
-                </Section>
-            )}
-        </>
-    );
-}
-
-const styles = StyleSheet.create({
-    photos: { aspectRatio: 0.88, borderRadius: radii.hero, overflow: "hidden" },
-    heading: { gap: spacing.sm },
-});

@@ -52,6 +52,7 @@ export function OriginPicker({
                         <Chip
                             key={city}
                             label={t(`discover.cities.${city}`)}
+                            selectionRole="radio"
                             isSelected={city === shownCity}
                             onPress={() => setCity({ body: { city } })}
                         />

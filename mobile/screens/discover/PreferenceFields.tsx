@@ -1,7 +1,5 @@
-import { Banner } from "@/components/Banner/Banner";
 import { Card } from "@/components/Card/Card";
 import { Chip, ChipGroup } from "@/components/Chip/Chip";
-import { ListRow } from "@/components/ListRow/ListRow";
 import { Section } from "@/components/Section/Section";
 import { useTranslation } from "@/localization/useTranslation";
 import { type Control, useController } from "react-hook-form";
@@ -34,6 +32,7 @@ export function GenderField({ control }: FieldProps) {
                         label={t(
                             `discover.preferences.genders.${gender ?? "unstated"}`,
                         )}
+                        selectionRole="radio"
                         isSelected={gender === value}
                         onPress={() => onChange(gender)}
                     />
@@ -109,29 +108,5 @@ export function AgeRangeField({ control }: FieldProps) {
                 />
             </Card>
         </Section>
-    );
-}
-
-export function ConsentField({ control }: FieldProps) {
-    const { t } = useTranslation();
-    const { field, fieldState } = useController({
-        control,
-        name: "hasConsented",
-    });
-    return (
-        <>
-            <ListRow
-                title={t("discover.preferences.consentTitle")}
-                subtitle={t("discover.preferences.consentBody")}
-                selection={{ role: "checkbox", isSelected: field.value }}
-                onPress={() => field.onChange(!field.value)}
-            />
-            {fieldState.invalid && (
-                <Banner
-                    tone="danger"
-                    message={t("errors.preferences_consent_required")}
-                />
-            )}
-        </>
     );
 }

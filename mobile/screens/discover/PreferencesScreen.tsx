@@ -5,6 +5,7 @@ import {
     useSetDiscoverPreferencesMutation,
 } from "@/api/generated";
 import { Button } from "@/components/Button/Button";
+import { ConfirmSheet } from "@/components/ConfirmSheet/ConfirmSheet";
 import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
@@ -14,10 +15,10 @@ import { useToast } from "@/components/Toast/ToastProvider";
 import { useTranslation } from "@/localization/useTranslation";
 import { useGoBack } from "@/navigation/useGoBack";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import {
     AgeRangeField,
-    ConsentField,
     GenderField,
     ShownGendersField,
 } from "./PreferenceFields";
@@ -40,7 +41,6 @@ function convertToValues(
         gender,
         shownGenders,
         ageRange: { minAge, maxAge },
-        hasConsented: preferences !== undefined,
     };
 }
 
@@ -53,6 +53,7 @@ export function PreferencesScreen() {
     const [setPreferences, saveState] = useSetDiscoverPreferencesMutation();
     const [deletePreferences, deleteState] =
         useDeleteDiscoverPreferencesMutation();
+    const [isConsentOpen, setIsConsentOpen] = useState(false);
     const { control, handleSubmit } = useForm({
         resolver: zodResolver(preferencesSchema),
         values: convertToValues(storedPreferences),
@@ -62,7 +63,6 @@ export function PreferencesScreen() {
         gender,
         shownGenders,
         ageRange,
-        hasConsented,
     }: PreferenceValues) {
         const preferences = {
             gender: gender ?? undefined,
@@ -70,7 +70,7 @@ export function PreferencesScreen() {
             ...ageRange,
         };
         const { error } = await setPreferences({
-            body: { preferences, hasConsented },
+            body: { preferences, hasConsented: true },
         });
         if (!error) {
             goBack();
@@ -85,15 +85,20 @@ export function PreferencesScreen() {
         }
     }
 
-    // The consent stays beside Save, so that it is read and its error is seen without scrolling.
+    const submitForm = handleSubmit(savePreferences);
     const footer = (
         <>
-            {!storedPreferences && <ConsentField control={control} />}
-            <ErrorBanner error={saveState.error ?? deleteState.error} />
+            {!isConsentOpen && (
+                <ErrorBanner error={saveState.error ?? deleteState.error} />
+            )}
             <Button
                 label={t("common.save")}
                 isLoading={saveState.isLoading}
-                onPress={handleSubmit(savePreferences)}
+                onPress={
+                    storedPreferences
+                        ? submitForm
+                        : () => setIsConsentOpen(true)
+                }
             />
         </>
     );
@@ -122,6 +127,17 @@ export function PreferencesScreen() {
                     </>
                 )}
             </QueryView>
+            {isConsentOpen && (
+                <ConfirmSheet
+                    title={t("discover.preferences.consentTitle")}
+                    message={t("discover.preferences.consentBody")}
+                    confirmLabel={t("discover.preferences.consent")}
+                    isLoading={saveState.isLoading}
+                    error={saveState.error}
+                    onConfirm={submitForm}
+                    onClose={() => setIsConsentOpen(false)}
+                />
+            )}
         </Page>
     );
 }

@@ -9,7 +9,6 @@ export const preferencesSchema = z.object({
     gender: genderSchema.nullable(),
     shownGenders: z.array(genderSchema),
     ageRange: z.object({ minAge: z.number(), maxAge: z.number() }),
-    hasConsented: z.boolean().refine((hasConsented) => hasConsented),
 });
 
 export type PreferenceValues = z.infer<typeof preferencesSchema>;

@@ -37,12 +37,12 @@ test("card, profile, filters and a new connection", async () => {
     await captureAfterText(page, "Show people", "discover-distance");
     await pressControl(page, "Close");
     await pressControl(page, "Filters");
-    await pressControl(page, "A woman", "checkbox");
+    await pressControl(page, "A woman", "radio");
     await pressControl(page, "Men", "checkbox");
     await captureScreen(page, "discover-filters");
     await pressControl(page, "Save");
-    await page.getByText("Oldest", { exact: true }).scrollIntoViewIfNeeded();
-    await captureScreen(page, "discover-filters-consent-missing");
+    await captureAfterText(page, "Agree and save", "discover-filters-consent");
+    await pressControl(page, "Cancel");
     await pressControl(page, "Back");
     await pressControl(page, /Open profile/);
     await captureAfterText(page, "Interests", "discover-profile");
@@ -54,6 +54,26 @@ test("card, profile, filters and a new connection", async () => {
     );
     await pressControl(page, "Maybe later");
     await captureScreen(page, "discover-empty");
+    await pressControl(page, "Filters");
+    await pressControl(page, "Save");
+    await pressControl(page, "Agree and save");
+    await pressControl(page, "Change filters");
+    await page
+        .getByText("Withdraw consent and delete")
+        .scrollIntoViewIfNeeded();
+    await captureScreen(page, "discover-filters-stored");
+});
+
+test("a long name without a bio, for a hidden viewer", async () => {
+    await server.createUser({
+        displayName: "Maximilian-Alexander",
+        bio: "",
+        interests: ["climbing", "fleaMarkets", "concerts"],
+    });
+    const page = await openDiscover(
+        await server.createUser({ visibility: "hidden" }),
+    );
+    await captureAfterText(page, "Maximilian", "discover-card-long-name");
 });
 
 test("trial preview and locked", async () => {
@@ -82,7 +102,7 @@ test("location denied, loading, offline and an unavailable profile", async () =>
         "discover-location-denied",
     );
     await page.route(/\/discover\??$/, () => {});
-    await pressControl(page, "Munich", "checkbox");
+    await pressControl(page, "Munich", "radio");
     await captureAfterText(page, "Munich · 10 km", "discover-loading");
     await captureAfterText(page, "Try again", "discover-offline");
     await page.unrouteAll();
