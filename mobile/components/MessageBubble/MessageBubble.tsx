@@ -1,4 +1,5 @@
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { createThemedStyles } from "@/theme";
 import { memo } from "react";
 import { View } from "react-native";
@@ -18,11 +19,13 @@ export const MessageBubble = memo(function MessageBubble({
     isUnsent = false,
 }: MessageBubbleProps) {
     const styles = useStyles();
+    const hasLargeText = useHasLargeText();
     return (
         <View
             style={[
                 styles.bubble,
                 isOwn ? styles.ownBubble : styles.partnerBubble,
+                hasLargeText && styles.wideBubble,
                 isUnsent && styles.unsentBubble,
             ]}
         >
@@ -49,6 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
         borderWidth: 1,
         borderRadius: bubbleRadius,
     },
+    wideBubble: { maxWidth: "94%" },
     partnerBubble: {
         alignSelf: "flex-start",
         borderBottomLeftRadius: tailRadius,

@@ -4,13 +4,18 @@ export const chat: typeof en.chat = {
     list: {
         emptyTitle: "Noch keine Kontakte",
         emptyMessage:
-            "Wenn ihr euch gegenseitig gefallt, öffnet sich hier euer Chat.",
+            "Sobald ein Like erwidert wird, findest du hier euren Chat.",
+        trialMessage:
+            "Nach deiner Ausweisprüfung kannst du Profile liken und hier chatten.",
         discover: "Wer ist in der Nähe?",
         newConnections: "Neue Kontakte",
         newConnectionLabel: "%{name}, neuer Kontakt",
         messages: "Nachrichten",
-        noMessages: "Tippe oben auf jemanden und sag Hallo.",
+        noMessagesTitle: "Mach den Anfang",
+        noMessages:
+            "Tippe oben auf einen Kontakt und sag Hallo. Etwas aus dem Profil ist ein guter Einstieg.",
         outdated: "Neue Nachrichten lassen sich gerade nicht laden.",
+        reload: "Neu laden",
         ownMessage: "Du: %{text}",
         draft: "Entwurf: %{text}",
         unsent: "Noch nicht gesendet: %{text}",
@@ -19,7 +24,7 @@ export const chat: typeof en.chat = {
         openProfile: "%{name}, Ausweis geprüft. Profil öffnen",
         introTitle: "Du bist mit %{name} verbunden",
         introMessage:
-            "Ihr habt beide die Ausweisprüfung bestanden. Lass dir Zeit und behalte Adresse und Geld für dich.",
+            "Eure Ausweise sind geprüft. Lass dir Zeit, behalte deine Adresse für dich und schick nie Geld.",
         ownMessageLabel: "Du, %{time}: %{text}",
         partnerMessageLabel: "%{name}, %{time}: %{text}",
         sending: "Wird gesendet …",
@@ -28,12 +33,13 @@ export const chat: typeof en.chat = {
         refused: "Senden fehlgeschlagen.",
         discard: "Löschen",
         offline: "Keine Verbindung. Wir senden, sobald du online bist.",
+        offlineShort: "Du bist offline.",
         showLatest: "Neueste Nachrichten anzeigen",
         closedTitle: "Dieser Chat ist beendet",
         closedMessage:
             "Ihr könnt euch nicht mehr schreiben. Wenn etwas vorgefallen ist, kannst du es weiterhin melden.",
         backToChats: "Zurück zu den Chats",
-        pastConnections: "Frühere Kontakte",
+        reportClosed: "Person melden",
     },
     composer: {
         label: "Nachricht",
@@ -47,7 +53,7 @@ export const chat: typeof en.chat = {
             "Zu viele Nachrichten warten noch. Sobald sie gesendet sind, geht es weiter.",
     },
     push: {
-        prompt: "Erfahre diskret, wenn dir jemand schreibt.",
+        prompt: "Erhalte einen diskreten Hinweis bei neuen Nachrichten.",
         enable: "Aktivieren",
         defaultChannel: "Nachrichten und Neuigkeiten",
         alarmChannel: "Alarme von Vertrauten",

@@ -3,12 +3,17 @@ export const chat = {
         emptyTitle: "No connections yet",
         emptyMessage:
             "When you and someone like each other, your chat opens here.",
+        trialMessage:
+            "Once your ID is verified, you can like people and chat with them here.",
         discover: "See who's nearby",
         newConnections: "New connections",
         newConnectionLabel: "%{name}, new connection",
         messages: "Messages",
-        noMessages: "Tap someone above to say hello.",
+        noMessagesTitle: "Make the first move",
+        noMessages:
+            "Tap someone above to say hello. Something from their profile is a good start.",
         outdated: "We can't load new messages right now.",
+        reload: "Reload",
         ownMessage: "You: %{text}",
         draft: "Draft: %{text}",
         unsent: "Not sent yet: %{text}",
@@ -26,12 +31,13 @@ export const chat = {
         refused: "This message couldn't be sent.",
         discard: "Delete",
         offline: "No connection. Messages are sent when you're back online.",
+        offlineShort: "You're offline.",
         showLatest: "Show latest messages",
         closedTitle: "This chat has ended",
         closedMessage:
             "You can't write to each other any more. If something happened, you can still report it to us.",
         backToChats: "Back to chats",
-        pastConnections: "Past connections",
+        reportClosed: "Report someone",
     },
     composer: {
         label: "Message",

@@ -7,6 +7,7 @@ import { PagedList } from "@/components/PagedList/PagedList";
 import { CoupleIllustration } from "@/components/Portrait/CoupleIllustration";
 import { StateView } from "@/components/StateView/StateView";
 import { Text } from "@/components/Text/Text";
+import { useIsVerified } from "@/hooks/useIsVerified";
 import { useTranslation } from "@/localization/useTranslation";
 import { selectFirstChatPage } from "@/store/chat/listSlice";
 import { useAppSelector } from "@/store/hooks";
@@ -14,6 +15,7 @@ import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { ChatRow, type StartedChat } from "./ChatRow";
+import { ChatListSkeleton } from "./ChatSkeletons";
 import { NewConnections } from "./NewConnections";
 
 /** The only row while every connection is new. */
@@ -39,6 +41,9 @@ export function ChatList() {
         query.error !== undefined &&
         chats.length > 0 &&
         !query.isFetchNextPageError;
+    if (chats.length === 0 && query.isLoading) {
+        return <ChatListSkeleton />;
+    }
     return (
         <PagedList<StartedChat | typeof hintRow>
             query={hasRefreshError ? { ...query, error: undefined } : query}
@@ -48,10 +53,14 @@ export function ChatList() {
                 "partner" in item ? (
                     <ChatRow chat={item} />
                 ) : (
-                    <Text color="textMuted">{t("chat.list.noMessages")}</Text>
+                    <StateView
+                        icon="forum"
+                        title={t("chat.list.noMessagesTitle")}
+                        message={t("chat.list.noMessages")}
+                    />
                 )
             }
-            skeletonHeights={[96, 72, 72, 72]}
+            skeletonHeights={[72, 72]}
             emptyState={<NoConnections />}
             ListHeaderComponent={
                 <View style={styles.header}>
@@ -60,6 +69,10 @@ export function ChatList() {
                             tone="warning"
                             icon="cloud-off"
                             message={t("chat.list.outdated")}
+                            action={{
+                                label: t("chat.list.reload"),
+                                onPress: query.refetch,
+                            }}
                         />
                     ) : (
                         <NotificationPrompt message={t("chat.push.prompt")} />
@@ -72,7 +85,9 @@ export function ChatList() {
                             }
                         />
                     )}
-                    <Text variant="section">{t("chat.list.messages")}</Text>
+                    {!hasOnlyNewChats && (
+                        <Text variant="section">{t("chat.list.messages")}</Text>
+                    )}
                 </View>
             }
         />
@@ -82,13 +97,25 @@ export function ChatList() {
 function NoConnections() {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const isVerified = useIsVerified();
     return (
         <StateView
             illustration={<CoupleIllustration />}
             title={t("chat.list.emptyTitle")}
-            message={t("chat.list.emptyMessage")}
+            message={t(
+                isVerified
+                    ? "chat.list.emptyMessage"
+                    : "chat.list.trialMessage",
+            )}
         >
+            {!isVerified && (
+                <Button
+                    label={t("account.trial.verify")}
+                    onPress={() => navigation.navigate("Verification")}
+                />
+            )}
             <Button
+                variant={isVerified ? "primary" : "text"}
                 label={t("chat.list.discover")}
                 onPress={() =>
                     navigation.navigate("Tabs", { screen: "Discover" })

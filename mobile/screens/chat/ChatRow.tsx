@@ -2,6 +2,7 @@ import type { ChatMessage, ChatSummary } from "@/api/generated";
 import { Avatar } from "@/components/Avatar/Avatar";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { formatDay, formatTime } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
 import { selectDraft } from "@/store/chat/draftsSlice";
@@ -48,6 +49,7 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: StartedChat }) {
     const { t, locale } = useTranslation();
     const styles = useStyles();
     const navigation = useNavigation();
+    const hasLargeText = useHasLargeText();
     const { id, partner, lastMessage, unreadCount } = chat;
     const previewText = usePreviewText(chat).replace(/\s+/g, " ");
     const isUnread = unreadCount > 0;
@@ -96,7 +98,12 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: StartedChat }) {
                         {previewText}
                     </Text>
                     {isUnread && (
-                        <View style={styles.count}>
+                        <View
+                            style={[
+                                styles.count,
+                                hasLargeText && styles.largeCount,
+                            ]}
+                        >
                             <Text variant="captionStrong" color="onPrimary">
                                 {shownCount}
                             </Text>
@@ -119,6 +126,7 @@ const useStyles = createThemedStyles((colors) => ({
     },
     line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
     fill: { flex: 1 },
+    largeCount: { minWidth: 36 },
     count: {
         minWidth: 22,
         alignItems: "center",

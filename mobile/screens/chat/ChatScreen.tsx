@@ -4,15 +4,16 @@ import { Button } from "@/components/Button/Button";
 import { ErrorState } from "@/components/ErrorState/ErrorState";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
-import { Skeleton } from "@/components/Skeleton/Skeleton";
 import { StateView } from "@/components/StateView/StateView";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useIsLocked } from "@/hooks/useIsLocked";
 import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import { LockedState } from "@/screens/verification/LockedState";
 import { spacing } from "@/theme";
 import { StyleSheet, View } from "react-native";
+import { MessagesSkeleton } from "./ChatSkeletons";
 import { Composer } from "./Composer";
 import { MessageList } from "./MessageList";
 import { PartnerLink } from "./PartnerLink";
@@ -22,6 +23,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">) {
     const { t } = useTranslation();
     const chatId = route.params.connectionId;
     const isLocked = useIsLocked();
+    const hasLargeText = useHasLargeText();
     const { partner, messages, isClosed, query } = useChatThread(chatId);
     const header = (
         <Header
@@ -55,7 +57,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">) {
                     />
                     <Button
                         variant="text"
-                        label={t("chat.thread.pastConnections")}
+                        icon="outlined-flag"
+                        label={t("chat.thread.reportClosed")}
                         onPress={() => navigation.navigate("PastConnections")}
                     />
                 </StateView>
@@ -68,7 +71,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">) {
                 {query.error ? (
                     <ErrorState error={query.error} onRetry={query.refetch} />
                 ) : (
-                    <Skeleton heights={[64, 42, 64, 42]} />
+                    <MessagesSkeleton />
                 )}
             </Page>
         );
@@ -80,7 +83,11 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">) {
                     <Banner
                         tone="warning"
                         icon="cloud-off"
-                        message={t("chat.thread.offline")}
+                        message={t(
+                            hasLargeText
+                                ? "chat.thread.offlineShort"
+                                : "chat.thread.offline",
+                        )}
                     />
                 </View>
             )}
@@ -95,5 +102,5 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">) {
 }
 
 const styles = StyleSheet.create({
-    banner: { paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
+    banner: { paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
 });

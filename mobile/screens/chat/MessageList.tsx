@@ -1,15 +1,15 @@
 import type { ChatMessage, MemberSummary } from "@/api/generated";
 import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { IconButton } from "@/components/IconButton/IconButton";
-import { Skeleton } from "@/components/Skeleton/Skeleton";
 import { useTranslation } from "@/localization/useTranslation";
 import { ChatMeetupCards } from "@/screens/meetups/ChatMeetupCards";
 import { selectChatOutbox } from "@/store/chat/outboxSlice";
 import { useAppSelector } from "@/store/hooks";
-import { spacing } from "@/theme";
+import { createThemedStyles, spacing } from "@/theme";
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, View } from "react-native";
 import { ChatIntro } from "./ChatIntro";
+import { MessagesSkeleton } from "./ChatSkeletons";
 import { DeliveryNote, MessageRow, TimeSeparator } from "./MessageRows";
 import { buildThreadRows, type ThreadRow } from "./threadRows";
 import { useEarlierMessages } from "./useEarlierMessages";
@@ -34,6 +34,7 @@ interface MessageListProps {
 /** An inverted FlatList stays at its end when the keyboard opens or history loads; FlashList 2.0 cannot invert. */
 export function MessageList({ chatId, partner, messages }: MessageListProps) {
     const { t } = useTranslation();
+    const styles = useStyles();
     const listRef = useRef<FlatList<ThreadRow>>(null);
     const [isScrolledUp, setIsScrolledUp] = useState(false);
     const outbox = useAppSelector((state) => selectChatOutbox(state, chatId));
@@ -86,10 +87,10 @@ export function MessageList({ chatId, partner, messages }: MessageListProps) {
     const historyState = history.error ? (
         <ErrorBanner error={history.error} onRetry={history.retry} />
     ) : (
-        <Skeleton heights={[42, 42]} />
+        <MessagesSkeleton />
     );
     return (
-        <View style={styles.fill}>
+        <View style={styles.list}>
             <FlatList
                 ref={listRef}
                 testID="message-list"
@@ -134,8 +135,8 @@ export function MessageList({ chatId, partner, messages }: MessageListProps) {
     );
 }
 
-const styles = StyleSheet.create({
-    fill: { flex: 1 },
+const useStyles = createThemedStyles((colors) => ({
+    list: { flex: 1, borderTopWidth: 1, borderTopColor: colors.divider },
     content: {
         flexGrow: 1,
         paddingHorizontal: spacing.page,
@@ -147,4 +148,4 @@ const styles = StyleSheet.create({
         bottom: spacing.md,
         alignSelf: "center",
     },
-});
+}));

@@ -7,8 +7,11 @@ import { useTranslation } from "@/localization/useTranslation";
 import { createThemedStyles, radii, spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList, useWindowDimensions, View } from "react-native";
 import { hasSameChat } from "./hasSameChat";
+
+/** In points at the default text size. */
+const maxNameWidth = 92;
 
 interface NewConnectionsProps {
     chats: ChatSummary[];
@@ -42,13 +45,14 @@ const NewConnection = memo(function NewConnection({
     const { t } = useTranslation();
     const styles = useStyles();
     const navigation = useNavigation();
+    const { fontScale } = useWindowDimensions();
     return (
         <Touchable
             label={t("chat.list.newConnectionLabel", {
                 name: partner.displayName,
             })}
             onPress={() => navigation.navigate("Chat", { connectionId: id })}
-            style={styles.connection}
+            style={[styles.connection, { maxWidth: maxNameWidth * fontScale }]}
         >
             <View style={styles.ring}>
                 <Avatar
@@ -67,7 +71,7 @@ const NewConnection = memo(function NewConnection({
 const useStyles = createThemedStyles((colors) => ({
     list: { marginHorizontal: -spacing.page },
     content: { gap: spacing.md, paddingHorizontal: spacing.page },
-    connection: { width: 76, alignItems: "center", gap: 6 },
+    connection: { alignItems: "center", gap: 6 },
     ring: {
         padding: 3,
         borderWidth: 2,

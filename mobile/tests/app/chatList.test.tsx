@@ -35,6 +35,16 @@ test("the Chats tab is locked after the trial", async () => {
     expect(screen.queryByText("No connections yet")).toBeNull();
 });
 
+test("a trial member's empty list leads to the ID check", async () => {
+    await launchApp({ user: await server.createUser({ state: "trial" }) });
+    await openTab("Chats");
+    await screen.findByText(/^Once your ID is verified/);
+
+    await pressControl("Verify ID");
+
+    expect(await screen.findByText("Show that you're you")).toBeOnTheScreen();
+});
+
 test("an offline launch shows the stored list and says that it may be outdated", async () => {
     const chat = await createChat(server);
     await chat.sendMessage(chat.jonas, "Hello");

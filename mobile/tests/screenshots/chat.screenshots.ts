@@ -1,3 +1,4 @@
+import { nextFriday } from "date-fns/nextFriday";
 import {
     openApp,
     openTab,
@@ -40,6 +41,16 @@ test("list states", async () => {
     await page.reload();
     await openTab(page, "Chats");
     await captureAfterText(page, "No connection", "chats-error");
+
+    const trialPage = await openApp(
+        await server.createUser({ state: "trial" }),
+    );
+    await openTab(trialPage, "Chats");
+    await captureAfterText(
+        trialPage,
+        "Once your ID is verified",
+        "chats-trial",
+    );
 
     const lockedPage = await openApp(
         await server.createUser({ state: "expiredTrial" }),
@@ -87,6 +98,7 @@ test("thread states", async () => {
     const chat = await createChat(server);
     const page = await openApp(chat.lena);
     await openTab(page, "Chats");
+    await captureAfterText(page, "Tap someone above", "chats-only-new");
     await page.route(chatUrl, () => {});
     await pressControl(page, "Jonas, new connection");
     await captureScreen(page, "chat-loading");
@@ -113,7 +125,9 @@ test("thread states", async () => {
         id: crypto.randomUUID(),
         connectionId: chat.chatId,
         plan: {
-            startsAt: new Date(Date.now() + 3 * 86_400_000).toISOString(),
+            startsAt: new Date(
+                nextFriday(Date.now()).setUTCHours(18, 30, 0, 0),
+            ).toISOString(),
             placeText: "Café Lindenblatt",
         },
     });
