@@ -1,4 +1,3 @@
-import { useColors } from "@/theme";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 import {
@@ -11,6 +10,9 @@ import {
     Smile,
 } from "./MonaParts";
 
+/** Part of the drawing and the same in every palette, because her dark hair needs a light background. */
+const frameColor = "#A5D8D5";
+
 interface MonaAvatarProps {
     size?: number;
     /** Pass false for the bare portrait, without the circle around it. */
@@ -19,7 +21,6 @@ interface MonaAvatarProps {
 
 /** Decorative: Mona's still portrait. */
 export function MonaAvatar({ size = 40, isFramed = true }: MonaAvatarProps) {
-    const backgroundColor = useColors().primaryContainer;
     return (
         <View
             aria-hidden
@@ -27,7 +28,7 @@ export function MonaAvatar({ size = 40, isFramed = true }: MonaAvatarProps) {
                 isFramed && {
                     borderRadius: size / 2,
                     overflow: "hidden",
-                    backgroundColor,
+                    backgroundColor: frameColor,
                 }
             }
         >

@@ -9,16 +9,14 @@ export const companion: typeof en.companion = {
         greeting: "Hi, %{name}",
         greetingWithoutName: "Hi",
         openSettings: "Profil und Einstellungen",
-        tagline: "Für dich da, zu jeder Zeit.",
+        tagline: "Jederzeit für dich da.",
         startTalk: "Videogespräch",
         quickTopics: "Schnelle Hilfe",
         privacy:
             "Mona ist eine KI und kann keine Hilfe schicken. Deine Kamera bleibt aus, und Isara speichert nicht, was du sagst.",
-        offline:
-            "Du bist offline. Schnelle Hilfe und Hilfetelefone funktionieren trotzdem.",
+        offline: "Du bist offline. Tipps und Hilfetelefone sind trotzdem da.",
         profileInReview: "Wir prüfen dein Profil. Andere sehen es noch nicht.",
-        profileRejected:
-            "Dein Profil braucht eine Änderung, bevor andere es sehen.",
+        profileRejected: "Pass dein Profil an, damit andere es sehen können.",
         editProfile: "Ändern",
     },
     topics: {
@@ -36,7 +34,7 @@ export const companion: typeof en.companion = {
         alarm: "Freunde alarmieren",
         taxi: "Taxi nach Hause",
         trustedFriends: "Vertrauenspersonen wählen",
-        venues: "Sicheren Ort finden",
+        venues: "Sicheres Lokal finden",
         helplines: "Alle Hilfetelefone",
         talk: "Mit Mona sprechen",
         chat: "Mona schreiben",
@@ -80,6 +78,7 @@ export const companion: typeof en.companion = {
             "Ich bin Mona, eine KI. Ich kann keine Hilfe schicken, aber wir können das zusammen durchgehen. Erzähl so viel oder so wenig, wie du magst.",
         privacy: "Dieser Chat verschwindet, wenn du ihn verlässt.",
         input: "Nachricht an Mona",
+        placeholder: "Nachricht",
         send: "Senden",
         tooLong: "Das sind %{length} Zeichen. Bitte kürze auf %{maxLength}.",
         thinking: "Mona denkt nach",
@@ -106,14 +105,14 @@ export const companion: typeof en.companion = {
             starting: "Gleich geht es los",
             listening: "Hört zu",
             thinking: "Denkt nach",
-            speaking: "Tippe auf Mona zum Unterbrechen",
+            speaking: "Zum Unterbrechen antippen",
             muted: "Dein Mikrofon ist aus",
         },
     },
     voiceProblems: {
         denied: "Ohne Mikrofon kann Mona dich nicht hören. Du kannst ihr schreiben.",
         unavailable:
-            "Dieses Handy erkennt deine Sprache nicht offline, und deine Stimme verlässt es nie. Du kannst Mona schreiben.",
+            "Deine Stimme bleibt auf dem Handy, doch ihm fehlt die Offline-Erkennung für deine Sprache. Du kannst Mona schreiben.",
         failed: "Das Mikrofon ist gerade nicht verfügbar. Du kannst Mona schreiben.",
     },
 };

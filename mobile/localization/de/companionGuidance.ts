@@ -2,7 +2,7 @@ import type { GuidanceCatalogue } from "../en/companionGuidance";
 
 export const companionGuidance: GuidanceCatalogue = {
     unsafeNow: {
-        intro: "Dein Gefühl ist Grund genug. Bist du in Gefahr, ruf jetzt die 112 an. Das darfst du auch im Zweifel.",
+        intro: "Dein Gefühl ist Grund genug. Bist du in Gefahr, ruf jetzt die 112 an. Auch wenn du dir nicht sicher bist.",
         steps: [
             {
                 title: "Geh zu anderen Menschen",
@@ -34,8 +34,8 @@ export const companionGuidance: GuidanceCatalogue = {
                 text: "Mit wem, wo und bis wann. Plane das Treffen im Chat, um es zu teilen, und stell dir den Sicherheitstimer, wenn du magst.",
             },
             {
-                title: "Komm selbst hin und zurück",
-                text: "Behalte Adresse und Arbeitsplatz erst mal für dich. Lade dein Handy und schau nach der letzten Verbindung.",
+                title: "Regle deinen Weg selbst",
+                text: "Behalte Adresse und Arbeitsplatz erst mal für dich. Lade dein Handy und schau, wann die letzte Bahn fährt.",
             },
             {
                 title: "Behalte dein Getränk bei dir",
@@ -109,8 +109,8 @@ export const companionGuidance: GuidanceCatalogue = {
                 text: "„Ich glaube, in meinem Getränk war etwas. Bitte bleib bei mir.“ Trink nicht weiter und lass das Glas aufheben.",
             },
             {
-                title: "Geh nicht mit deinem Date mit",
-                text: "Und mit niemandem, den du kaum kennst. Geh nicht allein zur Toilette oder nach Hause, und fahr weder Auto noch Rad.",
+                title: "Geh nicht mit deinem Date weg",
+                text: "Auch nicht mit anderen, die du kaum kennst. Geh nicht allein zur Toilette oder nach Hause, und fahr weder Auto noch Rad.",
             },
             {
                 title: "Ruf die 112, wenn es dir schlecht geht",

@@ -78,6 +78,7 @@ export const companion = {
             "I'm Mona, an AI. I can't send help, but we can go through this together. Tell me as much or as little as you like.",
         privacy: "This chat is gone when you leave it.",
         input: "Message to Mona",
+        placeholder: "Message",
         send: "Send",
         tooLong: "That's %{length} characters. Please keep it to %{maxLength}.",
         thinking: "Mona is thinking",

@@ -18,7 +18,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useWindowDimensions, View } from "react-native";
 
 const maxPortraitSize = 280;
-const compactPortraitSize = 72;
+const compactPortraitSize = 64;
 
 export function MonaHero() {
     return (
@@ -33,10 +33,10 @@ function HeroContent() {
     const styles = useStyles();
     const navigation = useNavigation();
     const hasLargeText = useHasLargeText();
-    const portraitSize = Math.min(
-        useWindowDimensions().width * 0.6,
-        maxPortraitSize,
-    );
+    const chatAction = {
+        label: t("companion.actions.chat"),
+        onPress: () => navigation.navigate("CompanionChat"),
+    };
     return (
         <LinearGradient
             colors={brandGradient}
@@ -45,45 +45,74 @@ function HeroContent() {
             end={{ x: 0.7, y: 1 }}
             style={styles.hero}
         >
-            {!hasLargeText && (
-                <View style={styles.portrait}>
-                    <View style={styles.halo} />
-                    <MonaAvatar size={portraitSize} isFramed={false} />
-                </View>
-            )}
+            {hasLargeText ? <CompactIntroduction /> : <Introduction />}
             <View
-                style={[
-                    styles.introduction,
-                    !hasLargeText && {
-                        width: "55%",
-                        minHeight: portraitSize - spacing.xxl,
-                    },
-                ]}
+                style={
+                    hasLargeText ? styles.stackedActions : styles.splitButton
+                }
             >
-                {hasLargeText && <MonaAvatar size={compactPortraitSize} />}
-                <Badge label={t("companion.role")} />
-                <Text variant="title">{t("companion.name")}</Text>
-                <Text style={!hasLargeText && styles.tagline}>
-                    {t("companion.home.tagline")}
-                </Text>
-            </View>
-            <View style={hasLargeText ? styles.stackedActions : styles.actions}>
                 <Button
                     label={t("companion.home.startTalk")}
-                    icon={hasLargeText ? undefined : "videocam"}
+                    icon="videocam"
                     onPress={() => navigation.navigate("CompanionTalk")}
                     style={styles.talkButton}
                 />
-                <IconButton
-                    label={t("companion.actions.chat")}
-                    icon="chat-bubble"
-                    fill="primary"
-                    color="onPrimary"
-                    size={sizes.button}
-                    onPress={() => navigation.navigate("CompanionChat")}
-                />
+                {hasLargeText ? (
+                    <Button variant="secondary" {...chatAction} />
+                ) : (
+                    <View style={styles.chatSegment}>
+                        <IconButton
+                            icon="chat-bubble"
+                            color="onPrimary"
+                            {...chatAction}
+                        />
+                    </View>
+                )}
             </View>
         </LinearGradient>
+    );
+}
+
+function Introduction() {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const portraitSize = Math.min(
+        useWindowDimensions().width * 0.6,
+        maxPortraitSize,
+    );
+    return (
+        <>
+            <View style={styles.portrait}>
+                <View style={styles.halo} />
+                <MonaAvatar size={portraitSize} isFramed={false} />
+            </View>
+            <View
+                style={[
+                    styles.introduction,
+                    { minHeight: portraitSize - spacing.xxl },
+                ]}
+            >
+                <Badge label={t("companion.role")} />
+                <Text variant="title">{t("companion.name")}</Text>
+                <Text style={styles.tagline}>
+                    {t("companion.home.tagline")}
+                </Text>
+            </View>
+        </>
+    );
+}
+
+function CompactIntroduction() {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    return (
+        <>
+            <View style={styles.nameRow}>
+                <MonaAvatar size={compactPortraitSize} />
+                <Text variant="title">{t("companion.name")}</Text>
+            </View>
+            <Badge label={t("companion.role")} />
+        </>
     );
 }
 
@@ -102,9 +131,26 @@ const useStyles = createThemedStyles((colors) => ({
         backgroundColor: colors.text,
         opacity: 0.12,
     },
-    introduction: { gap: spacing.sm, padding: spacing.xs },
+    introduction: { width: "55%", gap: spacing.sm, padding: spacing.xs },
+    nameRow: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.md,
+        paddingBottom: spacing.sm,
+    },
     tagline: { maxWidth: "72%" },
-    actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-    stackedActions: { gap: spacing.sm, paddingTop: spacing.sm },
+    splitButton: {
+        flexDirection: "row",
+        alignItems: "center",
+        borderRadius: sizes.button / 2,
+        backgroundColor: colors.primary,
+    },
+    chatSegment: {
+        paddingLeft: spacing.xs,
+        paddingRight: spacing.sm,
+        borderLeftWidth: 1,
+        borderLeftColor: colors.textMuted,
+    },
+    stackedActions: { gap: spacing.sm, paddingTop: spacing.md },
     talkButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 }));

@@ -3,6 +3,7 @@ import { pressControl } from "../support/app";
 import {
     openCompanion,
     sayToMona,
+    sendToMona,
     setModelBehavior,
     waitUntilListening,
     womensHelpline,
@@ -185,6 +186,17 @@ test.each([
         expect(services.links.settingsOpenCount).toBe(1);
     },
 );
+
+test("the microphone notice disappears with the first typed message", async () => {
+    await openTalk(
+        ({ speechRecognition }) => (speechRecognition.permission = "blocked"),
+    );
+    await screen.findByText(/without the microphone/);
+
+    await sendToMona(question);
+
+    expect(screen.queryByText(/without the microphone/)).toBeNull();
+});
 
 test("a recogniser that fails leads to the text chat", async () => {
     const { services } = await openTalk();

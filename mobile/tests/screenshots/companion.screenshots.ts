@@ -42,6 +42,10 @@ test("home and topics", async () => {
         await openHome({ reviewStatus: "rejected" }),
         "companion-home-rejected",
     );
+    await captureScreen(
+        await openHome({ state: "expiredTrial" }),
+        "companion-home-locked",
+    );
     const page = await openHome();
     await captureScreen(page, "companion-home");
     await page.context().setOffline(true);
@@ -87,7 +91,7 @@ test("video talk", async () => {
     await passSpeech(
         page,
         "sayText",
-        "The date is dragging. Can I just leave?",
+        "We have nothing in common. Can I just leave?",
     );
     await captureAfterText(
         page,
@@ -136,4 +140,8 @@ test("text chat", async () => {
     );
     await sendToMona(page, "I don't want to live anymore");
     await captureAfterText(page, "You're not alone", "companion-chat-crisis");
+    await pressControl(page, "Close this card");
+    await page.context().setOffline(true);
+    await sendToMona(page, "Are you still there?");
+    await captureAfterText(page, "can't be reached", "companion-chat-offline");
 });

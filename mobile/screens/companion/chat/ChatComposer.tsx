@@ -35,8 +35,7 @@ export function ChatComposer({ onSend, onSwitchToTalk }: ChatComposerProps) {
                 <Text
                     variant="caption"
                     color="textMuted"
-                    numberOfLines={2}
-                    adjustsFontSizeToFit
+                    maxFontSizeMultiplier={1.3}
                     style={styles.text}
                 >
                     {t("companion.disclosure")}
@@ -53,6 +52,7 @@ export function ChatComposer({ onSend, onSwitchToTalk }: ChatComposerProps) {
             <DiscardGuard isEnabled={text !== ""} />
             <MessageField
                 label={t("companion.chat.input")}
+                placeholder={t("companion.chat.placeholder")}
                 value={draft}
                 onChangeText={setDraft}
                 isRefused={isTooLong}

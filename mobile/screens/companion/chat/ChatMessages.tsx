@@ -1,30 +1,25 @@
 import type { CompanionMessage } from "@/api/generated";
-import { Chip, ChipGroup } from "@/components/Chip/Chip";
 import { MessageBubble } from "@/components/MessageBubble/MessageBubble";
 import { MonaAvatar } from "@/components/MonaAvatar/MonaAvatar";
 import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
-import { spacing, useColors } from "@/theme";
+import { createThemedStyles, spacing } from "@/theme";
 import { useRef } from "react";
-import {
-    ActivityIndicator,
-    type LayoutChangeEvent,
-    ScrollView,
-    StyleSheet,
-    View,
-} from "react-native";
+import { type LayoutChangeEvent, ScrollView, View } from "react-native";
 import { findReply } from "../conversation/conversationState";
 import { FailureGuidance } from "../conversation/FailureGuidance";
 import type { Conversation } from "../conversation/useConversation";
+import { Suggestions } from "./Suggestions";
+import { ThinkingNote } from "./ThinkingNote";
 
-const suggestions = ["nervous", "gutFeeling", "leave"] as const;
 /** How much of the member's last message stays in view above a long reply. */
 const visibleQuestionHeight = 80;
 
 export function ChatMessages({ conversation }: { conversation: Conversation }) {
     const { messages, isReplying, failure, topic } = conversation;
     const { t } = useTranslation();
+    const styles = useStyles();
     const reply = findReply(messages);
     const scrollView = useRef<ScrollView>(null);
     const replyOffset = useRef(0);
@@ -45,13 +40,14 @@ export function ChatMessages({ conversation }: { conversation: Conversation }) {
     return (
         <ScrollView
             ref={scrollView}
+            style={styles.list}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             onContentSizeChange={scrollToReply}
             onLayout={scrollToReply}
         >
             <View style={styles.intro}>
-                <MonaAvatar size={88} />
+                <MonaAvatar size={72} />
                 <Text variant="caption" color="textMuted" isCentered>
                     {t("companion.chat.privacy")}
                 </Text>
@@ -78,26 +74,10 @@ export function ChatMessages({ conversation }: { conversation: Conversation }) {
             ))}
             {isReplying && !reply && <ThinkingNote />}
             {messages.length === 0 && !topic && (
-                <View style={styles.supplement}>
-                    <ChipGroup>
-                        {suggestions
-                            .map((name) =>
-                                t(`companion.chat.suggestions.${name}`),
-                            )
-                            .map((text) => (
-                                <Chip
-                                    key={text}
-                                    label={text}
-                                    onPress={() =>
-                                        conversation.sendMessage(text)
-                                    }
-                                />
-                            ))}
-                    </ChipGroup>
-                </View>
+                <Suggestions onSend={conversation.sendMessage} />
             )}
             {failure && (
-                <View style={styles.supplement}>
+                <View style={styles.guidance}>
                     <FailureGuidance conversation={conversation} />
                 </View>
             )}
@@ -116,19 +96,12 @@ function ChatMessage({ author, text }: CompanionMessage) {
     );
 }
 
-function ThinkingNote() {
-    const { t } = useTranslation();
-    return (
-        <View style={styles.thinking}>
-            <ActivityIndicator aria-hidden color={useColors().primary} />
-            <Text variant="caption" color="textMuted">
-                {t("companion.chat.thinking")}
-            </Text>
-        </View>
-    );
-}
-
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+    list: {
+        borderTopWidth: 1,
+        borderBottomWidth: 1,
+        borderColor: colors.divider,
+    },
     content: {
         gap: spacing.xs,
         paddingHorizontal: spacing.page,
@@ -139,11 +112,5 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
         paddingVertical: spacing.md,
     },
-    supplement: { gap: spacing.md, paddingTop: spacing.md },
-    thinking: {
-        flexDirection: "row",
-        alignItems: "center",
-        gap: spacing.sm,
-        padding: spacing.md,
-    },
-});
+    guidance: { gap: spacing.md, paddingTop: spacing.md },
+}));

@@ -1,11 +1,11 @@
 import { Banner } from "@/components/Banner/Banner";
-import { Button } from "@/components/Button/Button";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
 import { spacing } from "@/theme";
+import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { EmergencyCard } from "../conversation/EmergencyCard";
 import type { Conversation } from "../conversation/useConversation";
@@ -15,7 +15,7 @@ import { ChatMessages } from "./ChatMessages";
 
 interface ChatViewProps {
     conversation: Conversation;
-    /** Why the video talk fell back to text. */
+    /** Why the video talk fell back to text. It is shown until the member sends a message. */
     voiceProblem: VoiceProblem | undefined;
     onSwitchToTalk: () => void;
 }
@@ -26,7 +26,10 @@ export function ChatView({
     onSwitchToTalk,
 }: ChatViewProps) {
     const { t } = useTranslation();
-    const { emergency } = conversation;
+    const { emergency, requestCount } = conversation;
+    const [initialRequestCount] = useState(requestCount);
+    const shownProblem =
+        requestCount === initialRequestCount ? voiceProblem : undefined;
     return (
         <Page
             isScrollable={false}
@@ -44,7 +47,7 @@ export function ChatView({
                 />
             }
         >
-            {(emergency ?? voiceProblem) && (
+            {(emergency ?? shownProblem) && (
                 <ScrollView
                     style={styles.pinned}
                     contentContainerStyle={styles.pinnedContent}
@@ -56,8 +59,8 @@ export function ChatView({
                             onDismiss={conversation.dismissEmergency}
                         />
                     ) : (
-                        voiceProblem && (
-                            <VoiceProblemNote problem={voiceProblem} />
+                        shownProblem && (
+                            <VoiceProblemNote problem={shownProblem} />
                         )
                     )}
                 </ScrollView>
@@ -73,16 +76,14 @@ function VoiceProblemNote({ problem }: { problem: VoiceProblem }) {
     const message = t(`companion.voiceProblems.${problem}`);
     useAnnouncement(message);
     return (
-        <>
-            <Banner icon="mic-off" message={message} />
-            <Button
-                isCompact
-                variant="text"
-                icon="settings"
-                label={t("common.openSettings")}
-                onPress={() => void links.openSettings()}
-            />
-        </>
+        <Banner
+            icon="mic-off"
+            message={message}
+            action={{
+                label: t("common.openSettings"),
+                onPress: () => void links.openSettings(),
+            }}
+        />
     );
 }
 
@@ -90,6 +91,7 @@ const styles = StyleSheet.create({
     pinned: { flexGrow: 0, flexShrink: 0, maxHeight: "70%" },
     pinnedContent: {
         paddingHorizontal: spacing.page,
-        paddingVertical: spacing.xs,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.sm,
     },
 });

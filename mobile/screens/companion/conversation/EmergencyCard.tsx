@@ -5,6 +5,7 @@ import { IconButton } from "@/components/IconButton/IconButton";
 import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useCallNumber } from "@/hooks/useCallNumber";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { useHelplines } from "@/screens/safety/useHelplines";
 import {
@@ -41,6 +42,10 @@ function CardContent({ kind, onDismiss }: EmergencyCardProps) {
     const text = t(`companion.cards.${kind}.text`);
     useAnnouncement(`${title} ${text}`);
     useEffect(() => Keyboard.dismiss(), [kind]);
+    // At large text sizes the explanation would push the call button out of view.
+    const isCallFirst = useHasLargeText();
+    const callButton =
+        kind === "selfHarm" ? <CrisisLineButton /> : <Call112Button />;
     return (
         <Card style={styles.card}>
             <View style={styles.titleRow}>
@@ -54,10 +59,11 @@ function CardContent({ kind, onDismiss }: EmergencyCardProps) {
                     onPress={onDismiss}
                 />
             </View>
+            {isCallFirst && callButton}
             <Text variant="label" color="textMuted">
                 {text}
             </Text>
-            {kind === "selfHarm" ? <CrisisLineButton /> : <Call112Button />}
+            {!isCallFirst && callButton}
             <View style={styles.links}>
                 {kind !== "selfHarm" && (
                     <Button

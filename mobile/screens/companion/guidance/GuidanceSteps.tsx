@@ -1,15 +1,21 @@
 import { Card } from "@/components/Card/Card";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import type { Guidance } from "@/localization/en/companionGuidance";
 import { createThemedStyles, radii, spacing } from "@/theme";
 import { View } from "react-native";
 
 export function GuidanceSteps({ steps }: Pick<Guidance, "steps">) {
     const styles = useStyles();
+    const hasLargeText = useHasLargeText();
     return (
         <Card style={styles.card}>
             {steps.map(({ title, text }, index) => (
-                <View key={title} accessible style={styles.step}>
+                <View
+                    key={title}
+                    accessible
+                    style={!hasLargeText && styles.step}
+                >
                     <View aria-hidden style={styles.number}>
                         <Text
                             variant="labelStrong"
@@ -40,5 +46,5 @@ const useStyles = createThemedStyles((colors) => ({
         borderRadius: radii.pill,
         backgroundColor: colors.primaryContainer,
     },
-    text: { flex: 1, gap: 2, paddingTop: 3 },
+    text: { flexShrink: 1, gap: 2, paddingTop: 3 },
 }));

@@ -1,5 +1,6 @@
 import { Card } from "@/components/Card/Card";
 import { Text } from "@/components/Text/Text";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import { fontFamilies, spacing } from "@/theme";
 import { StyleSheet } from "react-native";
@@ -17,6 +18,7 @@ export function Captions({
     spokenLength,
 }: CaptionsProps) {
     const { t } = useTranslation();
+    const questionLineCount = useHasLargeText() ? 1 : 2;
     const hasReply = replyText !== "";
     return (
         <Card style={styles.card}>
@@ -24,7 +26,7 @@ export function Captions({
                 <Text
                     variant="caption"
                     color={hasReply ? "textMuted" : "text"}
-                    numberOfLines={hasReply ? 2 : undefined}
+                    numberOfLines={hasReply ? questionLineCount : undefined}
                     style={!hasReply && styles.line}
                 >
                     {t("companion.lines.member", { text: memberText })}

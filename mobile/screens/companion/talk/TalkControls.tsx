@@ -96,6 +96,7 @@ function Control({
             <Text
                 variant="captionStrong"
                 isCentered
+                maxFontSizeMultiplier={1.2}
                 numberOfLines={1}
                 adjustsFontSizeToFit
             >

@@ -3,6 +3,7 @@ import { Icon, type IconName } from "@/components/Icon/Icon";
 import { Page } from "@/components/Page/Page";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useNow } from "@/hooks/useNow";
 import { useTranslation } from "@/localization/useTranslation";
 import { useGoBack } from "@/navigation/useGoBack";
@@ -44,7 +45,9 @@ export function TalkView({ conversation, onSwitchToChat }: TalkViewProps) {
     const status = t(`companion.talk.status.${talk.phase}`);
     const isInterruptible =
         talk.phase === "speaking" || talk.phase === "thinking";
-    const isCompact = emergency !== undefined || failure !== undefined;
+    const hasLargeText = useHasLargeText();
+    const isCompact =
+        hasLargeText || emergency !== undefined || failure !== undefined;
     const portraitSize = isCompact
         ? compactPortraitSize
         : Math.max(
@@ -53,7 +56,8 @@ export function TalkView({ conversation, onSwitchToChat }: TalkViewProps) {
           );
     return (
         <Page
-            palette="brand"
+            // Guidance scrolls over the whole page, and the gradient's lower part is too light for its text.
+            palette={failure ? "dark" : "brand"}
             header={<Header leading={<TalkTitle />} hasEmergencyButton />}
             footer={
                 <TalkControls
@@ -90,6 +94,7 @@ export function TalkView({ conversation, onSwitchToChat }: TalkViewProps) {
                     <Text
                         variant="label"
                         color="textMuted"
+                        maxFontSizeMultiplier={1.5}
                         style={styles.shrink}
                     >
                         {status}
@@ -104,6 +109,7 @@ export function TalkView({ conversation, onSwitchToChat }: TalkViewProps) {
 
 function TalkTitle() {
     const { t } = useTranslation();
+    const hasLargeText = useHasLargeText();
     const now = useNow(1000);
     const [startedAt] = useState(now);
     const elapsedSeconds = Math.round((now - startedAt) / 1000);
@@ -111,7 +117,7 @@ function TalkTitle() {
         .map((part) => String(part).padStart(2, "0"))
         .join(":");
     return (
-        <View style={styles.shrink}>
+        <View style={hasLargeText ? styles.titleRow : styles.shrink}>
             <Text variant="section">{t("companion.name")}</Text>
             <Text variant="caption" color="textMuted" style={styles.duration}>
                 {t("companion.talk.subtitle", { duration })}
@@ -133,6 +139,13 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         alignItems: "center",
         gap: 6,
+    },
+    titleRow: {
+        flex: 1,
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "baseline",
+        columnGap: spacing.md,
     },
     shrink: { flexShrink: 1 },
     duration: { fontVariant: ["tabular-nums"] },
