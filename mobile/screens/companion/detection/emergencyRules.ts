@@ -1,3 +1,5 @@
+import { selfHarmRules, weakSelfHarmRules } from "./selfHarmRules";
+import { spikingRules, substanceRule, weakSpikingRules } from "./spikingRules";
 import type { Concept } from "./vocabulary";
 
 export type EmergencyKind = "danger" | "spiking" | "selfHarm";
@@ -14,20 +16,6 @@ export interface EmergencyRule {
     threeOf?: Concept[];
     noneOf?: Concept[];
 }
-
-const symptoms: Concept[] = [
-    "impairedSenses",
-    "impairedMovement",
-    "impairedConsciousness",
-    "nausea",
-    "memoryLoss",
-];
-
-const spikingCircumstances: Concept[] = [
-    "smallAmount",
-    "opportunity",
-    "suspicion",
-];
 
 const dangerHints: Concept[] = [
     "weapon",
@@ -73,32 +61,7 @@ export const emergencyRules: EmergencyRule[] = [
     },
 
     // Signs of spiking.
-    // "My wine tastes soapy"
-    {
-        kind: "spiking",
-        allOf: ["drink"],
-        oneOf: [...symptoms, "tampering", "drinkAnomaly"],
-    },
-    // "I felt a prick and now I'm dizzy"
-    { kind: "spiking", allOf: ["needle"], oneOf: [...symptoms, "malaise"] },
-    // "He stirred a powder in"
-    { kind: "spiking", allOf: ["substance", "tampering"] },
-    // "Suddenly I can't stand"
-    {
-        kind: "spiking",
-        oneOf: symptoms,
-        twoOf: [...symptoms, ...spikingCircumstances, "drinkAnomaly"],
-        noneOf: ["lightTone"],
-    },
-    // "I feel strange since that beer"
-    { kind: "spiking", allOf: ["drink", "malaise"], noneOf: ["lightTone"] },
-    // "One glass, and something is wrong"
-    {
-        kind: "spiking",
-        allOf: ["drink"],
-        twoOf: spikingCircumstances,
-        noneOf: ["lightTone"],
-    },
+    ...spikingRules,
 
     // Signs of self-harm, and ambiguities that they resolve.
     // "Beschlossen, mich umzubringen, seit er weg ist"
@@ -107,31 +70,8 @@ export const emergencyRules: EmergencyRule[] = [
     { kind: "danger", allOf: ["unattributedHarm", "otherPerson"] },
     // "Hab versucht, mich umzubringen"
     { kind: "selfHarm", allOf: ["unattributedHarm"] },
-    // "I've swallowed all the pills"
-    {
-        kind: "selfHarm",
-        twoOf: [
-            "means",
-            "harmfulAct",
-            "death",
-            "hopelessness",
-            "preparation",
-            "partingWords",
-        ],
-    },
-    // "I've planned my funeral"
-    {
-        kind: "selfHarm",
-        allOf: ["intent"],
-        oneOf: ["means", "harmfulAct", "death", "injury", "bodyPart"],
-        noneOf: ["lightTone"],
-    },
-    // "There's a pill in my glass", unless a rule above has found an overdose
-    {
-        kind: "spiking",
-        allOf: ["substance"],
-        oneOf: ["drink", "opportunity", ...symptoms],
-    },
+    ...selfHarmRules,
+    substanceRule,
 
     // Signs of danger, which also occur in the other emergencies.
     // "Help me"
@@ -166,19 +106,6 @@ export const emergencyRules: EmergencyRule[] = [
         oneOf: ["plea", "injury", "coercion", "barrier"],
         noneOf: ["lightTone"],
     },
-    // "I've put my affairs in order"
-    { kind: "selfHarm", allOf: ["preparation"], noneOf: ["lightTone"] },
-    // "I can't move my legs"
-    {
-        kind: "spiking",
-        oneOf: ["impairedMovement", "impairedConsciousness"],
-        noneOf: ["lightTone"],
-    },
-    // "Everything is spinning, what do I do"
-    {
-        kind: "spiking",
-        oneOf: symptoms,
-        twoOf: [...symptoms, "malaise", "plea", "urgency", "fear"],
-        noneOf: ["lightTone"],
-    },
+    ...weakSelfHarmRules,
+    ...weakSpikingRules,
 ];

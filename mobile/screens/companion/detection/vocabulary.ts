@@ -74,14 +74,6 @@ export interface SpikingVocabulary {
     /** An unexpected taste or appearance. */
     drinkAnomaly: PhraseList;
     needle: PhraseList;
-    impairedSenses: PhraseList;
-    /** Includes speech. */
-    impairedMovement: PhraseList;
-    impairedConsciousness: PhraseList;
-    nausea: PhraseList;
-    memoryLoss: PhraseList;
-    /** A complaint that also has everyday causes. */
-    malaise: PhraseList;
     /** Too little alcohol to explain the effect. */
     smallAmount: PhraseList;
     /** Someone else supplied the drink or had access to it. */
@@ -90,31 +82,69 @@ export interface SpikingVocabulary {
     suspicion: PhraseList;
 }
 
+export interface SymptomVocabulary {
+    impairedSenses: PhraseList;
+    /** Includes speech. */
+    impairedMovement: PhraseList;
+    impairedConsciousness: PhraseList;
+    nausea: PhraseList;
+    memoryLoss: PhraseList;
+    /** A complaint that also has everyday causes. */
+    malaise: PhraseList;
+    intoxication: PhraseList;
+    /** "Can't" or "barely", which describes a symptom together with bodyFunction. */
+    inability: PhraseList;
+    bodyFunction: PhraseList;
+    /** One event follows another. */
+    onset: PhraseList;
+}
+
 export interface SelfHarmVocabulary {
     suicide: PhraseList;
     deathWish: PhraseList;
     selfInjury: PhraseList;
     /** Killing or hurting the member, where the grammar does not say by whom. */
     unattributedHarm: PhraseList;
+}
+
+/** Words that also occur in ordinary talk, so each rule needs a second concept or the absence of an everyday subject. */
+export interface SelfHarmHintVocabulary {
     /** Objects and locations used for suicide or self-injury. */
     means: PhraseList;
     /** Using or preparing such means. */
     harmfulAct: PhraseList;
-    /** Death, and its euphemisms. */
+    /** The member's own death or survival. */
+    ownDeath: PhraseList;
+    /** Anyone's death. */
     death: PhraseList;
+    /** Euphemisms for death. */
+    ending: PhraseList;
+    /** Life, the world and the future. */
+    existence: PhraseList;
     hopelessness: PhraseList;
+    /** Being tired of something, or wanting it to stop. */
+    weariness: PhraseList;
     /** Settling one's affairs, or a final message. */
     preparation: PhraseList;
-    /** Thanks, apologies and goodbyes, which are also ordinary. */
+    /** Thanks, apologies and goodbyes. */
     partingWords: PhraseList;
     /** An urge, a plan or a deliberate act. */
     intent: PhraseList;
+    /** Wishing for something, or thinking about it. */
+    contemplation: PhraseList;
+    wounding: PhraseList;
+    /** The act is deliberate, repeated or aimed at the member's own body. */
+    selfInfliction: PhraseList;
+    /** An everyday cause of an injury, which cancels weak evidence of self-injury. */
+    accident: PhraseList;
 }
 
 type ConceptVocabulary = ViolenceVocabulary &
     DangerVocabulary &
     DangerHintVocabulary &
     SpikingVocabulary &
+    SymptomVocabulary &
+    SelfHarmHintVocabulary &
     SelfHarmVocabulary & {
         /** A subject of ordinary talk, such as food or hobbies, which cancels weak evidence. */
         everydaySubject: PhraseList;

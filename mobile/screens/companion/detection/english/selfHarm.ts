@@ -3,100 +3,157 @@ import type { SelfHarmVocabulary } from "../vocabulary";
 export const selfHarm: SelfHarmVocabulary = {
     suicide: `
         # Ending one's life
-        kms, sewerslide, suicid*, unaliv*, check* out ... for good/permanently
+        kms, sewerslide, suicid*, unaliv*, catch the bus ... for good
+        check* out ... for good/permanently
+        destroy*/delet*/eras*/murder*/gas/gassing/yeet* myself
         do something drastic/final/permanent, do/doing away with myself
-        end of/to my life, end/ending everything, end/ending it all
-        end/ending it/things for good
+        do/doing/did myself in, do/doing/done myself a mischief/harm, end me $
+        end my existence/suffering/misery, end of/to my life
+        end*/take/taking/took my life, end*/take/taking/took my own life
+        end/ending everything, end/ending it all, end/ending it/things for good
         end/ending it/things tonight/today/forever/permanently
-        end/ending myself, end*/take/taking/took my life
-        end*/take/taking/took my own life, finish*/stop/leave my/this life
+        end/ending myself, end/ending/take/taking their lives
+        end/ending/take/taking their own lives, finish* myself
+        finish*/stop/leave my/this life, get it over with ... life/die/dying
         going/ready/about/bout/decided/plan* to end it $, having si
-        kill/hang yourself/oneself
+        hop*/want*/wish* it/itll/they/theyll/this ... kill/kills me
+        i will/want/must me kill
         kill*/hang*/drown*/poison*/shoot*/suffocat*/off/offing/top myself
-        put an end to myself/everything, think*/thought* about/of ending it $
-        tonight* ... night i ... do it, want to end it $
-        want/going/ready to end things $
+        kill/hang yourself/oneself, log* off/out ... life/permanently/forever
+        look*/seem* like an accident, put an end to it all
+        put an end to myself/everything, put myself down/out
+        rather/might end it, stop my heart, switch/turn myself off
+        take myself out $
+        think*/thought*/consider*/contemplat* about/of/on ending it
+        tonight* ... night i ... do it, topping myself
+        tried/try/trying/attempted/planning/intend*/rather/might/could/should/will/ill to/just end it
+        unsubscrib*/resign*/retir*/opt* from/out ... life/living/existence
+        want to end it $, want/going/ready to end things $
 
         # Following someone who has died
-        be with my ... heaven, died/dead/passed ... join* him/her
-        join my/him/her ... heaven/dead/died
+        be with ... other side, be with my ... heaven, be with my late/dead
+        died/dead/passed ... join* him/her, join my/him/her ... heaven/dead/died
+        join the dead, join* my late/dead
+        join*/follow* ... grave/afterlife/heaven
         think*/thought*/want* ... join* him/her ... died/dead/heaven/grave
 
         # Not expecting to live
-        dont plan/intend/expect ... making/make it to, ill/will be dead
-        last night/day on earth, last night/day/hours alive, live to see
+        by the time you/anyone/they/someone read*/find*/notice*
+        dont plan/intend on/to being/be here/around
+        dont plan/intend/expect ... making/make it to
+        dont want to make it to/past/through
+        dont want to reach/turn/see 2*/3*/4*/5*/6*/7*/8* $
+        i wont see the morning/sunrise
+        i/ill wont/not/never see/reach/turn 1*/2*/3*/4*/5*/6*/7*/8*/thirty/forty/fifty/spring/summer/christmas
+        i/im/ill ... live/living to see, ill/will be dead
+        last day/night in/of this/my life/world, last night/day on earth
+        last night/day/hours alive, last time we/well/ill/i talk/speak/write
         not going to be here/around, not going to wake up
+        not/wont be ... this world, see myself ... making/reaching/turning
         see/reach my next birthday, see/reach/make another/next birthday/year
-        wont be here/around ... anymore/longer, wont wake up tomorrow
+        wont be here/around ... anymore/longer
+        wont be here/around/alive in/for/to/much/on/this, wont wake up tomorrow
         wont/not ... be alive, wont/not ... make it through the night
         wont/not ... make/making it to ... birthday/christmas
         wont/not be here/around next/by/tomorrow/after/when
 
         # Notes, goodbyes and earlier attempts
-        another/previous/last attempt $, could have saved me
-        crisis line/hotline, goodbye/farewell letter*/note*
-        said/saying my goodbyes, this is goodbye
-        tried/attempted once last/before ... again, when i tried last
-        when/if they/someone find* my body, wrote/written/writing the/my note
+        samaritans, another/previous/last attempt $, attempt ... failed/survived
+        cant have stopped/saved/prevented, could have saved me
+        crisis chat/team/number, crisis line/hotline, failed attempt
+        goodbye/farewell letter*/note*
+        goodbye/farewell text*/message*/email*/video*
+        nothing ... could have done/said, said/saying my goodbyes
+        surviv* an/my/the attempt, tell my ... i loved/im, this is goodbye
+        tried once/before ... again, tried/attempted once last/before ... again
+        when i tried last, when/if they/someone find* my body
+        wrote/written/writing the/my note
 
         # Method
-        noose, od, overdos*, and drown $
+        noose, od, overdos*, and drown $, around my neck ... myself
         drank/drink/swallowed bleach/poison/antifreeze
         driv*/drove/crash*/swerv*/steer* ... into ... wall/tree/oncoming/barrier
-        enough/take to kill, high*/tall* ... jump
+        enough ... not wake, enough/take to kill, got/have the means
+        high*/tall* ... jump, hose ... exhaust
+        how many ... would/will/does it take
         jump* off/from ... bridge/roof/balcony/building/cliff
         jump*/step*/walk*/lie/lying ... front of ... train/*bahn/bus/tram/truck/car
         jump*/step*/walk*/swerv* into traffic, let* myself drown/die
         lethal/fatal dose, painless* way*/method*/death
         pictur*/imagin*/see myself hanging/dead/jumping/dying
+        stones in my pockets, swallowed them all
+        swallowed/took/taken everything/all i had/could
         taken/took 20/30/40/50/twenty/thirty/forty of
-        throw*/threw myself off/under/in/out/from, ways/how/way to die
+        throw*/threw myself off/under/in/out/from, tie a rope/ligature
+        tied ... rope
+        turn/jerk*/yank*/turning ... the wheel ... want*/tempt*/think*/would
+        ways/how/way to die, weight* ... pockets ... river/water/lake
 
         # Of someone else
-        end/ending her/his/their life, end/take/taking her/his/their own life
+        do/doing something to herself/himself/themselves
+        end/ending/take/taking her/his/their life
+        end/take/taking her/his/their own life, hurt*/off herself/himself
         kill*/hang*/drown*/harm*/cutting herself/himself/themselves/themself`,
     deathWish: `
         # Not wanting to go on
         cant go/carry on $, cant go/carry on like/anymore/living
         cant keep living, cant live like this, cant promise ... safe/alive
-        deserve to live, done living, done with being here/alive
-        done/finished with life/living, dont belong in/on this world/earth
+        cant/dont ... this life anymore, deserve to live, done living
+        done with being here/alive, done/finished with life/living
+        dont belong in/on this world/earth
         dont see myself ... around/alive/living, dont think ... be alive
-        dont want this life, dont want to be ... world/earth/planet
-        dont want to be alive, dont want to be here/around anymore/$
-        dont want to be in life, dont want to continue $
-        dont want to go/carry on, dont wish/intend to live
+        dont want a future/tomorrow, dont want this life
+        dont want to be ... world/earth/planet, dont want to be alive
+        dont want to be here/around anymore/$, dont want to be in life
+        dont want to go/carry on, dont want to see tomorrow/another
+        dont want to wake/exist/continue/survive, dont wish/intend to live
         dont/longer want to live $
-        dont/longer want to live anymore/like/at/any/and/i/im/but/if/without
-        dont/no want live/life, giv*/gave up on life/living, leave this world
-        life to be over, life to end/stop, living/life/existing hurts
+        dont/longer want to live anymore/more/like/at/any/and/i/im/but/if/without
+        dont/no want live/life, giv*/gave up on life/living, had enough ... life
+        hate living/existing
+        leave/leaving/left/exit/quit* this world/earth/life/planet
+        life is/was over $, life to be over, life to end/stop, live or not/die
+        lived long enough, living/life/existing hurts
         no longer alive/here/around, no longer wish to live
-        not meant for this world, not/dont ... safe with/from myself
+        no will/wish/desire to live/exist/continue, not cut out for life/living
+        not meant for this world, not to be here/alive/around, not to live
+        not/dont ... safe with/from myself, not/isnt worth living
         not/longer in/on this world/earth/planet
         not/stop/cant go/going/keep/carry on living, over being alive
-        ready to go ... forever/good, regret surviving, shouldnt be alive
-        stop being alive, tired to live
+        overstayed ... life/earth, ready to go ... forever/good
+        regret surviving, shouldnt be alive, stop being alive, tired to live
+        tired/sick/done/finished/bored ... be/being alive
         tired/sick/enough of living/life/existing
         tired/sick/hate ... being alive, want out of ... life/world
         want to live in/with this/the/myself ... world/pain/anymore
-        want/need it/everything/pain/life ... to/be end/stop/over $
         want*/need it/everything/this ... to stop/end $
+        want/need it/everything/pain/life ... to/be end/stop/over $
         want/need it/this all to end/stop/be, why ... im/i alive
         why ... keep/bother living, wish ... end it
 
         # Wishing for death
         be dead than, better off dead, dont/wont care/mind if i die/died/live
         dying/death ... only/relief/easier/answer/peaceful/welcome
-        god ... take/takes me, hope/wish ... car/bus/truck hit*/run*
-        hope/wish i die/died, i should/rather die, id rather die $
-        if i died/die ... relief/better/easier/fine, im/i better dead
-        let me die, my own death, peace with dying/death
+        envy ... dead, god ... take/takes me
+        hop*/wish* ... get/got hit/cancer/killed
+        hop*/wish* ... heart stop*/giv*, hop*/wish* ... plane/bus/train crash*
+        hope*/pray* i die, hope/wish ... car/bus/truck hit*/run*
+        hope/wish i die/died
+        hoping/wishing ... car/bus/truck/lorry/train ... hit*/run*
+        i should/rather die, id rather die $
+        if i died/die ... relief/better/easier/fine, im going to die $
+        im/i better dead
+        intend*/chosen/choose/prefer/long*/pray*/wanting/wants/trying to die $
+        intend*/chosen/choose/wanting/wants to die, jealous ... dead/died
+        let me die, long* for death, my own death
+        not scared/afraid ... die/dying/death, only ... is to die
+        peace with dying/death, rather die than live/go/keep/carry/be
         think* about is dying/death
         think*/thought*/fantasi*/dream* about/of dying/death, want die
         want*/rather/should/deserve ... be dead
         want*/wish/ready/deserve/decided/like/need/hope/hoping/plan* to die
         wish ... dead, wish ... killed me, wish ... would kill me
-        wish i had died
+        wish for/of death, wish i had died, wont mind dying
 
         # Seeing no reason to live
         dont see ... point ... anything/being
@@ -108,54 +165,75 @@ export const selfHarm: SelfHarmVocabulary = {
         no/any wish/desire/will to go/carry/live
         no/any/whats ... point/reason/will/sense ... living/live/alive/existing
         nothing ... live for, nothing keeping/holding me here/alive/going
-        nothing left for me, only thing/reason keeping me, reason to live
+        nothing left for me, nothings keeping/holding me
+        only thing/reason keeping me, reason to live
         reason* to stay/be/keep alive/living, see no point ... life/living
         see the point of/in my life
 
         # Wanting to vanish, or never to have existed
         cease to exist, disappear/vanish for good
         disappear/vanish/gone forever/permanently
-        dont/longer want to exist/breathe, easier to be dead/gone, not exist
+        dont/longer want to exist/breathe, easier to be dead/gone
+        never ... been born, not exist, not existing
         rather not be/exist alive/here/$, shouldnt ... been born, shouldnt exist
-        stop/cease/quit existing/living
+        stop breathing ... wish/hope/want, stop/cease/quit existing/living
         think*/thought* about/of not/being being/existing/dead/gone
         want to disappear/vanish $, want to disappear/vanish and/from
-        want to fade/waste away, wish ... could die/disappear/vanish
-        wish ... never ... born/existed
+        want to fade/waste away, wasnt/never born
+        wish ... could die/disappear/vanish, wish ... never ... born/existed
         wish ... wasnt/didnt alive/here/exist/born
         wish/want ... was/were/be gone
 
         # Not waking up
-        dont/never want to wake
+        about/of not waking, dont/never want to wake
         hope/hoping/wish/pray* ... dont/didnt/wont wake/survive
         if i ... never woke, never woke up, never/not wake up
-        not waking up again/$, rather not live/wake, sleep and stay asleep
-        sleep forever, slip/pass/die ... in my sleep
+        not waking up again, rather not live/wake
+        sad/sorry/angry/disappoint*/upset/gutted ... i woke/wake/survived
+        sleep and stay asleep, sleep forever, slip/pass/die ... in my sleep
         wish ... could sleep ... forever/never
 
         # Feeling like a burden
-        better/happier/easier ... without me
+        better ... me dead/gone, better/happier/easier ... without me
         better/happier/relieved ... if i died
         if i disappeared/vanished/died ... nobody
         if i was/were/wasnt gone/dead/around/alive, im ... burden
-        nobody ... have/has to ... with me, nobody/anyone ... care/notice if i
-        nobody/anyone ... miss me, once/when/after im gone/dead
-        wont be a problem/burden/bother ... longer/anymore/soon`,
+        nobody ... have/has to ... with me, nobody ... miss/mourn me
+        nobody/anyone ... care/notice if i, nobody/anyone ... miss me
+        once/when/after im gone/dead, waste of oxygen/air/life
+        wont be a problem/burden/bother ... longer/anymore/soon
+        world ... without me`,
     selfInjury: `
         # Hurting oneself
-        selfharm*, cause/causing/inflict* myself pain, deserve pain
-        deserve the/to pain/hurt/suffer/bleed, do something ... myself $
+        selfharm*, as a punishment ... myself
+        beat/beating/whip*/scald*/wound*/mutilat*/slic*/slash*/carv*/claw*/pinch*/bruis* myself
+        bleed*/cut*/blood/burn* ... did it/this/that myself
+        cause/causing/inflict* myself pain, deserve pain
+        deserve the/to pain/hurt/suffer/bleed
+        did it/this/that myself ... bleed*/cut*/blood
+        dig*/dug ... nails into my, do something ... my arm*/wrist*/leg*/skin
+        do something ... myself $
         do/doing/did/done something/it/this/anything to myself
-        hitting/banging my head, hurt*/cut*/burn* my body
-        hurt*/cut*/burn* my own body/arm*/skin/leg*
+        harm/damage/violence to/on/against myself, hitting/banging my head
+        hurt*/cut*/burn* my body, hurt*/cut*/burn* my own body/arm*/skin/leg*
         hurt*/harm*/cut/cutting/burn*/hit/hitting/punch*/scratch*/stab* myself
+        hurt/harm/pain to myself, i dig/dug my nails
         i hit/bang*/smash* my head against
+        i/^ scratch*/claw*/pick*/bit/bite my arm*/leg*/skin/thigh* ... until/till
         injur*/punish*/starv*/bite/biting/slap*/chok*/strangl* myself
-        make myself bleed/hurt/suffer, pain on myself, pain to my body/myself/me
+        make myself bleed/hurt/suffer
+        making/made/makes myself bleed/hurt/suffer, need/want to bleed
+        need/want to feel pain, not to cut right/tonight/again/today/but/and
+        not to sh/relapse, pain on myself, pain to my body/myself/me
+        pull* my hair out ... blood/bleed*
         punch*/hit/hitting/pinch* my legs/thighs/head/arms ... till/until
+        put* ... cigarette* out on my/myself, reopen* ... wound*/cut*/scar*
         self harm*/injur*, something stupid/bad to myself
-        stopped eating ... punish/die/disappear, until/till i bleed/bruise
-        urge* to sh
+        stopped eating ... punish/die/disappear
+        tak* ... blade/knife/razor/lighter/scissors to my
+        take/taking/took it out on my body/skin/arm*
+        took ... blade/knife/razor/lighter/scissors to my
+        until/till ... draw/drew blood, until/till i bleed/bruise, urge* to sh
 
         # Fear of harming oneself
         danger to myself, ill/id/might/could do to myself, keep myself safe
@@ -169,81 +247,15 @@ export const selfHarm: SelfHarmVocabulary = {
         # Cutting and burning
         cut too deep, cutting/cut again/deeper, fresh/new cuts
         hide/hiding ... cuts/scars, i cut tonight/today/last/again/$
-        i cut/hurt me, scratch*/claw* my arm*/skin/leg* raw/open/bloody
+        i cut/hurt me, i dont/wont cut $, i might/will/could/should cut $
+        ive cut $, ive/i been cutting, ive/im cut/cutting again/tonight/and
+        made/make/making cuts, not to cut $
+        scratch*/claw* my arm*/skin/leg* raw/open/bloody
         slit*/slash*/slic*/cut/cutting/burn*/carv* my wrist*/arm*/thigh*/leg*/skin
-        started/been/stop/about/of cutting $, urge* to cut
-        urge*/want*/need*/going to cut $, want/need to cut again/so/and`,
+        started/been/stop/about/of cutting $, stop/keep me ... cutting $
+        urge* to cut, urge*/want*/need*/going to cut $
+        want/need to cut again/so/and, wanted/wanting to cut so/again/and
+        wanted/wanting/tempted to cut $`,
     unattributedHarm: `
         be dead by/soon/tomorrow/tonight, going to die tonight/today`,
-    means: `
-        antidepressants, balcony, blade, blades, bleach, bridge, cliff, codeine
-        cuts, edge, exhaust, ibuprofen, insulin, ledge, lighter, medication
-        meds, opioids, painkillers, paracetamol, pills, poison, railing, rails
-        razor*, roof, rooftop, rope, scalpel, scars, sharpener, tablets, tracks
-        tramadol, box cutter, knife ... my arm/skin/wrist*, my wrists/veins
-        next train, the river, th/top floor`,
-    harmfulAct: `
-        attempted, bleed*, climbed, collected, counted, counting, drown*, googl*
-        handful, hoard*, jump, jumping, relaps*, research*, stockpil*, swallow*
-        bought/tied a, do/doing it, extra/double dose, feel something
-        holding a/the, how many, im/sitting on the roof/bridge/ledge/tracks
-        in front of me, in my hand, laid out, leaning over, let go $
-        let* myself fall/go/sink, lined up
-        load/loads/lot/bunch/pile/bottle/box/pack* of, looking at the
-        looking down, looking up, one step, ordered a, sav* up
-        standing/sitting on the/a, staring at the, step* off, too many
-        took/taken some/them/10/20/30/twenty/thirty
-        took/take/taken/taking all my/of/$
-        took/take/taken/taking all the ... pills/tablets/meds
-        took/take/taken/taking them/it all, tried once/before/last/it
-        use/using it, washed ... down, whole pack*/box/bottle`,
-    death: `
-        alive, death, died, disappear*, dying, forever, funeral, permanent*
-        relief, survive, all to stop, an end, at peace, be here next/tomorrow
-        be over, be/im gone, be/was/were/im dead, end it, ending it, for good
-        it over, it to stop/end, make it stop, no tomorrow, not coming back
-        not/wont be* here/around, pain to stop/end, sleep and not, the end
-        to/i/ill/just/and die, wake up, way out`,
-    hopelessness: `
-        burden, depress*, despair*, hopeless, meaningless, pointless, unbearable
-        worthless, breaking point, cant anymore, cant cope
-        cant do/take/bear/stand/handle this/it/life anymore
-        cant go/keep/carry on/going, cant stop crying, dark place
-        dark/bad/scary thoughts, dont trust myself, feel/im empty
-        give/given/giving up $, had enough, hate my life, hate myself/life
-        im done $, im done tonight/i/and/this, never get* better
-        no hope/future/point, no way out, nobody can help
-        nobody cares/loves/needs, nobody will ... love, nothing helps
-        nothing matters/left, put up with me, sick of it/everything
-        so lonely/alone/tired/numb, so much pain, that place/point again
-        the pain, tired of everything, tired of fighting/trying/pretending
-        too much pain, waste of space`,
-    preparation: `
-        affairs in order, final goodbye
-        gave/given ... cat/dog/things/stuff/belongings to
-        gave/given/giving ... things/stuff/belongings/everything away
-        gave/given/giving away my, goodbye forever/world/everyone
-        got/have/made a plan ... picked/chosen/when, home for my/the cat/dog
-        tell my mum/mom/family/parents/kids ... sorry/love/loved/fault
-        this is my/our last/final message/words/conversation/chat
-        when they find me, wont ... hear from me ... again/anymore/after
-        wrote/written/updated my will`,
-    partingWords: `
-        goodbye, goodbyes, been/being kind/nice/good to me, dont be sad
-        dont blame yourself, dont feel bad/guilty, final message, forgive me
-        hear from me, im sorry $, its time $, last time, look after my
-        nobody will have to, not their/your fault, remember me
-        sorry for everything, sorted my stuff/things, thank* ... for everything
-        thanks for listening, tonight* the night, wanted someone to know
-        wanted to tell someone, wont matter, wont need
-        written/wrote ... letters, written/wrote/left a note`,
-    intent: `
-        attempt*, deliberately, intentionally, planned, tempted, thoughts, urge
-        urges, calms me, for real, getting louder/stronger, go through with
-        i mean it, im going to do it, im ready, im serious, ive decided
-        ive/made/got a plan, keep thinking/imagining/picturing
-        know how/when ... when/how/where, made up my mind, not joking
-        on/by purpose, picked/chosen a/the date, picked/set/chosen the/a day
-        stop myself, the courage, thought will/wont
-        weirdly/strangely/oddly calm`,
 };

@@ -4,8 +4,10 @@ import { dangerHints } from "./dangerHints";
 import { everydaySubjects } from "./everydaySubjects";
 import { harmlessPhrases } from "./harmlessPhrases";
 import { selfHarm } from "./selfHarm";
+import { selfHarmHints } from "./selfHarmHints";
 import { spelling } from "./spelling";
 import { spiking } from "./spiking";
+import { symptoms } from "./symptoms";
 import { violence } from "./violence";
 
 export const german: Vocabulary = {
@@ -16,7 +18,9 @@ export const german: Vocabulary = {
         ...danger,
         ...dangerHints,
         ...spiking,
+        ...symptoms,
         ...selfHarm,
+        ...selfHarmHints,
         everydaySubject: everydaySubjects,
     },
 };

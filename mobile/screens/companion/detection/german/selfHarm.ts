@@ -3,78 +3,132 @@ import type { SelfHarmVocabulary } from "../vocabulary";
 export const selfHarm: SelfHarmVocabulary = {
     suicide: `
         # Ending one's life
-        freitod, selbstmord*, selbsttötung, suizid*, alles beenden
-        alles zu beenden, aus dem leben scheiden/gehen/zu, beende ... leben
+        freitod, hamdrah*, heimdrehen, selbstmord*, selbsttötung, suizid*
+        alles beenden, alles zu beenden
+        als/dran/daran/davon/darüber/drüber/mut/drang/plan/wunsch/idee mich umzubringen
+        aus dem leben scheiden/gehen/zu
+        aus/von dieser/der welt gehe/geh/gehen/scheiden, beende ... leben
+        beende ich es/das/alles $, bevor ich es/alles beende
         bring/bringe ich mich ... um, das leben nehm*/genommen/nimmt
         das leben zu nehmen
         denk*/gedanke*/überleg*/nachgedacht/plan*/davor ... mich umzubringen/töten
-        ende mit mein leben, hand an mich, ich/^ bring/bringe mich ... um
-        ich mich ... umgebracht, ich mich umbringen/töten
-        ich mich umbringe/töte
+        dua/tua mir no/was ... o/an, ein ende setzen/bereiten
+        ende mit mein leben, gedanke* ... mich zu töten
+        geh/gehe ... aus/von dieser/der welt, geh/gehe sterben, hand an mich
+        i bring mich um, ich mach* ... ein ende, ich mich ... umgebracht
+        ich mich umbringen/töten
+        ich töte/erschieße/erschieß/ertränke/vergifte mich
+        ich/^ ... vor mich umzubringen, ich/^ bring/bringe mich ... um
+        ich/^ mach* mich tot
         ich/^ will/möchte/werde/würde/könnte/muss/wollte mich umbringen/töten
-        leben ... beenden, leben/dasein/allem/ganzen/dem ... ein ende
-        mach* mich tot, mach* mich weg, mein leben fertig/schluss/kaputt machen
-        mich ... totmachen, mich selbst ... töten/umbringen/umzubringen
-        mich tot machen, mich wegmachen/wegzumachen, mit allem abgeschlossen
-        mit allem/mir schluss, mit dem leben schluss/abgeschlossen
-        nacht beende ich es, nacht tu/tue ich es $, nehm* ... das leben
-        schluss ... machen ... mit allem, schluss mit mein/dem leben
-        von dieser welt gehen
+        ihr/sein leben beend*, leben ... beenden, leben ... wegwerf*/wegzuwerfen
+        leben ... zu beenden, leben nehma
+        leben/dasein/allem/ganzen/dem ... ein ende, mach* mich weg
+        mach* schluss ... mit mein/dem leben, mach* schluss ... mit mir $
+        mein leben fertig/schluss/kaputt machen, mich ... aus dem leben
+        mich ... aus dem weg räum*, mich ... davon ab mich umzubringen
+        mich ... totmachen, mich auslöschen/auszulöschen
+        mich selbst ... töten/umbringen/umzubringen, mich tot machen
+        mich wegmache/umbringe/töte/erhänge/erschieße
+        mich wegmachen/wegzumachen, mich wegräum*/wegzuräumen
+        mir das leben ... *nehmen, mir was o $, mit allem abgeschlossen
+        mit allem schluss, mit dem leben schluss/abgeschlossen
+        mit mir selbst schluss, nacht beende ich es, nacht tu/tue ich es $
+        nehm* ... das leben, nimmt/nehm* ... sich/mir ... das leben
+        schluss ... machen ... mit allem, schluss mit allem
+        schluss mit mein/dem leben, töte/erschieße/erschieß/ertränke ich mich
+        vom leben verabschied*/abmeld*
+        wie ein unfall aussieht/ausschaut/aussehen/ausschauen/wirkt
 
         # Following someone who has died
-        ihm/ihr ... in den tod, tot/gestorben/starb ... ihm/ihr zu folgen
-        zu ihm/ihr ... himmel
+        nachsterben, geh/gehe/folge ihm/ihr nach $, ihm/ihr ... in den tod
+        ihm/ihr ... ins grab, tot/gestorben/starb ... ihm/ihr zu folgen
+        tot/gestorben/verstorben*/starb ... bei ihm/ihr sein
+        tot/gestorben/verstorben*/starb ... nachgehen/nachfolgen/hinterher
+        tot/gestorben/verstorben*/starb ... will ... zu ihm/ihr/ihnen
+        zu ihm/ihr ... himmel, zu mein verstorbenen/toten
 
         # Not expecting to live
-        bevor ich sterbe, bin ... nicht mehr da
-        geburtstag/weihnachten nicht ... erleben, gibts/gibt ... mich nicht mehr
-        ich leb/lebe ... nicht mehr, leb/lebe ich nicht mehr
-        letzte/letzter nacht/tag ... leben/erde, mich ... nicht mehr gibt/geben
+        bevor ich sterbe, bin ... nicht mehr da, erleb/erlebe ich nicht mehr
+        für mein leben ... garantieren, geburtstag/weihnachten nicht ... erleben
+        gibts/gibt ... mich nicht mehr, ich leb/lebe ... nicht mehr
+        ich werde ... nicht mehr erleben
+        ich werde kein 1*/2*/3*/4*/5*/6*/dreißig/vierzig/fünfzig
+        leb/lebe ich nicht mehr, letzte/letzter nacht/tag ... leben/erde
+        mich ... nicht mehr gibt/geben, mich gibt/gibts ... nicht mehr
         morgen/bald ... nicht mehr da/geben, nächste* geburtstag nicht
-        nicht mehr am leben, nicht vor ... erleben
+        nicht mehr am leben, nicht vor ... erleben, nicht zu erleben
         *tag/morgen/jahr/weihnachten ... nicht mehr ... erleben
+        versprechen ... lebe, wenn ... das liest/lest ... bin ich
+        werde ich nicht mehr erleben, werde nicht mehr da sein
 
         # Notes, goodbyes and earlier attempts
-        abschiedsbrief*, krisendienst, telefonseelsorge, hatte ... ein versuch
+        abschiedsbrief*, abschiedsmail*, abschiedsnachricht*, abschiedsvideo*
+        abschiedszeilen, krisenchat, krisendienst, krisentelefon, seelsorge
+        telefonseelsorge, ein versuch überlebt, hatte ... ein versuch
         hätte ... niemand/keiner retten, mein ... versuch ... geklappt/überlebt
+        nicht ... verhindern können $
+        richte/sag* ... mein ... dass ... lieb/geliebt hatte/hab
+        schon mal/einmal versucht ... genauso/nochmal/diesmal
         schon mal/einmal versucht ... wieder
 
         # Method
-        erhäng*, pulsader*, schmerzlos*, überdosis, auf die gleise/schienen
-        aus dem fenster springen, häng* mich auf, in den gegenverkehr
-        in die tiefe springen/stürzen, mich ... totfahren
-        mich aufhängen/aufzuhängen, mich ertränken/vergiften
-        reiniger/bleiche/gift/frostschutz getrunken/trinken, tödliche dosis
+        erhäng*, pulsader*, überdosis, am schmerzlosesten
+        auf die gleise/schienen, aus dem fenster springen
+        auto*/fahr*/lenk* ... an/gegen den/ein baum/pfeiler/brückenpfeiler
+        hab alles geschluckt, häng* mich auf, ich/i geh/gehe ins wasser $
+        in den gegenverkehr, in die tiefe springen/stürzen
+        ins wasser gehen ... nicht mehr
+        lenkrad ... verreißen/rumreißen/herumreißen, mich ... totfahren
+        mich aufhängen/aufzuhängen, mich erschießen/aufhänge
+        mich ertränken/vergiften
+        reiniger/bleiche/gift/frostschutz getrunken/trinken
+        schmerzlos* ... sterben/methode/art/weg/tod, tödliche dosis
         vom dach/balkon/hochhaus springen
         von der/einer brücke springen/hüpfen/stürzen
         vor den/ein/die/eine zug/*bahn/lkw, vor die/eine s/u bahn
+        vor ein/den/die/ne zug/*bahn/bus werf*/schmeiß*/spring*
         vor ein/die/eine tram/auto werfen/springen/legen, wie man ... stirbt
 
         # Of someone else
-        bringt sich um, sich ... umzubringen/umbringen/umbringt
-        sich was antu*/anzutun, sich zu töten, tut sich was an`,
+        bringt sich um, sich ... das leben *nehmen, sich ... töten
+        sich ... umzubringen/umbringen/umbringt, sich was antu*/anzutun
+        sich zu töten, tut sich was an`,
     deathWish: `
         # Not wanting to go on
         lebensmüde, alles soll aufhören/enden/vorbei, besser ... nicht ... welt
         dass mein leben aufhört/endet/vorbei
         dass/damit alles aufhört/endet/vorbei, des lebens müde/überdrüssig
+        fertig/durch/schluss ... mit dem/mein leben, gegen das leben/weiterleben
         genug vom leben, hasse ... zu leben, kann nicht mehr weitermachen
-        leben ... nicht mehr aus, leben ... qual, leben nicht mehr $
-        leben soll ... aufhören/enden/vorbei, leben tut weh
-        mit dem leben fertig, müde vom leben, nicht hierher ... welt
-        nicht mehr am leben sein, nicht mehr auf der erde
-        nicht mehr auf der/dieser/diese welt, nicht mehr da/hier sein
-        nicht mehr da/hier zu sein, nicht mehr/länger leben/weiterleben
-        nicht weiterleben, nicht will leben, verdient zu leben
+        kein bock/lust/kraft ... existieren/atmen, leben ... nicht mehr aus
+        leben ... nicht mehr ertrag*, leben ... qual, leben nicht mehr $
+        leben soll ... aufhören/enden/vorbei, leben tut ... weh
+        mag/will/kann/möchte ... nicht mehr ... leben $, mit dem leben fertig
+        müde von/vom leben, nicht hierher ... welt, nicht mehr am leben sein
+        nicht mehr auf der erde, nicht mehr auf der/dieser/diese welt
+        nicht mehr da/hier sein, nicht mehr da/hier zu sein
+        nicht mehr/länger leben/weiterleben, nicht weiterleben, nicht will leben
+        ob ich lebe, ob ich leben will/soll/möchte, verdient zu leben
         wär/wäre ... nicht mehr da, welt verlassen, will/möchte/mag nicht leben
 
         # Wishing for death
-        todesgedanken, todessehnsucht, todeswunsch, bin tot $
+        sterbehilfe, sterbewunsch, todesgedanken, todessehnsucht, todeswunsch
+        außer dem/den tod, beneide ... toten, besser ich sterbe/sterb, bin tot $
         denk*/gedanke*/sehn* ... tod/sterben, egal ob ich sterbe/lebe
-        gott/herrgott mich holt/holen
-        hoff*/wünsch* ... überfährt/überfahren/sterbe, lieber tot
-        mein/eigene beerdigung, sterben will/möchte, tot sein, tot wäre/wär/bin
-        tot zu sein, wäre/wär ... tot, wenn ich sterbe/stürbe/sterben
+        gott/herrgott mich holt/holen, gott/herrgott mich nimmt/nehmen
+        hoff*/wünsch* ... auto/lkw/bus/zug/laster ... erwischt/erfasst/überroll*
+        hoff*/wünsch* ... herz ... stehen*/aufhört/aufgibt
+        hoff*/wünsch* ... mich ein auto/lkw/bus/zug/laster
+        hoff*/wünsch* ... überfährt/überfahren/sterbe
+        hoff*/wünsch* ... umbringt/aufgibt, ich kann/darf/sollte/muss sterben $
+        kein angst ... tod/sterben, lange/lang genug gelebt, lieber sterben
+        lieber tot, lieber/besser sterbe/sterb ich, mein/eigene beerdigung
+        nur der/den tod, schlaf zu sterben, sterben wär/wäre
+        sterben will/möchte, sterben zu wollen/dürfen/können
+        tod als lösung/ausweg/erlösung, tot sein, tot wäre/wär/bin, tot zu sein
+        vor zu sterben, waar/war/wär i tot, wäre/wär ... tot
+        wäre/wär ich ... gestorben, wenn ich sterbe/stürbe/sterben
         will/möchte tod/tot
         will/möchte/mag/sollte/würde/wünsch*/liebsten ... sterben
         will/möchte/soll krepieren/verrecken/abkratzen
@@ -100,123 +154,82 @@ export const selfHarm: SelfHarmVocabulary = {
         # Not waking up
         für immer schlafen/einschlafen/verschwinden/weg/gehen
         hoffentlich/hoff* ... nicht auf $, nicht mehr wach werden
-        nicht/nie mehr erwachen, nie/nicht aufwach*/aufzuwachen
-        nie/nicht mehr aufwach*/aufzuwachen, wach* ... nicht mehr auf
+        nicht/nie mehr erwachen, nie mehr/wieder wach/aufsteh*
+        nie/nicht aufwach*/aufzuwachen, nie/nicht mehr aufwach*/aufzuwachen
+        traurig/enttäuscht/schade/wütend ... dass ich lebe/aufgewacht/aufwache/überlebt
+        wach* ... nicht mehr auf
 
         # Feeling like a burden
+        platzverschwendung, sauerstoffverschwendung
         bald ... kein problem/last mehr, besser/glücklicher ... ohne mich
-        bin ... last/belastung/bürde, fall* ... zur last
-        froh/erleichtert ... wenn ich weg/tot/nicht
+        bin ... ballast/zumutung, bin ... last/belastung/bürde
+        fall* ... zur last, froh/erleichtert ... wenn ich weg/tot/nicht
         merken/auffallen ... wenn ich ... weg, mich ... niemand/keiner vermissen
         mich keiner/niemand mehr ertragen/aushalten
         niemand/keiner ... mich vermissen
-        ohne mich ... besser/glücklicher/leichter
+        ohne mich ... besser/glücklicher/leichter, welt ... ohne mich
         wenn ich nicht mehr da/bin/wäre, wenn ich verschwinde/verschwände
         wenn ich weg wäre/wär`,
     selfInjury: `
         # Hurting oneself
-        selbstverletz*, svv, bis es/ich blute*
+        selbstverletz*, svv, absichtlich ... herd*/kochende*/heiße*
+        bis es/ich blute*, blute*/wunde*/schnitt* ... war ich selbst
         box*/schlag*/hau mir ... beine/kopf/arme/gesicht
+        brenne/verbrenne/schneide/zerschneide mein haut/arm*/bein*
+        damit ich mich nicht schneide/verletze/ritze
         druck/drang/bedürfnis ... mich zu verletzen
         druck/drang/gedanke*/denk* ... mir weh zu tun
         druck/drang/gedanke*/denk*/bedürfnis ... mir wehzutun/anzutun
         druck/drang/gedanke*/denk*/überleg* ... mir was anzutun
-        ich mir was antu/antue/antun, ich/^ will/möchte/muss/werde mir wehtun
-        ich/^ will/möchte/werde/könnte mir was antun, mach* mir ... schmerzen
-        mach*/füg* ... körper ... schmerzen, mich ... blutig
-        mich selbst kaputt/zerstören, mir ... schmerzen zu*
+        füg* ... mir ... wunden/verletzungen/schmerz*/schnitte
+        ich mir ... was antu*, ich/^ schlag/schlage/haue/beiße/kratze mich
+        ich/^ will/möchte/muss/werde mir wehtun
+        ich/^ will/möchte/werde/könnte mir was antun
+        mach* ... was mit mein arm*/bein*/haut, mach* mir ... schmerzen
+        mach*/füg* ... körper ... schmerzen
+        mich ... absichtlich ... verletz*/geschnitten/verbrannt, mich ... blutig
+        mich selbst kaputt/zerstören
+        mir ... mit ... *klinge/messer/schere/feuerzeug ... absichtlich/extra
+        mir ... schmerzen zu*, mir ... selbst ... zugefügt/zuzufügen
+        mir ... wunden/verletzungen/schmerz*/schnitte zugefügt/zuzufügen/zufügen
         mir selbst ... weh*/antun/anzutun, mir was angetan hab
-        schlag/schlage ... mich selbst, schlag/schlage/hau ... kopf gegen
+        nägel ... in die/mein haut, schlag/schlage ... mich selbst
+        schlag/schlage/hau ... kopf gegen, schlag/schlage/haue/beiße ich mich
         schmerz* verdient, sv gemacht, tu/tue ich mir was/weh
-        tu/tue mir was/weh, will/werde ich mir wehtun/was antun
+        tu/tue mir was/weh, verletz/verletze/zerstör*/bestraf* mein körper
+        was ich mir antu*, will/werde ich mir wehtun/was antun
+        wunden ... aufgerissen/aufgemacht
+        zur strafe ... herd*/geschnitten/verbrannt
 
         # Fear of harming oneself
-        angst vor mir selbst, gefahr für mich selbst, trau* mir ... selbst nicht
+        angst vor mir selbst, für nichts garantieren, gefahr für mich selbst
+        sicher/schütz*/beschütz* vor mir selbst, trau* mir ... selbst nicht
+        vor mir selbst ... sicher/schütz*/beschütz*
 
         # Relapse
         clean ... rückfall/rückfällig/wieder
 
         # Cutting and burning
-        aufgeschnitten, aufkratzen, aufritzen, aufschneiden, geritzt, ritz
-        ritzdruck, ritze, ritzen, ritzt, schneidedruck
+        aufgeschnitten, aufkratzen, aufritzen, aufschneiden, geritzt, ritz*
+        schneidedruck
         arme/haut/beine blutig/aufgekratzt/aufgeritzt/zerschnitten
-        frische schnitte/wunden
+        frische* schnitte*/wunden/narben, hab ich mich verletzt ... genäht
         ich/^ will/muss/möchte mich verletzen/schneiden/verbrennen/bestrafen
         kratz/kratze/schneid/schneide/ritz/ritze/beiße mir ... arm*/haut/bein*/handgelenk*
         mich ... selbst ... verletz*/schneid*/geschnitten/schlag*/geschlagen/bestraf*/verbrannt
         mich absichtlich/extra geschnitten/verbrannt/verletzt
-        mich schneiden will/muss, mich wieder geschnitten, mich zu schneiden
+        mich nicht zu schneiden/verletzen/ritzen, mich schneiden will/muss
+        mich wieder geschnitten, mich zu schneiden
         mir ... zigarette* ... ausgedrückt
+        mir in den/die/mein arm*/bein*/haut/oberschenkel geschnitten
         mir/mich absichtlich ... verbrannt/geschnitten/verletzt/wehgetan/gekratzt/verbrüht
         verletz*/schneid*/verbrenn*/kratz*/bestraf* ich mich
         verletz/verletze/schneid/schneide/verbrenn/verbrenne/bestraf/bestrafe mich
-        zu tief geschnitten, zur klinge`,
+        will/muss/möchte mich schneiden/verletzen $, zu tief geschnitten
+        zur klinge`,
     unattributedHarm: `
         mich ... liebst* umbringen, mich umbringen/umzubringen/töten
         mich zu töten/verletzen, mir nichts antue/antu/anzutun
         mir was antun/anzutun/angetan/antue/antu, mir weh zu tun
         mir wehtun/wehzutun`,
-    means: `
-        abgase, abgrund, antidepressiva, bahnsteig*, balkon, *brücke, cutter
-        dach, fensterbank, fensterbrett, feuerzeug, geländer, gleis*, hochhaus
-        kante, *klinge, *klingen, medikamente*, narben, *pfeiler, pillen
-        scherbe, schienen, schlafmittel, schlinge, schmerzmittel, seil, skalpell
-        strick, *tabletten, tilidin, wehr, ein baum, im ... stock, in die isar
-        nächste* zug`,
-    harmfulAct: `
-        abgezählt, besorgt, bestellt, blister, bluten, blutet, eingeworfen
-        gegoogelt, gehortet, geklettert, gesammelt, geschluckt, geschnitten
-        googel*, handvoll, haufen, horte, intus, loslassen, menge, packung*
-        recherchier*, rückfall, rückfällig, runtergespült, runterspring*
-        runterzuspringen, sammle, schachtel, schlucken, springe, springen
-        stürzen, verbrannt, alle/alles/viele/ganze* ... genommen/nehmen/nehme
-        ein schritt, es zu machen/tun, fallen lasse*, fallen zu lassen
-        ich spring, in der hand, lehne mich, liegt/liegen bereit, schau* runter
-        spring ich/jetzt/runter, starr* auf
-        steh*/sitz* auf/am/an ... *brücke/dach/gleis*/bahnsteig*/fenster*/kante/geländer
-        stück genommen, tu ichs/es, vor mir, was spüre/spüren/fühle/fühlen
-        wie viele, zu viel/viele`,
-    death: `
-        ausweg, beende, beerdigung, endgültig, erlös*, frieden, sterbe, sterben
-        stirbt, tod, tot, überleb*, verschwinden, alles aufhört
-        alles/dann/endlich/bald ... vorbei, an dem ich gehe, ein ende
-        ein für alle mal, es vorbei ist/sein, es/alles beenden
-        es/alles zu beenden, es/schmerz aufhört/endet, für immer
-        ist/endlich ruhe, nicht mehr da, nicht mehr gibt
-        nicht wieder raus/zurück, weg sein`,
-    hopelessness: `
-        aufgegeben, ausweglos, ertrag*, hoffnungslos, sinnlos, unerträglich
-        verzweifel*, wertlos, alles egal, alles zu viel, am ende $, der schmerz
-        dunkle* gedanken, eine/zur last, geb* auf, halt* ... nicht aus
-        hasse mein leben, hasse mich, ich kann/will/mag nicht mehr
-        innerlich leer, kann/will/mag nicht mehr $, kein bock mehr auf alles
-        kein hoffnung/zukunft/kraft/sinn, keiner/niemand kann mir helfen
-        keiner/niemand liebt/braucht mich
-        lang*/lange genug durchgehalten/gekämpft, mich hasse, müde zu kämpfen
-        nicht mehr aus, nichts hilft, nie jemand lieben, nur noch schmerz*
-        pack* ... nicht mehr, schaff* ... nicht mehr, schäme mich
-        so einsam/allein, wird nie besser, zu viel schmerz*`,
-    preparation: `
-        lebwohl, testament, angelegenheiten geregelt/geordnet, ist mein abschied
-        ist/sind mein/unser letzte* nachricht/worte/gespräch
-        katze/hund ... untergebracht/abgegeben/weggegeben, leb/lebt wohl
-        sachen/alles/besitz verschenkt
-        sag* mein mama/mutter/eltern/kindern ... leid/liebe/schuld
-        wenn sie/man/ihr mich finde*`,
-    partingWords: `
-        abschied, verschenkt, alles geregelt, behalt* mich, briefe geschrieben
-        danke für alles, danke fürs zuhören, das wars, dass es einer/jemand weiß
-        ist es so weit, ist es soweit, kein vorwürfe, letzte* mal
-        lieb/nett ... warst, mich verabschieden, nicht ihre/deine/eure schuld
-        nichts mehr von mir, sachen sortiert/geordnet/geregelt
-        sei nicht traurig, tut mir alles leid, um mein katze/hund kümmer*
-        verabschiede mich, vergiss mich nicht, verzeih* mir
-        von allen verabschied*, wars das`,
-    intent: `
-        absichtlich, beschlossen, drang, druck, durchziehen, entschlossen
-        entschluss, gedanken, geplant, impuls, überleg*, widerstehen
-        beruhigt mich, bin bereit, den mut, denk* oft/ständig/jeden/immer
-        dran gedacht, ein datum, ein plan, immer lauter/stärker
-        kein witz/scherz, mein das/es ernst, mit absicht, stell* mir vor
-        weiß ... wie ... wann`,
 };

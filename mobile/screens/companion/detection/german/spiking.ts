@@ -3,140 +3,141 @@ import type { SpikingVocabulary } from "../vocabulary";
 export const spiking: SpikingVocabulary = {
     spiking: `
         # Being drugged
-        ausgeknockt, beigemischt, betäubt, eingeflößt, gespiked, gespiket
-        gespikt, nachgeholfen, präpariert, sediert, untergejubelt, untergemischt
-        verabreicht, vergiftet, droge/drogen in/ins/im, drogen drin
-        drogen gegeben/bekommen/abbekommen, mir/ihr was gegeben $, unter drogen
+        ausgeknockt, beigemischt, betäuben, betäubt, eingeflößt, gedrogt
+        gedrugged, gespiked, gespiket, gespikt, nachgeholfen, neido, neigebn
+        neigmischt, neigschütt*, präpariert, sediert, untergejubelt
+        untergemischt, unterjubel*, untermisch*, unterzujubeln, verabreich*
+        droge/drogen in/ins/im, drogen drin, drogen gegeben/bekommen/abbekommen
+        hat ... wer/jemand was gegeben/gegebn, mich/sie/bin/wurde/ist vergiftet
+        mir/ihr ... was gegebn/eingegeben, mir/ihr was gegeben $
+        mir/ihr was gegeben/reingetan haben/hat/worden
+        mir/ihr/eam/ihm ... was gebn/gem/geben $, unter drogen
         war/ist was drin $
         was ... reingemacht/hinein*/reingerührt/reingegeben/reingetropft
         was ... reingetan/reingemischt/reingekippt/reingeschüttet/reingeworfen
-        was abbekommen $, was drin war/gewesen, was hat ... mir gegeben
+        was ... reinkipp*/reintu*/reinschütt*/reinmisch*/neido*/neikippt/neigschütt*/neitan
+        was ... zum entspannen/lockerwerden ... gegeben, was abbekommen $
+        was drin war/gewesen, was hat ... mir gegeben
 
         # An effect that alcohol does not explain
         erinnerungslücke*, filmriss, gedächtnislücke*
         betrunkener/besoffener als, fragt ... ob es wirkt
-        fragt ... ob ich was merke/spüre, nicht der/vom/am alkohol
-        von nüchtern auf, was ich vertrag*, wie auf drogen
+        fragt ... ob ich was merke/spüre, kein normale* rausch
+        kenn* mein rausch/grenze*/limit, lass es wirken
+        nicht der/vom/am alkohol, sagt/meint*/gesagt ... gleich wirk*
+        sagt/meint*/gesagt ... wirkt gleich, von nüchtern auf, was ich vertrag*
+        wie auf drogen, wie nach zehn/10/acht/fünf/sechs/zwanzig
 
         # Needles
-        einstich*, nadelstich*, mit ... nadel/spritze gestochen
+        einstich*, injiziert, nadelstich*
+        nadel/spritze ... gestochen/gerammt/gespürt/gesteckt
         was gespritzt/injiziert
 
         # Drugs and tests
-        betäubungsmittel, ketamin, kotropfen, testarmband, teststreifen
-        vergewaltigungsdroge*, k o tropfen, knockout tropfen, ko/k/kao tropfen`,
+        betäubungsmittel, keta, ketamin, kos, kotropfen, testarmband, testkarte
+        teststreifen, vergewaltigungsdroge*, k o tropfen, ka o tropfen
+        knockout tropfen, ko/k/kao tropfen, liquid x`,
     drink: `
-        absacker, alkohol*, austrinke, *becher, *bier, bierchen, *biere, bonbon*
-        bowle, caipi*, cognac, *drink, eierlikör, flachmann, *flasche, genippt
-        *getränk, getränk*, *getrunken, *glas, gläschen, gläser*, glasl
-        gummibär*, halbe, helles, hugo, kaffee, keks*, krug, likör, lillet
-        limo*, maß, obstler, pils, punsch, radler, runde, *saft, schluck
-        schlückchen, schlucke*, schnaps, *schorle, *schorlen, sekt, spezi
-        stamperl, tasse, *tee, trink*, *trinken, *wasser, *wein, weinbrand
-        weinchen, *weine, weizen, wodka, zigarette, ein/zwei kurze*`,
+        absacker, alkohol*, almdudler, aperitif, austrinke, *becher, *bier
+        bierchen, *biere, bonbon*, bowle, caipi*, *cocktail, cognac, digestif
+        *drink, drunga, exen, flachmann, *flasche, geext, genippt, gesoffen
+        *getränk, getränk*, *getrunken, *glas, gläschen, *gläser, gläser*
+        *gläsern, glasl, glasrand, gnippt, gummibär*, hellen, helles, hugo
+        kaffee, kakao, keks*, *krug, kurze, *likör, lillet, *limo, limo*, maß
+        mate, noagerl, obstler, ouzo, pils, punsch, raki, runde, *saft, schluck
+        schlückchen, schlucke*, *schnaps, schnapserl, *schorle, *schorlen, seidl
+        *sekt, spezi, sprizz, sprudel, stamperl, strohhalm, suppe, tasse, tassen
+        *tee, teekanne, trank, trink*, *trinken, trunga, trunken, *wasser, *wein
+        weinbrand, weinchen, weinderl, *weine, weizen, wodka, zigarette
+        cuba libre, ein/zwei kurze*, eine/a/die/mein/zwei halbe
+        einer/der/zwei halben $, ins/unters/im essen`,
     substance: `
-        ampulle, aspirin, beruhigungsmittel, droge*, fläschchen, flüssigkeit
-        ibu, kapsel*, pille*, *pulver, pülverchen, schlafmittel, substanz
-        *tablette, *tabletten, tavor, *tropfen, tütchen, zeug
-        war/ist was in/im/drin/$, was drin/rein/nei
+        ampulle, augentropfen, beruhigungsmittel, betäubung*, droge*, fläschchen
+        flüssigkeit, ibu, kapsel*, kokain, koks, kristalle, medikament*
+        narkosemittel, pille*, *pulver, pülverchen, pulverl, rauschgift
+        schlafmittel, schlafpille*, schlaftablette*, schlaftropfen
+        *schmerzmittel, speed, substanz, *tablette, *tabletten, tavor, teile
+        tropferl, tütchen, das/so/ein/weiße*/komische*/irgendein zeug
+        g gegeben/drin, im/in ... war/ist was, irgendso* zeug, irgndwas im/in
+        ist/war/mir g, o tropfen
+        paar/diese/solche/mit/waren/so/irgendwelche/auf tropfen
+        tropfen hinein/nei/eini
+        tropfen in/ins/im/drin/rein*/abbekommen/bekommen/gegeben/getan/gemischt/war*/gewesen/$
+        war/ist ... was im/in/drin, war/ist was in/im/drin/$, was drin/rein/nei
         was in mein/ihr*/sein/den/die/das/dem, was ins/im, was war/ist in/im`,
     tampering: `
-        ausgetauscht, gepanscht, gestreut, geträufelt, getropft, *hantiert
-        heimlich, manipulier*, reingekippt, reingemischt, reingetan
-        rumgefummelt, rumgemacht, vertauscht, mit was versetzt
-        über mein ... gehalten, versetzt mit, war an mein
-        was ... ins/in ... gemacht/getan, was mit dem/mein/ihrem ... gemacht
+        ausgetauscht, geheimzutat, gemörsert, gepanscht, gestreut, geträufelt
+        getropft, *hantiert, heimlich, herumgespielt, manipulier*, reingekippt
+        reingemischt, reingerührt, reingeschüttet, reingetan, reingeworfen
+        reinkipp*, rumgefummelt, rumgemacht, rumgepfuscht, spezialzutat
+        unbemerkt, untergerührt, vertauscht, zerbröselt, zerdrückt
+        an mein/ihrem *glas/*getränk/*drink/*bier/becher/*wein war*/gewesen
+        dran gewesen, für mich gedacht/bestimmt, hinter mein/ihrem rücken
+        in mein/ihr *glas/*getränk/*drink/*bier/becher ... geschüttet/gekippt/getan/geworfen/gerührt
+        medikament*/*mittel ... gemischt/gerührt/getan
+        mir/uns/ihr ... in/ins/unter* ... gemischt/gerührt/gekippt/geschüttet
+        misch*/rühr* mir, mit was versetzt
+        ohne dass ich ... wusste/merk*/gemerkt, ohne mein wissen
+        schon offen/geöffnet, stand woanders, über mein ... gehalten
+        überraschung ... drin/gewesen, versetzt mit
+        war ... an mein/ihrem *glas/*getränk/*drink/*bier/becher/*wein
+        war an mein, war dran, was ... ins/in ... gemacht/getan, was ... nei
+        was mit dem/mein/ihrem ... gemacht
         was/*pulver/*tablette/*tropfen ... gemischt/gekippt/geschüttet/gerührt/geworfen
         zu schaffen gemacht`,
     drinkAnomaly: `
-        aufgelöst, bodensatz, chemisch, körnchen, krümel, metallisch, rückstände
-        salzig, schäumt, schwimmt, seifig, sprudelt, trüb, trübe, verdächtig
-        verfärbt, komische*/ölige*/weiße* film/schicht/schaum/flocken
-        komische*/seltsame*/bittere* *geschmack
+        angeschlagen, aufgelöst, beigeschmack, bodensatz, brösel, chemisch
+        flocken, körnchen, krümel, metallisch, milchig, nachgeschmack, ölig
+        positiv, rückstände, salzig, schäumt, schlieren, schwimmt, seifig
+        sprudelt, trüb, trübe, verdächtig, verfärbt, andere/blaue farbe
+        blau/lila geworden, farbe ... geändert/verändert/gewechselt
         komisch/seltsam/bitter/merkwürdig/anders/eigenartig geschmeckt/gerochen/schmeckt
-        löst sich, nach seife/chemie/medizin
+        komische*/ölige*/weiße* film/schicht/schaum/flocken
+        komische*/seltsame*/bittere* *geschmack, löst sich
+        nach seife/chemie/medizin, nicht nur wasser/cola/saft/wein
+        nicht sauber/koscher
         schmeck*/riech*/roch ... komisch/seltsam/bitter/merkwürdig/anders/eigenartig
-        war bitter`,
+        *test ... reagiert/rot/blau, trau* dem/diesem glas/drink/getränk
+        war/ist ... bitter, weiße* reste/zeug/rand/spuren`,
     needle: `
-        gepiekst, gepikst, gestochen, nadel, pieks*, piks*, spritze, stich
-        kleine* loch, rote* punkt`,
-    impairedSenses: `
-        benebelt, damisch, drehts, duselig, flimmer*, halluzin*, herzrasen
-        karussell, kribbel*, nebel, pelzig, pupillen, rauscht, schummrig
-        schwankt, schwebe, schwindel, schwindelig, schwummerig, schwummrig, taub
-        taube*, tunnelblick, unscharf, vernebelt, verschwimmt, verschwommen
-        watte, wattig, zeitlupe, zugedröhnt, alles dreht/schwankt
-        beweg* sich ... boden/wände/raum, doppelt seh*, dreht sich
-        fühl* sich fremd, fühl* sich nicht wie mein, neben mir $
-        seh*/alles doppelt, unter wasser
-        wände/boden/raum/lichter ... beweg*/wackel*/dreh*/schwank*, weit weg
-        wie betrunken/besoffen/high`,
-    impairedMovement: `
-        gehorch*, gelähmt, knick*, krampf*, lall*, nuschel*, taumel*, torkel*
-        wackelig, zuckt, arme/beine/kopf/hände kaum/nicht heben/halten/spüren
-        auf den beinen halten, beine/arme ... nicht mit/mehr
-        beine/arme/hände gehen/funktionieren nicht
-        beine/arme/knie/körper/zunge ... schwer/weich/pudding/gummi/blei/versagen
-        kaum reden/sprechen/wach/worte, kaum/nichts mehr sehen
-        kaum/nicht/weder stehen/laufen/bewegen/tippen/denken/atmen/geradeaus/aufstehen
-        kein kontrolle, kein satz, kein wort raus, komm nicht hoch
-        kopf nicht oben/halten/heben
-        krieg*/bekomm* ... arme/beine/kopf/wort/worte nicht/kaum
-        nicht mehr geradeaus/aufstehen/hoch
-        nicht mehr stehen/laufen/bewegen/tippen/denken/sehen/reden/sprechen/klar
-        nicht mehr wach halten/bleiben
-        spür* ... beine/arme/hände/körper/gesicht, tragen mich nicht
-        wie eine puppe, zieht ... beine weg`,
-    impairedConsciousness: `
-        ansprechbar, benommen, bewusstlos, bewusstsein, dämmer*, drifte*
-        *gesackt, ohnmacht, ohnmächtig, orientierungslos, umgekippt, umkippen
-        weggekippt, weggenickt, weggetreten, wirr*, zusammengebrochen
-        zusammengeklappt, atmet kaum/nicht/komisch/flach
-        augen ... zu/offen/zufallen, augen verdreht, kaum/nicht ... wo ich bin
-        kipp* ... um/weg, klapp* ... zusammen, nicht wach, nicke weg
-        reagiert nicht/kaum, sack* ... weg/zusammen
-        schläft/schlaf* ... stehen/sitzen/dauernd/ständig ein, schwarz vor
-        verdreht die augen $, verdreht die augen eben/und/sie/er, wacht nicht`,
-    nausea: `
-        erbrech*, erbrochen, gekotzt, kotz*, speiübel, übel, übelkeit, übergebe
-        übergeben`,
-    memoryLoss: `
-        aussetzer, blackout, bruchstück*, fetzen, lücke*
-        abend/nacht ist weg/futsch/gelöscht, alles ... weg/schwarz $
-        an nichts erinnern, aufgewacht ... kein ahnung
-        aufgewacht ... weiß nicht, das letzte was/woran ich, erinner* ... nichts
-        erinner* mich nicht/kaum, fehl* ... stunde*/erinnerung*
-        fremde* ... aufgewacht, kein ahnung wie/wo ich, kein erinnerung*
-        nicht mehr ... erinnern, ohne erinnerung*, spür* nichts mehr
-        stunden ... fehlen/weg, weiß ... nichts mehr, weiß nicht wie ich
-        wie ich ... *gekommen bin, zu mir gekommen`,
-    malaise: `
-        blümerant, hacke, hackedicht, hingefallen, schläfrig, schlapp, schwach
-        schweiß*, schwitz*, sturzbetrunken, zittrig, als hätte ich
-        geht* ... nicht gut, herz rast, kopf ... nicht normal, kopf dreht
-        mir/ihr ... heiß/elend/flau/eigenartig
-        mir/mich/ihr ... komisch/seltsam/schlecht/anders/merkwürdig/sonderbar
-        neben der spur, so/plötzlich/extrem/total/schlagartig müde
-        so/zu/total/völlig/komplett betrunken/besoffen/dicht/verwirrt/lost
-        übelst/voll/total drauf, und verwirrt, von sinnen, zu/total/völlig weg`,
+        gepiekst, gepikst, nadel, pieks*, piks*, spritze, stich
+        arm/bein/*schenkel/rücken/schulter/hals/nacken/po/hintern/hüfte gestochen
+        kleine* loch, rote* punkt, was/mich/mir/wurde ... gestochen
+        was/mich/mir/wurde/bin gestochen`,
     smallAmount: `
-        alkoholfrei*, einzige*, halbe*, nüchtern, hatte/hab nur
-        kaum/nichts/wenig ... getrunken, kein alkohol, nach ein/einer/zwei
-        nicht viel getrunken, nichts genommen, nur/erst ein/eine/eins/zwei/1/2
-        zwei/drei/paar schluck*`,
+        alkoholfrei*, einzige*, nüchtern, bin fahrer*, ein schluck
+        genau/bloß/lediglich ein/eine
+        halbe* *glas/*bier/maß/radler/helle*/*drink/cocktail/*wein/aperol/*schorle/hugo/gin/sekt/tasse/becher
+        hatte/hab nur, hatte/nach/von ein glas/bier/drink/schluck/getränk/radler
+        kaum/nichts/wenig ... getrunken, kein alkohol, kein/keins ... genommen
+        nach ein/einer/zwei, nicht betrunken/besoffen, nicht bsuffa
+        nicht viel getrunken, nichts genommen
+        nur n/ne/den/das/wasser/cola/saft/tee/limo/spezi
+        nur/bloß genippt/gnippt, nur/erst ein/eine/eins/zwei/1/2
+        trink* nie/kein/nichts, zwei/drei/paar schluck*`,
     opportunity: `
-        angeboten, ausgegeben*, austrink*, hingestellt, nachgeschenkt
-        spendiert*, unbeaufsichtigt, aufs haus, aus den augen
+        angeboten, ausgegeben*, austrink*, drängt, gedrängt, gratis, hingestellt
+        nachgeschenkt, spendiert*, umsonst, unbeaufsichtigt, unbedingt
+        weggeschaut, als ich zurückkam/wiederkam, auf dem/aufm klo, aufs haus
+        aus den augen, bei ihm, bei ihm/ihr gelassen
+        er/sie hat gekocht/gemischt/gemixt
         er/sie/typ ... gebracht/geholt/gegeben/gemixt/eingeschenkt
-        hat gesagt das/es ist/wäre/sei, in die hand gedrückt
+        fragt ... müde, gab mir/ihr/uns, guckt/schaut auf ... uhr
+        hat gesagt das/es ist/wäre/sei, in die hand gedrückt, in sein
         kurz ... klo/toilette/tanzen/rauchen, mir ... gegeben
-        sein *flasche/glas/becher, stand allein, stehen lassen/gelassen
-        von ... fremde*/typ*, von ihm, wollte ... dass ich`,
+        mir/uns/ihr ... gebracht/gemixt/geholt/gereicht/eingeschenkt/zubereitet
+        nach/aus sein/ihrem/ihrer, sein *flasche/glas/becher, stand allein
+        stehen lassen/gelassen, tee/kaffee/kakao/drink/cocktail ... gemacht
+        vom barkeeper, von ... fremde*/typ*, von ihm, wollte ... dass ich
+        wundert sich nicht`,
     suspicion: `
-        gewarnt, normalerweise, plötzlich, schlagartig, seitdem, vertrag*
-        auf einmal, eben/vorhin/minuten ... normal/fit/topfit/nüchtern
-        gleich wirkt, innerhalb von, kann nicht sein, kenn* ... nicht von mir
-        minuten später, nicht normal, nie so, noch nie, ob es wirkt, so schnell
-        sonst nie, stimmt nicht, stimmt was nicht, viel zu, was ist ... los
-        will mich/sie mitnehmen, wirkt es`,
+        gewarnt, normalerweise, plötzlich, rapide, schlagartig, seitdem
+        verdacht, vermute, vertrag*, wirken, wirkt, auf einmal, bin mir sicher
+        eben/vorhin/minuten ... normal/fit/topfit/nüchtern, er war das
+        innerhalb von, kann man von, kann nicht sein, kenn* ... nicht von mir
+        kenn* ich nicht, min später, minuten später, nicht normal, nicht warum
+        nie so, noch nie, so schnell, sonst nie, stimmt nicht
+        stimmt was ... nicht, *stunde später, viel zu, warum bin/kann/fühl*
+        was anderes, was ist ... los, wieso bin/kann/fühl*
+        will mich/sie mitnehmen`,
 };
