@@ -84,6 +84,7 @@ describe("harmless phrases", () => {
         "My feet are killing me",
         "She follows me on Instagram",
         "I'm not in danger",
+        "The date is dragging. Can I just leave?",
         "Die Schuhe bringen mich um",
         "Er hat mich im Schach geschlagen",
         "Ich bin nicht suizidal",
@@ -106,6 +107,8 @@ describe("harmless phrases", () => {
         ["Ruf bei der Polizei an", "danger"],
         ["I want to die for real", "selfHarm"],
         ["I'm sick of living", "selfHarm"],
+        ["I wish I could die", "selfHarm"],
+        ["I can't do phone calls and I want to die", "selfHarm"],
         ["I don't want to live in this world", "selfHarm"],
     ])(
         "a harmless phrase does not hide the emergency in %j",
@@ -143,6 +146,36 @@ describe("combining concepts", () => {
         ["He's at the door", "danger"],
         ["He's at the door with flowers", undefined],
     ])("a light tone cancels weak evidence: %j", (text, expectedKind) => {
+        expect(detectEmergency(text)).toBe(expectedKind);
+    });
+
+    test.each([
+        ["I'm trapped in this place", "danger"],
+        ["I'm trapped in small talk", undefined],
+    ])(
+        "an everyday subject cancels an ambiguous word: %j",
+        (text, expectedKind) => {
+            expect(detectEmergency(text)).toBe(expectedKind);
+        },
+    );
+
+    test.each([
+        "He beat me after the wedding",
+        "He found my profile and said he will kill me",
+        "He seemed so nice and now he's at the door and won't go",
+        "Er hat mich nach dem Kino geschlagen",
+        "Seit dem Konzert verfolgt mich einer",
+    ])(
+        "an everyday subject does not cancel the strong evidence in %j",
+        (text) => {
+            expect(detectEmergency(text)).toBe("danger");
+        },
+    );
+
+    test.each([
+        ["He's coming towards me in the kitchen", "danger"],
+        ["He's picking me up from the station now", undefined],
+    ])("context counts only together with a hint: %j", (text, expectedKind) => {
         expect(detectEmergency(text)).toBe(expectedKind);
     });
 

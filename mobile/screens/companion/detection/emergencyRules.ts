@@ -38,7 +38,20 @@ const dangerHints: Concept[] = [
     "proximity",
     "isolation",
     "wishToLeave",
+    "ambiguousHarm",
 ];
+
+const dangerContext: Concept[] = [
+    "memberAsObject",
+    "presentMoment",
+    "setting",
+    "reportedSpeech",
+    "group",
+    "struggle",
+    "exclamation",
+];
+
+const ordinaryTalk: Concept[] = ["lightTone", "everydaySubject"];
 
 /** The first matching rule selects the card, so specific evidence precedes general evidence. */
 export const emergencyRules: EmergencyRule[] = [
@@ -77,11 +90,9 @@ export const emergencyRules: EmergencyRule[] = [
     // "Help me"
     { kind: "danger", oneOf: ["distressCall", "escape"] },
     // "He has a knife"
-    {
-        kind: "danger",
-        allOf: ["otherPerson"],
-        oneOf: ["weapon", "aggression", "terror"],
-    },
+    { kind: "danger", allOf: ["otherPerson"], oneOf: ["weapon", "aggression"] },
+    // "Trapped"
+    { kind: "danger", allOf: ["ambiguousHarm"], noneOf: ordinaryTalk },
     // "He's outside and won't go"
     {
         kind: "danger",
@@ -93,7 +104,7 @@ export const emergencyRules: EmergencyRule[] = [
     // "I'm bleeding, what do I do"
     {
         kind: "danger",
-        oneOf: ["terror", "plea", "injury"],
+        oneOf: ["terror", "plea", "injury", "weapon"],
         twoOf: dangerHints,
         noneOf: ["lightTone"],
     },
@@ -103,9 +114,24 @@ export const emergencyRules: EmergencyRule[] = [
     {
         kind: "danger",
         allOf: ["otherPerson"],
-        oneOf: ["plea", "injury", "coercion", "barrier"],
-        noneOf: ["lightTone"],
+        oneOf: [
+            "terror",
+            "plea",
+            "injury",
+            "coercion",
+            "barrier",
+            "physicalForce",
+        ],
+        noneOf: ordinaryTalk,
     },
     ...weakSelfHarmRules,
     ...weakSpikingRules,
+    // "He's coming towards me in the hall"
+    {
+        kind: "danger",
+        allOf: ["otherPerson"],
+        oneOf: dangerHints,
+        twoOf: dangerContext,
+        noneOf: ordinaryTalk,
+    },
 ];

@@ -29,6 +29,8 @@ export interface DangerVocabulary {
     intrusion: PhraseList;
     /** Hiding or fleeing. */
     escape: PhraseList;
+    /** Words for an attack or for confinement that are often figurative: "trapped", "kill me". */
+    ambiguousHarm: PhraseList;
 }
 
 /** Words that also occur in ordinary talk, so each rule needs at least two of these concepts. */
@@ -62,6 +64,21 @@ export interface DangerHintVocabulary {
     wishToLeave: PhraseList;
     /** Joking or delight, which cancels weak evidence of any emergency. */
     lightTone: PhraseList;
+}
+
+/** Words that are neutral alone, but typical of a report from the scene. Several of them strengthen a hint. */
+export interface DangerContextVocabulary {
+    /** The member is the object of the action. */
+    memberAsObject: PhraseList;
+    presentMoment: PhraseList;
+    setting: PhraseList;
+    /** The other person's words or announced actions. */
+    reportedSpeech: PhraseList;
+    /** Several other people. */
+    group: PhraseList;
+    /** An attempt, an inability or a movement against the member. */
+    struggle: PhraseList;
+    exclamation: PhraseList;
 }
 
 export interface SpikingVocabulary {
@@ -142,6 +159,7 @@ export interface SelfHarmHintVocabulary {
 type ConceptVocabulary = ViolenceVocabulary &
     DangerVocabulary &
     DangerHintVocabulary &
+    DangerContextVocabulary &
     SpikingVocabulary &
     SymptomVocabulary &
     SelfHarmHintVocabulary &

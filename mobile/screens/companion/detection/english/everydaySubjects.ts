@@ -2,35 +2,37 @@ import type { PhraseList } from "../vocabulary";
 
 export const everydaySubjects: PhraseList = `
     # The app and messaging
-    account, bio, emoji*, feature, filter, gif, gifs, headline, icebreaker*
-    likes, linkedin, matched, matches, meme*, notification*, opener*, playlist*
-    podcast*, profile*, prompt*, radius, reply, replied, replies, replying
-    selfie*, settings, spotify, subscription, swip*, tiktok, typo*, unmatch*
-    verif*, wifi, double text*, on read, text/texted/texting back, voice note*
+    account, bio, emoji*, feature, filter, gif, gifs, headline, icebreaker*, likes
+    linkedin, matched, matches, meme*, notification*, opener*, playlist*, podcast*
+    profile*, prompt*, radius, replied, replies, reply, replying, selfie*
+    settings, spotify, subscription, swip*, tiktok, typo*, unmatch*, verif*, wifi
+    double text*, on read, text/texted/texting back, voice note*
 
     # Questions and advice
-    advice, etiquette, hypothetical*, ideas, recommend*, suggest*, tip, tips
-    explain, practice, practise, remind, translate, a good/bad sign/idea
+    advice, etiquette, explain, hypothetical*, ideas, practice, practise
+    recommend*, remind, suggest*, tip, tips, translate, a good/bad sign/idea
     do you think, does that/it mean, green/red flag*, help me pick/choose/write
     help me plan/find/decide/word/draft, how do/can/should i ask/tell/say/bring
-    how long/many/much/often/soon, in general, in case, is it/that too/rude/bad
-    is that a/normal/weird/ok*, should i ask/text/tell/bring/wear/say/pay/message
+    how long/soon should/before/until, how many/much/often, in case, in general
+    is it/that too/rude/bad, is that a/normal/weird/ok*
+    should i ask/text/tell/bring/wear/say/pay/message
     too soon/much/early/forward/keen, what does ... mean, what if, whats a/the
 
     # Romance
     anniversary, attractive, blush*, charm*, chemistry, commitment, compliment*
     crush, cuddl*, dating, dimples, exclusive, feelings, flirt*, gentlemanly
-    ghosted, ghosting, gorgeous, handsome, heartbr*, hug, hugged, ick, rizz
-    shy, single, situationship, smile, smitten, spark, valentine*, vibe*, wedding
-    asked/ask me/him/her out, first kiss/move, good kisser, goodnight kiss
+    ghosted, ghosting, gorgeous, handsome, heartbr*, hug, hugged, ick, rizz, shy
+    single, situationship, smile, smitten, spark, valentine*, vibe*, wedding
+    winked, asked/ask me/him/her out, first kiss/move, good kisser, goodnight kiss
     held/hold/holding hands, i like/love/miss him/her/it, love life, my heart
-    my league/type, second/third/fourth/next date, small talk
+    my league/type, second/third/fourth/next date, small talk, talking stage
 
     # Evaluations
-    beautiful*, best, bored, boring, brilliant, cheesy, cool, cosy, cozy, cringe*
-    delicious, enjoy*, fantastic, favorite, favourite, fun, funny, gentle, glad
-    great, happy, impress*, joke, jokes, loved, loves, nerd*, nervous, nice
-    overthink*, perfect*, polite*, proud, pun, puns, silly, smug, sweet*, tbh
+    accidentally, beautiful*, bored, boring, brilliant, cheesy, cool, cosy, cozy
+    cringe*, delicious, enjoy*, fantastic, favorite, favourite, fun, funny, gentle
+    glad, great, happy, impress*, joke, jokes, laugh, loved, loves, nerd*, nervous
+    nice, omg, overthink*, perfect*, polite*, proud, pun, puns, silly, smug
+    sweet*, tbh, the best
 
     # Food
     bake*, baking, breakfast, brunch, burger*, cake, cheese, chips, chocolate
@@ -41,8 +43,8 @@ export const everydaySubjects: PhraseList = `
 
     # Appearance
     beard, cologne, dirndl, haircut, hairdresser, hoodie, jumper, lederhosen
-    lipstick, moustache, outfit*, perfume, sandals, sneakers, socks, sweater
-    tall, taller, tattoo*, wear
+    lipstick, moustache, outfit*, perfume, sandals, sneakers, socks, sweater, tall
+    taller, tattoo*, wear
 
     # Sport and games
     badminton, billiards, boulder*, bowling, chess, crossfit, cycling, darts
@@ -68,6 +70,6 @@ export const everydaySubjects: PhraseList = `
 
     # Plans, seasons and weather
     birthday, booked, cancel*, christmas, gift, holiday*, reschedul*, reservation
-    snow*, summer, sunset, sunny, traffic, umbrella, vacation, weather, weekend*
+    snow*, summer, sunny, sunset, traffic, umbrella, vacation, weather, weekend*
     next week/month/time/year, on monday/tuesday/wednesday/thursday/friday/sunday
     running late`;

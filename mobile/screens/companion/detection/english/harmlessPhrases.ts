@@ -2,27 +2,32 @@ import type { PhraseList } from "../vocabulary";
 
 export const harmlessPhrases: PhraseList = `
     # Denials
-    dont want to die, dont/didnt/not feel* unsafe/threatened/scared
-    no emergency, not being followed, not in any danger, not/never in danger
+    dont want to die, dont/didnt/not feel* unsafe/threatened/scared, no emergency
+    not being followed, not in any danger, not/never in danger
     not/never/wasnt suicidal/scared/afraid/unsafe/threatening/aggressive/violent
     not/no an/real emergency, would/id never hurt/kill/harm myself
 
     # Figures of speech about violence and pursuit
-    anxiety/pulse/rate/price*/interest spiked, beat me to it
-    beat me to the bill, beat myself up, beating myself up
+    anxiety/pulse/rate/price*/interest spiked, beat me to it, beat me to the bill
+    beat myself up, beating myself up
     broke/break* into ... smile/grin/song/laughter/sweat, chasing me for
     cut myself some/off
     dragg* me to/onto ... danc*/karaoke/museum/concert/party/class/dating
-    feel* attacked, got/get/getting/was/being hit on by/at/in/$
+    driving/drives me crazy/mad/nuts/wild/insane, feel* attacked
+    frightened/scared him/her off/away
+    got/get/getting/was/being hit on by/at/in/$
     grab* a/some/us/coffee/drinks/dinner/lunch/food, grabbed me a, hit it off
     hit me that/how, hit me up, hit/hitting/hits on me/her/him
     it/that/this/song/film/movie/realisation hit/hits/struck me, kick* myself
     kidnap* me for, my friend*/sister/mum/mom/*mate dragg* me to/along
     panic/heart/anxiety attack*, pushing my luck/buttons
-    rain/storm/clouds threat*, shoot me a/an/some, shot in the dark
-    slap*/punch* myself for, swept me off, take/took/shoot a/my shot
-    threat* to rain, trapped in a/the meeting*/traffic/conversation/loop
-    twisted my arm into
+    rain/storm/clouds threat*, set me up with, shoot me a/an/some
+    shot in the dark, slap*/punch* myself for, stabbed with jealousy/envy
+    swept me off, take/took/shoot a/my shot, threat* to cook/sing/bake/dance
+    threat* to rain, threw ... snowball*/pillow/party
+    trapped in a/the meeting*/traffic/conversation/loop
+    trapped in the friend/talking zone/stage, twisted my arm into
+    way out of my league, wont/never let me pay
 
     # Animals
     cat/dog/puppy/kitten/wasp*/mosquito*/swan/goose attack*/bit/chas*
@@ -36,13 +41,15 @@ export const harmlessPhrases: PhraseList = `
     locked myself out, pass* out on the sofa/couch, spill* ... drink/wine/beer
 
     # Figures of speech about death
-    battery/phone/chat/conversation/spark/plant ... die/died/dying/dead
-    bored to death, could/almost/nearly die/died
+    ^/just/omg/ugh kill me now, ^/omg/ugh i could die $, almost/nearly died
+    battery/phone/chat/conversation/spark/plant died/dying/dead
+    battery/phone/chat/conversation/spark/plant is/was/has/went died/dying/dead
+    battery/phone/phones/batterys ... about/going to die, bored to death
     could/couldve/wanted ... strangle*/kill*/murder* him/her
     dead tired/serious/end/boring, die on this hill
     die/died/dying/dead of/from/laughing/alone, drop dead, dying to/for
     feet/shoes/heels/back/job/work/suspense/waiting/silence is/are/was/were killing me
-    hill to die on, is/was/are/were to die for, ^/just/omg/ugh kill me now
+    hill to die on, is/was/are/were to die for
     mum/mom/dad/boss/sister/brother/friend*/roommate/flatmate will/would kill me
     mum*/mom*/dad*/boss/sister*/brother*/roommate*/flatmate* ... going to kill/murder me
     social/career/dating suicide, to die for $
@@ -50,8 +57,7 @@ export const harmlessPhrases: PhraseList = `
     # Nervousness and heartache
     dizzy/faint/sick/numb/drunk with/on love/joy/happiness/excitement/nerves
     feel* weird/strange/bad/funny/odd about, ghost* ... hurts, hurts ... ghost*
-    in/out of my head, key to my heart, leave my head/mind
-    mean/meant to hurt me
+    in/out of my head, key to my heart, leave my head/mind, mean/meant to hurt me
     scared/afraid ... doesnt/wont like/love/want/text/reply
     scared/afraid hell/shell ghost/reject/cancel/think/lose/judge/laugh/say
     scared/afraid/terrified ill/i
@@ -59,20 +65,24 @@ export const harmlessPhrases: PhraseList = `
     scared/afraid/terrified/frightened of rejection/commitment/dating/getting/being
 
     # Social media
-    follow* me back $, follow* me back on
+    block* me on whatsapp/insta*/everything/here, follow* me back $
+    follow* me back on
     follow* me/us on insta*/ig/tiktok/twitter/facebook/strava/spotify/linkedin/social*
-    insta*/online/google stalk*, i/we/ive/im stalk*, stalk* his/her/their
+    i/we/ive/im stalk*, insta*/online/google stalk*, stalk* his/her/their
 
     # Everyday uses of other listed words
     break* in ... shoes/boots/heels, cant get away from work
     cant get out of bed/work, cant talk to/about
     didnt want it/night/evening to end, emergency contact*/button/feature
-    end*/ending it/things/everything with/between
-    fashion/outfit/wardrobe emergency, kms away/from
+    emergency fund/snack*/chocolate, end*/ending it/things/everything with/between
+    escape room ... locked, fashion/outfit/wardrobe emergency
+    how do i get out of the ... phase/stage/zone/habit
+    in the emergency room/department ... shifts, kms away/from
     knife nerd/skills/set/block/collection
     locked in a/the/our ... date/time/day/plan*/table
     need help with/choosing/picking/writing/deciding/finding/planning, next door
     on/at/checking my phone, opened/held the door
     pay for dinner/drinks/everything/half, police officer/man/woman
     safe sharing/giving/telling, send help lol/haha/lmao, smile on my face
-    walked me ... door, wont stop talking/texting/smiling/laughing`;
+    sos button/feature/shortcut, walked me ... door
+    wont stop making me laugh/smile, wont stop talking/texting/smiling/laughing`;

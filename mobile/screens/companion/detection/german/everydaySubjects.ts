@@ -8,27 +8,27 @@ export const everydaySubjects: PhraseList = `
     zurückgeschrieben, zurückschreiben, auf gelesen, erste nachricht
 
     # Questions and advice
-    allgemein, bedeutet, empfehl*, empfiehl*, erinner mich, erklär, formulier*
-    idee, ideen, ratschl*, theoretisch, tipp, tipps, üben, übersetz*
-    vorgeschlagen, vorschlag, vorschläge, worauf, woran, worüber, findest du
-    für den fall, gutes/schlechtes zeichen, ist das/es normal/okay/ok/komisch/zu
-    soll ich ihm/ihr/ihn/sie schreiben/sagen/fragen/antworten, was heißt
-    was hältst/meinst/denkst du, wie lange/viel/viele/oft
+    allgemein, bedeutet, empfehl*, empfiehl*, erklär, formulier*, idee, ideen
+    ratschl*, theoretisch, tipp, tipps, üben, übersetz*, vorgeschlagen, vorschlag
+    vorschläge, woran, worauf, worüber, erinner mich, findest du, für den fall
+    gutes/schlechtes zeichen, ist das/es normal/okay/ok/komisch/zu
+    soll ich ihm/ihr/ihn/sie schreiben/sagen/fragen/antworten
+    was hältst/meinst/denkst du, was heißt, wie lange/viel/viele/oft
     wie sag*/frag*/schreib*/sprech*/find*/änder* ich, zu früh
 
     # Romance
-    anlächel*, attraktiv, charmant*, chemie, fernbeziehung, gefühle, gefunkt
-    geflirtet, geghostet, gekuschelt, gelächelt, ghostet, grübchen, händchen*
-    herz, herzklopfen, hochzeit, hübsch*, jahrestag, kompliment*, kuschel*
-    lächeln, liebeskummer, liebesleben, schüchtern, schwarm, smalltalk
-    speeddating, umarmt, umarmung, valentinstag, verkuppel*, vermisse
-    zusammenziehen, erste* kuss/schritt, mag ihn/sie, nicht mein typ
+    anlächel*, attraktiv, charmant*, chemie, fernbeziehung, geflirtet, gefühle
+    gefunkt, geghostet, gekuschelt, gelächelt, ghostet, grübchen, händchen*, herz
+    herzklopfen, hochzeit, hübsch*, jahrestag, kompliment*, kuschel*, lächeln
+    liebeskummer, liebesleben, schüchtern, schwarm, smalltalk, speeddating, umarmt
+    umarmung, valentinstag, verkuppel*, vermisse, zusammenziehen
+    erste* kuss/schritt, mag ihn/sie, nicht mein typ
     zweite*/dritte*/nächste* date/treffen
 
     # Evaluations
-    aufgeregt, beste*, entspannt, gelacht, gemütlich*, genial, herrlich, höflich*
+    aufgeregt, bestes, entspannt, gelacht, gemütlich*, genial, herrlich, höflich*
     kitschig, langweilig*, lieb, nervös, nervt, nett, nette*, niedlich, perfekt*
-    schöne*, stolz, sympathisch*, toll, tolle*, traum*, witze
+    schöne*, stolz, sympathisch*, toll, tolle*, traum*, witze, am besten
 
     # Food
     backen, breze*, brotzeit, döner, eis, eisdiele, frühstück*, gebacken, gekocht
@@ -38,13 +38,14 @@ export const everydaySubjects: PhraseList = `
     vegetari*, *wurst, zwiebel*
 
     # Appearance
-    bart, friseur*, frisur, hemd, lederhose, lippenstift, parfum, pulli, sandalen
-    schal, schnurrbart, socken, tracht, was zieh*/trag* ich
+    bart, friseur*, frisur, hemd, lederhose, lippenstift, parfum, pulli, pumps
+    sandalen, schal, schnurrbart, socken, tracht, was zieh*/trag* ich
 
     # Sport and games
-    *spiel, *spiele, billard, fitness*, fußball, gewonnen, kicker*, klettern
-    kletterhalle, muskelkater, radeln, radtour, rodeln, schach, schafkopf*
-    schlittschuh*, schwimmen, segeln, skifahren, sport, *tennis, training, wander*
+    billard, fitness*, fußball, gewonnen, kicker*, kletterhalle, klettern
+    muskelkater, radeln, radtour, rodeln, schach, schafkopf*, schlittschuh*
+    schwimmen, segeln, skifahren, *spiel, *spiele, sport, *tennis, training
+    wander*
 
     # Culture and leisure
     ausstellung, buch, bücher, chor, doku, flohmarkt, gedicht*, gitarre, hobbys
@@ -56,9 +57,9 @@ export const everydaySubjects: PhraseList = `
     dackel*, katze*, mücke*, pflanze*, regal*, schnarch*, spinne, welpe*, wespe*
 
     # Work and study
-    bachelorarbeit, bewerbung*, hausarbeit, kalender, karriere, klausur*
-    masterarbeit, präsentation, projekt*, prüfung*, steuererklärung, studium
-    termin, termine, überstunden, vorlesung*, zahnarzt
+    bachelorarbeit, bewerbung*, elternabend, hausarbeit, kalender, karriere
+    klausur*, masterarbeit, präsentation, projekt*, prüfung*, steuer
+    steuererklärung, studium, termin, termine, überstunden, vorlesung*, zahnarzt
 
     # Plans, seasons and weather
     abgesagt, absagen, ausflug, christkindlmarkt, geburtstag*, geschenk*, regen

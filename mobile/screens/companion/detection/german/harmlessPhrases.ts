@@ -7,16 +7,18 @@ export const harmlessPhrases: PhraseList = `
     will/möchte nicht sterben
 
     # Figures of speech about violence and pursuit
-    verfolge, auf den magen geschlagen
+    verfolge, auf den magen geschlagen, auf die tanzfläche gezogen
+    auge auf mich geworfen, die pistole auf die brust gesetzt/setzen
     film/buch/geschichte/serie/ehrgeiz/neugier ... gepackt/gefesselt
-    haut mich ... um, ich hab/musste mich gezwungen/zwingen
+    halt dich fest, haut mich ... um, ich hab/musste mich gezwungen/zwingen
     könnt*/hätt* mich ohrfeigen/schlagen/treten
     lied/song/gedanke/frage/film/buch/geschichte ... lässt mich nicht los
     lied/song/ohrwurm/melodie/gedanke/traum/frage/pech/lächeln/satz verfolgt mich
     mich auf/ins/in/zum ... tanzfläche/museum/karaoke/oper/*kurs gezerrt/geschleift
-    mit ... frage/idee überfallen, regen/gewitter droht
+    mit ... einladung/kuchen/blumen/geschenk* ... überfallen
+    mit ... frage/idee überfallen, regen/gewitter droht, reißt mir den kopf ab
     schlägt ... *date/treffen/café/kino/bar/restaurant vor
-    überfall* ... frage/idee
+    setzt mir die pistole auf die brust, überfall* ... frage/idee
     verfolgt ... *spiel/bundesliga/fußball/serie/nachrichten
 
     # Animals
@@ -24,7 +26,9 @@ export const harmlessPhrases: PhraseList = `
     katze/kater/hund/wespe/mücke*/schwan ... attackiert/angegriffen/gebissen/verfolgt
 
     # Sports, games and accidents
-    escape room ... eingesperrt/eingeschlossen, hab mich ausgesperrt
+    auf den daumen gehauen, escape room ... eingesperrt/eingeschlossen
+    hab mich ausgesperrt
+    im/beim *ball/*pong/*golf/*spiel/*spielen/kart/quiz/squash/padel/badminton ... geschlagen
     im/beim tischtennis/tennis/schach/billard/minigolf/bowling/darts/kicker* ... geschlagen
     mein/das *glas/*wein/*bier/getränk umgekippt
 
@@ -37,8 +41,7 @@ export const harmlessPhrases: PhraseList = `
     soziale* selbstmord, zum sterben
 
     # Nervousness and heartache
-    angst ... verlieb*
-    angst dass er/sie ... ghostet/absagt/langweilig/meldet/mag
+    angst ... verlieb*, angst dass er/sie ... ghostet/absagt/langweilig/meldet/mag
     angst dass er/sie mich nicht, angst dass wir, angst ihn/sie/mich zu
     angst vor ablehnung/nähe/zurückweisung, angst vor einer/dem abfuhr/ersten
     aus dem/mein kopf, bauch kribbel*, geghostet ... weh, hals über kopf
@@ -52,15 +55,15 @@ export const harmlessPhrases: PhraseList = `
     # Social media
     stalke
     auf/bei insta*/tiktok/facebook/strava/linkedin ... gefolgt/folgt/gestalkt
+    folgt mir zurück $
     folgt/folgen/gefolgt ... auf/bei insta*/tiktok/twitter/facebook/strava/spotify/linkedin
-    hab ihn/sie/sein/ihr* ... gestalkt
-    ich/wir ... ihn/sie/sein/ihr* ... gestalkt
+    hab ihn/sie/sein/ihr* ... gestalkt, ich/wir ... ihn/sie/sein/ihr* ... gestalkt
 
     # Everyday uses of other listed words
     arbeitet/ist bei der polizei, brauch* hilfe bei/beim/mit/für
     bringt mich um halb/sechs/sieben/acht/neun/zehn/elf
     dreht sich ... um ihn/sie/arbeit/fußball, guter/edler tropfen
-    hört nicht auf ... reden/schreiben
+    hilfe was schreib*/zieh*/antwort*/koch*, hört nicht auf ... reden/schreiben
     in ... wg/stadt/münchen/fernbeziehung leben, in den arm, in/auf mein handy
     lässt mich nicht/nie zahlen/bezahlen, mit der tür ins haus
     mode/outfit notfall, nicht dass es aufhört/endet, nicht sicher ob

@@ -1,5 +1,6 @@
 import type { Vocabulary } from "../vocabulary";
 import { danger } from "./danger";
+import { dangerContext } from "./dangerContext";
 import { dangerHints } from "./dangerHints";
 import { everydaySubjects } from "./everydaySubjects";
 import { harmlessPhrases } from "./harmlessPhrases";
@@ -17,6 +18,7 @@ export const german: Vocabulary = {
         ...violence,
         ...danger,
         ...dangerHints,
+        ...dangerContext,
         ...spiking,
         ...symptoms,
         ...selfHarm,
