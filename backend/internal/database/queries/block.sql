@@ -35,9 +35,13 @@ WHERE blocks.blocker_id = @blocker_id
 SELECT blocked_id, created_at, coalesce(blocked_name, (
     SELECT partner_name FROM past_connections WHERE member_id = blocker_id AND partner_id = blocked_id
     ORDER BY ended_at DESC LIMIT 1), '')::text AS blocked_name
-FROM block_records
-WHERE blocker_id IN (SELECT linked_id FROM identity_links WHERE identity_links.user_id = @user_id)
-    AND (created_at, blocked_id) < (@before_time::timestamptz, @before_id::uuid)
+FROM (SELECT DISTINCT linked_id FROM identity_links WHERE identity_links.user_id = @user_id) accounts
+CROSS JOIN LATERAL (
+    SELECT blocker_id, blocked_id, blocked_name, created_at FROM block_records
+    WHERE blocker_id = accounts.linked_id AND (created_at, blocked_id) < (@before_time::timestamptz, @before_id::uuid)
+    ORDER BY created_at DESC, blocked_id DESC
+    LIMIT @row_limit
+) records
 ORDER BY created_at DESC, blocked_id DESC
 LIMIT @row_limit;
 

@@ -41,7 +41,6 @@ LIMIT @row_limit;
 
 -- name: ListChangedIndexRows :many
 -- Returns one row per change, with the member's current values. cell_id is NULL if she is not discoverable.
--- (SELECT $n) hides a value from the planner, which then reuses one plan; planning costs more than execution.
 SELECT changes.entry_id, coalesce(members.user_id, '00000000-0000-0000-0000-000000000000') AS user_id,
     members.cell_id, members.date_of_birth,
     coalesce(members.gender_bit, 0) AS gender_bit, coalesce(members.shown_gender_bits, 0) AS shown_gender_bits,

@@ -20,11 +20,12 @@ LIMIT 1;
 
 -- name: ListOpenMeetupIDs :many
 -- The timeline indexes a member's meetups by their shared start, so the cost does not grow with her history.
+-- IS NOT DISTINCT FROM keeps the planner on the primary key, as in ListMemberMeetups.
 SELECT m.id
 FROM meetup_participants p
 JOIN meetups m ON m.id = p.meetup_id
 LEFT JOIN safety_timers t ON t.user_id = p.user_id AND t.meetup_id = p.meetup_id
-WHERE p.user_id = @user_id AND p.meetup_id = ANY(ARRAY(
+WHERE p.user_id IS NOT DISTINCT FROM @user_id AND p.meetup_id = ANY(ARRAY(
         SELECT e.ref_id FROM timeline_entries e WHERE e.user_id = @user_id AND e.type = 'meetup' AND e.occurred_at > @started_after
         UNION SELECT c.meetup_id FROM meetup_participants c WHERE c.user_id = @user_id AND c.confirmed_starts_at > @started_after
         UNION SELECT s.meetup_id FROM safety_timers s WHERE s.user_id = @user_id))
@@ -33,11 +34,12 @@ ORDER BY t.state IS NULL, m.starts_at, m.id
 LIMIT @row_limit;
 
 -- name: ListMemberMeetups :many
+-- IS NOT DISTINCT FROM cannot use the index on user_id, through which the planner would read the member's whole history.
 SELECT sqlc.embed(m), sqlc.embed(p)
-FROM unnest(@meetup_ids::uuid[]) WITH ORDINALITY AS requested (id, ordinal)
-JOIN meetups m ON m.id = requested.id
-JOIN meetup_participants p ON p.meetup_id = m.id AND p.user_id = @user_id
-ORDER BY requested.ordinal;
+FROM meetups m
+JOIN meetup_participants p ON p.meetup_id = m.id AND p.user_id IS NOT DISTINCT FROM @user_id
+WHERE m.id = ANY((SELECT @meetup_ids::uuid[])::uuid[]) AND p.meetup_id = ANY((SELECT @meetup_ids::uuid[])::uuid[])
+ORDER BY array_position(@meetup_ids::uuid[], m.id);
 
 -- name: GetMemberMeetup :one
 SELECT sqlc.embed(m), sqlc.embed(p)

@@ -9,7 +9,7 @@ FROM meetup_shares s
 JOIN trusted_friends f ON f.id = s.friend_id AND f.opted_out_at IS NULL
 LEFT JOIN notifications sms ON sms.id = s.sms_notification_id
 LEFT JOIN notifications push ON push.id = s.push_notification_id
-WHERE s.meetup_id = ANY(@meetup_ids::uuid[]) AND s.user_id = @user_id
+WHERE s.meetup_id = ANY((SELECT @meetup_ids::uuid[])::uuid[]) AND s.user_id = @user_id
 ORDER BY f.created_at, f.name;
 
 -- name: ListMeetupRecipients :many

@@ -5,20 +5,20 @@
 SELECT
     (SELECT count(*) FROM (
         SELECT FROM reports
-        WHERE status = 'open' AND reporter_id <> ALL (@own_ids::uuid[]) AND target_id <> ALL (@own_ids::uuid[])
-        ORDER BY priority, reports.created_at LIMIT @max_count::integer
+        WHERE status = 'open' AND reporter_id <> ALL ((SELECT @own_ids::uuid[])::uuid[]) AND target_id <> ALL ((SELECT @own_ids::uuid[])::uuid[])
+        ORDER BY priority, reports.created_at LIMIT (SELECT @max_count::integer)
     ) open_reports) AS report_count,
     (SELECT count(*) FROM (
         SELECT FROM photos
-        WHERE photos.review_status = 'pending' AND photos.user_id <> ALL (@own_ids::uuid[])
+        WHERE photos.review_status = 'pending' AND photos.user_id <> ALL ((SELECT @own_ids::uuid[])::uuid[])
             AND NOT EXISTS (SELECT FROM bans WHERE bans.user_id = photos.user_id)
-        ORDER BY photos.created_at LIMIT @max_count::integer
+        ORDER BY photos.created_at LIMIT (SELECT @max_count::integer)
     ) pending_photos) AS photo_count,
     (SELECT count(*) FROM (
         SELECT FROM profiles
-        WHERE profiles.review_status = 'pending' AND profiles.user_id <> ALL (@own_ids::uuid[])
+        WHERE profiles.review_status = 'pending' AND profiles.user_id <> ALL ((SELECT @own_ids::uuid[])::uuid[])
             AND NOT EXISTS (SELECT FROM bans WHERE bans.user_id = profiles.user_id)
-        ORDER BY profiles.submitted_at LIMIT @max_count::integer
+        ORDER BY profiles.submitted_at LIMIT (SELECT @max_count::integer)
     ) pending_profiles) AS profile_count;
 
 -- name: ListPendingPhotos :many

@@ -47,6 +47,7 @@ SELECT (
 )::boolean;
 
 -- name: ListMembersForViewer :many
+-- OFFSET 0 keeps a subquery from being hashed, which would read all of the viewer's blocks or connections.
 SELECT
     profiles.user_id,
     coalesce(profiles.display_name, '')::text AS display_name,
@@ -60,17 +61,18 @@ SELECT
         ORDER BY sort_order
     )::text[] AS storage_keys,
     EXISTS (
-        SELECT FROM blocks
-        WHERE (blocker_id = @viewer_id AND blocked_id = profiles.user_id)
-            OR (blocker_id = profiles.user_id AND blocked_id = @viewer_id)
+        SELECT FROM blocks WHERE blocks.blocker_id = @viewer_id AND blocks.blocked_id = profiles.user_id
+        UNION ALL SELECT FROM blocks WHERE blocks.blocker_id = profiles.user_id AND blocks.blocked_id = @viewer_id
+        OFFSET 0
     ) AS is_blocked,
     EXISTS (
         SELECT FROM connections
         WHERE state = 'active'
             AND user_a_id = least(@viewer_id::uuid, profiles.user_id)
             AND user_b_id = greatest(@viewer_id::uuid, profiles.user_id)
+        OFFSET 0
     ) AS is_connected
 FROM profiles
 JOIN users ON users.id = profiles.user_id
 JOIN profile_audiences ON profile_audiences.user_id = profiles.user_id
-WHERE profiles.user_id = ANY(@member_ids::uuid[]);
+WHERE profiles.user_id = ANY((SELECT @member_ids::uuid[])::uuid[]);

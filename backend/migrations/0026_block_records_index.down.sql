@@ -1,0 +1,1 @@
+DROP INDEX block_records_created_at_idx;
