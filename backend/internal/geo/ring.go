@@ -17,35 +17,19 @@ type Ring struct {
 	InnerKm, OuterKm float64
 }
 
-// CellRange is an inclusive run of cells in one row.
-type CellRange struct {
-	First, Last Cell
-}
-
-// ListRanges covers the ring. The ranges may overlap and may include cells just outside it.
-func (r Ring) ListRanges() []CellRange {
+// ListCells covers the ring. It may repeat a cell, and may include cells just outside the ring.
+func (r Ring) ListCells() []Cell {
 	outerDeg := convertKmToDegrees(r.OuterKm + roundingMarginKm)
 	innerDeg := convertKmToDegrees(max(r.InnerKm-roundingMarginKm, 0))
-	var ranges []CellRange
+	var cells []Cell
 	for row := findRow(r.Origin.Lat - outerDeg); row <= findRow(r.Origin.Lat+outerDeg); row++ {
 		outerOffset, innerOffset := r.computeLongitudeOffset(row, outerDeg), r.computeLongitudeOffset(row, innerDeg)
 		if innerOffset == 0 {
-			ranges = appendRanges(ranges, row, r.Origin.Lng-outerOffset, r.Origin.Lng+outerOffset)
+			cells = appendRowCells(cells, row, r.Origin.Lng-outerOffset, r.Origin.Lng+outerOffset)
 			continue
 		}
-		ranges = appendRanges(ranges, row, r.Origin.Lng-outerOffset, r.Origin.Lng-innerOffset)
-		ranges = appendRanges(ranges, row, r.Origin.Lng+innerOffset, r.Origin.Lng+outerOffset)
-	}
-	return ranges
-}
-
-// ListCells returns the cells of ListRanges.
-func (r Ring) ListCells() []Cell {
-	var cells []Cell
-	for _, cellRange := range r.ListRanges() {
-		for cell := cellRange.First; cell <= cellRange.Last; cell++ {
-			cells = append(cells, cell)
-		}
+		cells = appendRowCells(cells, row, r.Origin.Lng-outerOffset, r.Origin.Lng-innerOffset)
+		cells = appendRowCells(cells, row, r.Origin.Lng+innerOffset, r.Origin.Lng+outerOffset)
 	}
 	return cells
 }
@@ -80,17 +64,17 @@ func (r Ring) computeLongitudeOffset(row int, distanceDeg float64) float64 {
 	return 2 * math.Asin(math.Sqrt(min(max(haversine, 0), 1))) / radiansPerDegree
 }
 
-// appendRanges adds the cells of a row whose centre lies between two longitudes, split at the antimeridian.
-func appendRanges(ranges []CellRange, row int, westLng, eastLng float64) []CellRange {
+// appendRowCells adds the cells of a row whose centre lies between two longitudes, wrapping at the antimeridian.
+func appendRowCells(cells []Cell, row int, westLng, eastLng float64) []Cell {
 	columnCount := countColumns(row)
 	convertToColumn := func(lng float64) float64 { return (lng+180)/360*float64(columnCount) - 0.5 }
 	firstColumn, lastColumn := int(math.Ceil(convertToColumn(westLng))), int(math.Floor(convertToColumn(eastLng)))
 	for _, shift := range [...]int{-columnCount, 0, columnCount} {
-		if first, last := max(firstColumn+shift, 0), min(lastColumn+shift, columnCount-1); first <= last {
-			ranges = append(ranges, CellRange{First: newCell(row, first), Last: newCell(row, last)})
+		for column := max(firstColumn+shift, 0); column <= min(lastColumn+shift, columnCount-1); column++ {
+			cells = append(cells, newCell(row, column))
 		}
 	}
-	return ranges
+	return cells
 }
 
 func convertKmToDegrees(distanceKm float64) float64 {
