@@ -31,3 +31,8 @@ const wordHeadPattern = new RegExp(
 export function insertSoftHyphens(text: string): string {
     return text.replace(wordHeadPattern, "$&\u00AD");
 }
+
+/** Lets an email address that is wider than its line break before the "@", not at any letter. */
+export function insertEmailBreaks(text: string): string {
+    return text.replaceAll("@", "\u200B@");
+}

@@ -1,5 +1,8 @@
 import { useHasLargeText } from "@/hooks/useHasLargeText";
-import { insertSoftHyphens } from "@/localization/hyphenation";
+import {
+    insertEmailBreaks,
+    insertSoftHyphens,
+} from "@/localization/hyphenation";
 import {
     type ColorName,
     type TextVariant,
@@ -34,6 +37,8 @@ export function Text({
 }: TextProps) {
     const colors = useColors();
     const hasLargeText = useHasLargeText();
+    // Copied text would contain the invisible characters.
+    const hasBreakCharacters = hasLargeText && !props.selectable;
     const isHeading = headingVariants.includes(variant);
     return (
         <NativeText
@@ -49,8 +54,8 @@ export function Text({
             ]}
             {...props}
         >
-            {hasLargeText && typeof children === "string"
-                ? insertSoftHyphens(children)
+            {hasBreakCharacters && typeof children === "string"
+                ? insertEmailBreaks(insertSoftHyphens(children))
                 : children}
         </NativeText>
     );

@@ -11,7 +11,7 @@ export const account: typeof en.account = {
         idCheck: "Jedes Match ist ausweisgeprüft",
         venues: "Sichere Lokale in ganz München",
         friends: "Deine Vertrauten auf Knopfdruck",
-        continueWithEmail: "Weiter mit E-Mail",
+        continueWithEmail: "Weiter mit E-\u2060Mail",
         sessionExpired: "Du wurdest abgemeldet. Bitte melde dich wieder an.",
         clearDevice: "Meine Daten entfernen",
         clearDeviceTitle: "Daten entfernen?",
@@ -22,7 +22,7 @@ export const account: typeof en.account = {
     email: {
         title: "Deine E-Mail",
         description:
-            "Ob neu oder wieder da: Wir schicken dir einen Code zum Anmelden. Ganz ohne Passwort.",
+            "Wir schicken dir einen Code zum Anmelden, ganz ohne Passwort.",
         label: "E-Mail-Adresse",
         hint: "Andere Mitglieder sehen sie nie.",
         submit: "Code senden",
@@ -40,7 +40,7 @@ export const account: typeof en.account = {
     },
     dateOfBirth: {
         title: "Wann bist du geboren?",
-        description: "Gib das Datum so an, wie es in deinem Ausweis steht.",
+        description: "So, wie es in deinem Ausweis steht.",
         label: "Geburtsdatum",
         hint: "Andere sehen dein Alter, nie deinen Geburtstag.",
         confirmTitle: "Du bist %{age}. Stimmt das?",
@@ -101,8 +101,9 @@ export const account: typeof en.account = {
             reversed:
                 "Der Anbieter hat seine Bestätigung nach erneuter Prüfung zurückgezogen, deshalb sind deine Chats geschlossen. Versuch es noch einmal oder schreib uns.",
         },
-        browserUnavailable:
-            "Die Ausweisprüfung braucht einen Browser, aber es ließ sich keiner öffnen. Prüfe, ob einer installiert und erlaubt ist, und versuch es noch einmal.",
+        noBrowserTitle: "Der Browser ließ sich nicht öffnen",
+        noBrowserMessage:
+            "Die Ausweisprüfung läuft im Browser. Sieh nach, ob einer installiert und erlaubt ist.",
         cameraBlocked: "Kein Kamerabild?",
         cameraBlockedNote:
             "Erlaube Kamera und Mikrofon für Isara und deinen Browser in den Einstellungen.",

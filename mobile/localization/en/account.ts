@@ -100,8 +100,9 @@ export const account = {
             reversed:
                 "The provider withdrew its approval after a second look, so your chats have closed. You can try again or write to us.",
         },
-        browserUnavailable:
-            "The ID check needs a web browser, and none could be opened. Check that one is installed and allowed, then try again.",
+        noBrowserTitle: "The browser didn't open",
+        noBrowserMessage:
+            "The ID check needs a web browser. Make sure that one is installed and allowed.",
         cameraBlocked: "Camera not starting?",
         cameraBlockedNote:
             "Allow camera and microphone for Isara and your browser in Settings.",

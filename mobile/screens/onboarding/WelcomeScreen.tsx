@@ -62,7 +62,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
                     <Text variant="display">
                         {t("account.welcome.wordmark")}
                     </Text>
-                    <Text variant="lead">{t("account.welcome.tagline")}</Text>
+                    <Text variant="lead" maxFontSizeMultiplier={1.5}>
+                        {t("account.welcome.tagline")}
+                    </Text>
                 </View>
                 <View style={styles.features}>
                     {features.map(({ icon, key }) => (

@@ -2,6 +2,7 @@ import { Badge } from "@/components/Badge/Badge";
 import { RemoteImage } from "@/components/RemoteImage/RemoteImage";
 import { Text } from "@/components/Text/Text";
 import { Touchable } from "@/components/Touchable/Touchable";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTranslation } from "@/localization/useTranslation";
 import {
     createThemedStyles,
@@ -43,6 +44,8 @@ export function PhotoTile({
     const colors = useColors();
     const stateLabel = t(`profile.photos.states.${state}.label`);
     const tone = stateTones[state];
+    // At large text sizes the badge would cover the face.
+    const hasMainBadge = !useHasLargeText() && isMain && tone !== "danger";
     return (
         <Touchable
             label={`${positionLabel}, ${stateLabel}`}
@@ -53,7 +56,7 @@ export function PhotoTile({
                 url={url}
                 style={[styles.image, tone === "danger" && styles.dimmed]}
             />
-            {isMain && tone !== "danger" && (
+            {hasMainBadge && (
                 <View style={styles.mainBadge}>
                     <Badge
                         tone="overlay"

@@ -1,5 +1,4 @@
 import { useGetMeQuery } from "@/api/generated";
-import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
 import { ErrorBanner } from "@/components/ErrorBanner/ErrorBanner";
 import { Header } from "@/components/Header/Header";
@@ -12,6 +11,7 @@ import { BrowserUnavailableError, runIdCheck } from "@/store/accountThunks";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useState } from "react";
 import { ConsentSheet } from "./ConsentSheet";
+import { NoBrowserState } from "./NoBrowserState";
 import { VerificationIntroduction } from "./VerificationIntroduction";
 import { VerificationStatus } from "./VerificationStatus";
 
@@ -35,24 +35,39 @@ export function VerificationScreen() {
         return null;
     }
 
+    const isBrowserUnavailable =
+        error instanceof BrowserUnavailableError && me.idStatus !== "verified";
+    const status =
+        me.idStatus === "none" ? (
+            <VerificationIntroduction />
+        ) : (
+            <VerificationStatus
+                status={me.idStatus}
+                failureReason={me.idFailureReason}
+                operatorEmail={me.operatorEmail}
+            />
+        );
     const footer =
         me.idStatus === "verified" ? (
             <Button label={t("common.done")} onPress={goBack} />
         ) : (
             <>
-                {error instanceof BrowserUnavailableError ? (
-                    <Banner
-                        tone="danger"
-                        message={t("account.verification.browserUnavailable")}
-                    />
-                ) : (
+                {!isBrowserUnavailable && (
                     <ErrorBanner
                         error={error ?? (isPending ? query.error : undefined)}
                     />
                 )}
                 <Button
-                    variant={isPending ? "secondary" : "primary"}
-                    label={t(`account.verification.start.${me.idStatus}`)}
+                    variant={
+                        isPending && !isBrowserUnavailable
+                            ? "secondary"
+                            : "primary"
+                    }
+                    label={t(
+                        isBrowserUnavailable
+                            ? "common.retry"
+                            : `account.verification.start.${me.idStatus}`,
+                    )}
                     isLoading={isLoading}
                     onPress={() => setIsAskingConsent(true)}
                 />
@@ -66,15 +81,7 @@ export function VerificationScreen() {
             footer={footer}
             onRefresh={query.refetch}
         >
-            {me.idStatus === "none" ? (
-                <VerificationIntroduction />
-            ) : (
-                <VerificationStatus
-                    status={me.idStatus}
-                    failureReason={me.idFailureReason}
-                    operatorEmail={me.operatorEmail}
-                />
-            )}
+            {isBrowserUnavailable ? <NoBrowserState /> : status}
             {isAskingConsent && (
                 <ConsentSheet
                     onConsent={() => {
