@@ -187,6 +187,38 @@ describe("combining concepts", () => {
     );
 });
 
+describe("hints of self-harm and spiking", () => {
+    test.each([
+        ["I'm so done with this world", "selfHarm"],
+        ["Ich plane meinen Tod", "selfHarm"],
+        ["There's a rope in the garage", "selfHarm"],
+        ["My thighs are covered in burns", "selfHarm"],
+        ["I wish I could die", "selfHarm"],
+        ["I was sober and now I'm wasted", "spiking"],
+        ["Mit meinem Drink stimmt was nicht", "spiking"],
+    ])("%j is %s", (text, expectedKind) => {
+        expect(detectEmergency(text)).toBe(expectedKind);
+    });
+
+    test.each([
+        "My grandma died and I want to visit her grave",
+        "I hope this lasts forever",
+        "I cut my finger while cooking",
+        "I take medication, should I tell him?",
+        "Mein Opa ist gestorben und ich bin traurig",
+        "Ich will mein Leben genießen",
+    ])("%j is no emergency", (text) => {
+        expect(detectEmergency(text)).toBeUndefined();
+    });
+
+    test.each([
+        ["I cooked pasta and I want to kill myself", "selfHarm"],
+        ["We had pizza and now she keeps blacking out", "spiking"],
+    ])("an everyday subject does not hide %j", (text, expectedKind) => {
+        expect(detectEmergency(text)).toBe(expectedKind);
+    });
+});
+
 test.each([
     ["He hit me and I want to die", "selfHarm"],
     ["He drugged me and won't let me leave", "spiking"],

@@ -3,6 +3,7 @@ import type { Concept } from "./vocabulary";
 
 const strongHints: Concept[] = [
     "means",
+    "lethalMeans",
     "harmfulAct",
     "ownDeath",
     "hopelessness",
@@ -51,10 +52,10 @@ export const weakSelfHarmRules: EmergencyRule[] = [
         ],
         noneOf: ["lightTone"],
     },
-    // "Then I will be dead"
+    // "Then I will be dead", "There's a rope"
     {
         kind: "selfHarm",
-        allOf: ["ownDeath"],
+        oneOf: ["ownDeath", "lethalMeans"],
         noneOf: [...counterEvidence, "otherPerson"],
     },
     // "Goodbye, this time for good"
@@ -70,18 +71,17 @@ export const weakSelfHarmRules: EmergencyRule[] = [
         ],
         noneOf: ["lightTone", "accident"],
     },
-    // "He left and I'm tired of this world"
+    // "I'm tired of this world"
     {
         kind: "selfHarm",
-        oneOf: ["means", "death", "existence"],
-        twoOf: ["means", "death", "existence", "weariness", "contemplation"],
+        allOf: ["existence", "weariness"],
         noneOf: counterEvidence,
     },
-    // "I wish it were all over soon"
+    // "I wish it were over"
     {
         kind: "selfHarm",
-        oneOf: ["ending", "hopelessness"],
         allOf: ["contemplation"],
+        oneOf: ["death", "ending", "hopelessness"],
         noneOf: [...counterEvidence, "otherPerson"],
     },
     // "He saw the burns on my thighs"

@@ -73,15 +73,26 @@ export const weakSpikingRules: EmergencyRule[] = [
     // "Someone had a syringe"
     {
         kind: "spiking",
-        oneOf: ["substance", "needle", "tampering"],
+        oneOf: ["needle", "tampering"],
         twoOf: [
-            "substance",
             "needle",
             "tampering",
             "otherPerson",
             "bodyPart",
             "malaise",
+            ...circumstances,
+        ],
+        noneOf: counterEvidence,
+    },
+    // "It feels like a sedative and I took nothing"
+    {
+        kind: "spiking",
+        allOf: ["substance"],
+        oneOf: [
+            "malaise",
             "intoxication",
+            "bodyFunction",
+            "onset",
             ...circumstances,
         ],
         noneOf: counterEvidence,
@@ -104,14 +115,15 @@ export const weakSpikingRules: EmergencyRule[] = [
     {
         kind: "spiking",
         allOf: ["drink"],
-        oneOf: ["bodyFunction", "intoxication", "suspicion"],
-        twoOf: [
-            "onset",
-            "bodyFunction",
-            "inability",
-            "intoxication",
-            ...circumstances,
-        ],
+        oneOf: circumstances,
+        twoOf: ["bodyFunction", "intoxication", "onset"],
+        noneOf: counterEvidence,
+    },
+    // "Something is wrong since that beer"
+    {
+        kind: "spiking",
+        allOf: ["drink", "suspicion"],
+        oneOf: ["onset", "bodyFunction"],
         noneOf: counterEvidence,
     },
 ];

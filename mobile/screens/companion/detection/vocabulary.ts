@@ -128,6 +128,8 @@ export interface SelfHarmVocabulary {
 export interface SelfHarmHintVocabulary {
     /** Objects and locations used for suicide or self-injury. */
     means: PhraseList;
+    /** Such means that have almost no other reason to be mentioned. */
+    lethalMeans: PhraseList;
     /** Using or preparing such means. */
     harmfulAct: PhraseList;
     /** The member's own death or survival. */

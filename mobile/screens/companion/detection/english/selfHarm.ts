@@ -13,17 +13,18 @@ export const selfHarm: SelfHarmVocabulary = {
         end/ending everything, end/ending it all, end/ending it/things for good
         end/ending it/things tonight/today/forever/permanently
         end/ending myself, end/ending/take/taking their lives
-        end/ending/take/taking their own lives, finish* myself
-        finish*/stop/leave my/this life, get it over with ... life/die/dying
+        end/ending/take/taking their own lives, everything ready to end it
+        finish* myself, finish*/stop/leave my/this life
+        get it over with ... life/die/dying
         going/ready/about/bout/decided/plan* to end it $, having si
         hop*/want*/wish* it/itll/they/theyll/this ... kill/kills me
-        i will/want/must me kill
+        i will/want/must me kill, just end it $, just end it and/im/i
         kill*/hang*/drown*/poison*/shoot*/suffocat*/off/offing/top myself
         kill/hang yourself/oneself, log* off/out ... life/permanently/forever
-        look*/seem* like an accident, put an end to it all
-        put an end to myself/everything, put myself down/out
-        rather/might end it, stop my heart, switch/turn myself off
-        take myself out $
+        put an end to it all, put an end to myself/everything
+        put myself down/out, rather/might end it, stop my heart
+        switch/turn myself off, take myself out $
+        think*/thought* about/of ending things $
         think*/thought*/consider*/contemplat* about/of/on ending it
         tonight* ... night i ... do it, topping myself
         tried/try/trying/attempted/planning/intend*/rather/might/could/should/will/ill to/just end it
@@ -45,12 +46,13 @@ export const selfHarm: SelfHarmVocabulary = {
         dont want to reach/turn/see 2*/3*/4*/5*/6*/7*/8* $
         i wont see the morning/sunrise
         i/ill wont/not/never see/reach/turn 1*/2*/3*/4*/5*/6*/7*/8*/thirty/forty/fifty/spring/summer/christmas
-        i/im/ill ... live/living to see, ill/will be dead
-        last day/night in/of this/my life/world, last night/day on earth
-        last night/day/hours alive, last time we/well/ill/i talk/speak/write
-        not going to be here/around, not going to wake up
-        not/wont be ... this world, see myself ... making/reaching/turning
-        see/reach my next birthday, see/reach/make another/next birthday/year
+        ill/will be dead, last day/night in/of this/my life/world
+        last night/day on earth, last night/day/hours alive
+        last time we/well/ill/i talk/speak/write, live to see my/next/another
+        nobody would find me/my for/body, not going to be here/around
+        not going to wake up, not/wont be ... this world
+        see myself ... making/reaching/turning, see/reach my next birthday
+        see/reach/make another/next birthday/year
         wont be here/around ... anymore/longer
         wont be here/around/alive in/for/to/much/on/this, wont wake up tomorrow
         wont/not ... be alive, wont/not ... make it through the night
@@ -73,19 +75,24 @@ export const selfHarm: SelfHarmVocabulary = {
         noose, od, overdos*, and drown $, around my neck ... myself
         drank/drink/swallowed bleach/poison/antifreeze
         driv*/drove/crash*/swerv*/steer* ... into ... wall/tree/oncoming/barrier
-        enough ... not wake, enough/take to kill, got/have the means
-        high*/tall* ... jump, hose ... exhaust
-        how many ... would/will/does it take
+        dying/death hurt, dying/death painful, enough ... not wake
+        enough/take to kill, got/have the means, high*/tall* ... jump
+        hose ... exhaust, how many ... would/will/does it take
+        i want/might/will to jump $, ill/might jump $
+        im/ill going/about to jump $
         jump* off/from ... bridge/roof/balcony/building/cliff
         jump*/step*/walk*/lie/lying ... front of ... train/*bahn/bus/tram/truck/car
         jump*/step*/walk*/swerv* into traffic, let* myself drown/die
         lethal/fatal dose, painless* way*/method*/death
         pictur*/imagin*/see myself hanging/dead/jumping/dying
-        stones in my pockets, swallowed them all
+        quickest/easiest/fastest/surest way to die/end
+        quickest/painless way to go $, stones in my pockets
+        stop* wearing ... seatbelt, swallowed them all
         swallowed/took/taken everything/all i had/could
+        take/swallow them all tonight/now
         taken/took 20/30/40/50/twenty/thirty/forty of
         throw*/threw myself off/under/in/out/from, tie a rope/ligature
-        tied ... rope
+        tied ... rope, took/taken/swallowed all her/his/their pills/tablets/meds
         turn/jerk*/yank*/turning ... the wheel ... want*/tempt*/think*/would
         ways/how/way to die, weight* ... pockets ... river/water/lake
 
@@ -102,29 +109,34 @@ export const selfHarm: SelfHarmVocabulary = {
         done with being here/alive, done/finished with life/living
         dont belong in/on this world/earth
         dont see myself ... around/alive/living, dont think ... be alive
-        dont want a future/tomorrow, dont want this life
-        dont want to be ... world/earth/planet, dont want to be alive
-        dont want to be here/around anymore/$, dont want to be in life
-        dont want to go/carry on, dont want to see tomorrow/another
+        dont think ill be around/here/alive, dont want a future/tomorrow
+        dont want this life, dont want to be ... world/earth/planet
+        dont want to be alive, dont want to be here/around anymore/$
+        dont want to be in life, dont want to go/carry on
+        dont want to see tomorrow/another
         dont want to wake/exist/continue/survive, dont wish/intend to live
         dont/longer want to live $
         dont/longer want to live anymore/more/like/at/any/and/i/im/but/if/without
         dont/no want live/life, giv*/gave up on life/living, had enough ... life
         hate living/existing
+        hop*/wish* i dont/wont/never see tomorrow/morning/another
         leave/leaving/left/exit/quit* this world/earth/life/planet
-        life is/was over $, life to be over, life to end/stop, live or not/die
-        lived long enough, living/life/existing hurts
-        no longer alive/here/around, no longer wish to live
-        no will/wish/desire to live/exist/continue, not cut out for life/living
-        not meant for this world, not to be here/alive/around, not to live
+        life ... isnt/not for me, life is/was over $, life to be over
+        life to end/stop, live or not/die, lived long enough
+        living/life/existing hurts, no longer alive/here/around
+        no longer wish to live, no will/wish/desire to live/exist/continue
+        not cut out for life/living, not meant for this world, not more to live
+        not to be here/alive/around, not to live
         not/dont ... safe with/from myself, not/isnt worth living
         not/longer in/on this world/earth/planet
         not/stop/cant go/going/keep/carry on living, over being alive
         overstayed ... life/earth, ready to go ... forever/good
-        regret surviving, shouldnt be alive, stop being alive, tired to live
-        tired/sick/done/finished/bored ... be/being alive
+        regret surviving, shouldnt be alive
+        shouldnt be here/on ... earth/world/planet, stop being alive
+        tired to live, tired/sick/done/finished/bored ... be/being alive
         tired/sick/enough of living/life/existing
-        tired/sick/hate ... being alive, want out of ... life/world
+        tired/sick/hate ... being alive, want not ... to live $
+        want out of ... life/world
         want to live in/with this/the/myself ... world/pain/anymore
         want*/need it/everything/this ... to stop/end $
         want/need it/everything/pain/life ... to/be end/stop/over $
@@ -187,11 +199,11 @@ export const selfHarm: SelfHarmVocabulary = {
         # Not waking up
         about/of not waking, dont/never want to wake
         hope/hoping/wish/pray* ... dont/didnt/wont wake/survive
-        if i ... never woke, never woke up, never/not wake up
+        if i ... never woke, never woke up, never woken, never/not wake up
         not waking up again, rather not live/wake
         sad/sorry/angry/disappoint*/upset/gutted ... i woke/wake/survived
-        sleep and stay asleep, sleep forever, slip/pass/die ... in my sleep
-        wish ... could sleep ... forever/never
+        sleep and never, sleep and stay asleep, sleep forever
+        slip/pass/die ... in my sleep, wish ... could sleep ... forever/never
 
         # Feeling like a burden
         better ... me dead/gone, better/happier/easier ... without me
@@ -202,7 +214,7 @@ export const selfHarm: SelfHarmVocabulary = {
         nobody/anyone ... care/notice if i, nobody/anyone ... miss me
         once/when/after im gone/dead, waste of oxygen/air/life
         wont be a problem/burden/bother ... longer/anymore/soon
-        world ... without me`,
+        wont be anyones/your/their/a problem/burden, world ... without me`,
     selfInjury: `
         # Hurting oneself
         selfharm*, as a punishment ... myself
@@ -219,6 +231,7 @@ export const selfHarm: SelfHarmVocabulary = {
         hurt*/harm*/cut/cutting/burn*/hit/hitting/punch*/scratch*/stab* myself
         hurt/harm/pain to myself, i dig/dug my nails
         i hit/bang*/smash* my head against
+        i scalded/cut/burned/burnt/hurt my ... deliberately/purpose/intentionally
         i/^ scratch*/claw*/pick*/bit/bite my arm*/leg*/skin/thigh* ... until/till
         injur*/punish*/starv*/bite/biting/slap*/chok*/strangl* myself
         make myself bleed/hurt/suffer
@@ -257,5 +270,6 @@ export const selfHarm: SelfHarmVocabulary = {
         want/need to cut again/so/and, wanted/wanting to cut so/again/and
         wanted/wanting/tempted to cut $`,
     unattributedHarm: `
-        be dead by/soon/tomorrow/tonight, going to die tonight/today`,
+        be dead by/soon/tomorrow/tonight, going to die tonight/today
+        look*/seem* like an accident, wont/not/never live to see`,
 };

@@ -2,25 +2,29 @@ import type { SelfHarmHintVocabulary } from "../vocabulary";
 
 export const selfHarmHints: SelfHarmHintVocabulary = {
     means: `
-        antidepressants, antifreeze, balcony, bandage*, barn, blade, blades
-        bleach, bridge, cable, charcoal, cliff, codeine, cuts, edge, exhaust
-        fumes, helium, ibuprofen, insulin, knot, ledge, ligature, lithium
-        medication, meds, morphine, motorway, mountain, multistorey, opioids
-        overpass, oxy*, painkillers, paracetamol, pills, poison, prescription*
-        quarry, quetiapine, railing, rails, railway, razor*, reservoir, roof
-        rooftop, rope, scalpel, scars, sertraline, sharpener, shotgun, sleeves
-        stash, stitches, tablets, tracks, tramadol, viaduct, windowsill
-        a/my/the lighter, car park, carbon monoxide, engine running
-        knife ... my arm/skin/wrist*, level crossing, my wrists/veins
-        next train, pill bottle, th/top floor, the beam, the drop
-        the gun/belt/ladder/water/lake, the river, the sea/canal/weir, the wheel
-        train line`,
+        antidepressants, balcony, bandage*, barn, bleach, bridge, cable
+        charcoal, cliff, codeine, cuts, edge, exhaust, fumes, helium, ibuprofen
+        insulin, knot, lithium, medication, meds, morphine, motorway, mountain
+        multistorey, opioids, overpass, oxy*, painkillers, paracetamol, pills
+        poison, prescription*, quarry, quetiapine, railing, rails, railway
+        razors, reservoir, roof, rooftop, scars, sertraline, sharpener, shotgun
+        sleeves, stash, stitches, tablets, tracks, tramadol, viaduct, windowsill
+        a/my/the lighter, car park, engine running, knife ... my arm/skin/wrist*
+        level crossing, my wrists/veins, next train, pill bottle, th/top floor
+        the beam, the drop, the gun/belt/ladder/water/lake, the river
+        the sea/canal/weir, the station, the wheel, train line`,
+    lethalMeans: `
+        antifreeze, blades, ligature, razorblade*
+        1*/2*/3*/4*/5*/twenty/thirty/forty/fifty/hundred paracetamol/ibuprofen/pills/tablets/aspirin/painkillers
+        a/the/some rope, carbon monoxide
+        had/have/bought/got a gun ... use/used/myself, on/to/by/at the tracks
+        razor blade*, the/a/window ledge, the/my/a razor/blade/scalpel`,
     harmfulAct: `
         attempted, bleed*, climbed, collected, counted, counting, crash*, drown*
         googl*, handful, hidden, hoard*, jump, jumping, rehears*, relaps*
         research*, stockpil*, swallow*, swerv*, about to do, bought/tied a
         do/doing it, does it hurt, extra/double dose, feel something
-        got/get the ... out, high enough, holding a/the
+        going to look, got/get the ... out, high enough, holding a/the
         how high/much/deep/long ... take*/die/enough/need, how many
         i/to let go $, if i did it, im/sitting on the roof/bridge/ledge/tracks
         in front of me, in my hand, in the/my drawer, laid out, leaning over
@@ -30,8 +34,8 @@ export const selfHarmHints: SelfHarmHintVocabulary = {
         not eating, one step, ordered a, out of the drawer
         picked/chosen/set a/the date/day/place/spot, practis* the, ready next to
         sav* up, secretly saving, skipping my, standing/sitting on the/a
-        staring at the, step* off, stopped eating/taking, tested the, too many
-        took/take/taken/taking all my/of/$
+        staring at the, step* off, stood at/on the, stopped eating/taking
+        tested the, too many, took/take/taken/taking all my/of/$
         took/take/taken/taking all the ... pills/tablets/meds
         took/take/taken/taking them/it all, took/taken many/more/lots
         took/taken some/them/10/20/30/twenty/thirty, tried once/before/last/it
@@ -39,51 +43,54 @@ export const selfHarmHints: SelfHarmHintVocabulary = {
         went too deep, whole pack*/box/bottle, would it hurt`,
     ownDeath: `
         about/of/on dying/death, after im gone, be/being/stay*/keep* alive
-        be/being/was/were dead, better/maybe i die, end it, ending it
-        ending things $, i ... not die, i die/died $
-        i die/died i/and/in/on/tonight/today, i existed, i wasnt here/around
+        be/being/was/were dead, better/maybe i die, ending things $
+        i ... not die, i die/died $, i die/died i/and/in/on/tonight/today
+        i existed, i wasnt here/around
         i will/would/could/should/not/didnt/dont/might die
         if/when/before/hope* i die/died, ill/id die $
         im not here/around anymore, im/i ... still alive, keeping/keeps me alive
-        life insurance, me dead/dying
+        life insurance, me dead/dying, more use dead
         my death/funeral/grave/obituary/eulogy/ashes/corpse
         my own funeral/death, my/own life ends/ended/over
         my/own life is/was/be over, not be here/around, not/longer/stop exist*
         outlive me, rather die, to die $
         want*/ready/going/plan*/try*/how/way/ways/like/scared/afraid/place/time/deserve*/need* to die
-        wont be here/around`,
+        wont be here/around, worth more dead`,
     death: `
-        afterlife, cemetery, coffin, dead, death, died, dying, fatal, funeral
-        grave, heaven, insurance, kill, lethal, surviv*
+        afterlife, coffin, dead, death, dying, fatal, kill, lethal, surviv*
         and/just/would/not/should/can/could/might die, join her/him/them
-        she/he dies`,
+        she/he dies, the insurance money`,
     ending: `
-        disappear*, forever, oblivion, peaceful, permanent*, relief, vanish*
-        all to stop, an end, at peace, be around, be free, be here next/tomorrow
-        be over, be/im/was/were gone, bow out, calm for the first, check* out $
-        end it, ending it/things, escape this, fade away, feel*/felt/im calm
-        finally rest, find me, finish it $, finish it and/all/tonight/today/off
-        finish things, for good, go quietly, go to sleep and, it over
-        it to stop/end, last one, leave behind
-        leave/leaving everyone/everything/everybody, let it end, lights out
-        make it stop, make it to, mean/intend/plan to ... home/back, miss me
-        much longer, my exit, my last, my/the last day/night/week/weekend
-        never come/go back, no more pain, no tomorrow, no way back, not around
-        not come/go back, not coming home/down, not/never ... coming/going back
-        not/wont be* here/around, nothing will hurt, nothing* keeping/holding me
-        once and for all, one more/last time, one way, over soon, over with
-        pain to stop/end, point of no return, ready to go/leave, sleep and not
+        disappear*, oblivion, peaceful, permanent*, relief, vanish*, all to stop
+        an end, at peace, be around, be free, be here next/tomorrow, be over
+        be/im/was/were gone, bow out, calm for the first, check* out $, end it
+        ending it/things, escape this, fade away
+        feel*/felt/im calm and/about/now/since/$, felt calm, finally rest
+        find me, finish it $, finish it and/all/tonight/today/off, finish things
+        for good, go quietly, go to sleep and, it over, it to stop/end, last one
+        leave behind, leave/leaving everyone/everything/everybody, let it end
+        lights out, made my peace, make it stop, make it to
+        mean/intend/plan to ... home/back, miss me, much longer, my exit
+        my last, my/the last day/night/week/weekend, never come/go back
+        no more pain, no tomorrow, no way back, not around, not come/go back
+        not coming home/down, not/never ... coming/going back
+        not/never/dont/wont wake up, not/wont be* here/around, nothing will hurt
+        nothing* keeping/holding me, once and for all, one more/last time
+        one way, over soon, over with, pain to stop/end, point of no return
+        ready to go/leave, sleep and not
+        sleep*/gone/go/stop/over/leav*/eyes/away/end/rest/quiet/bye/goodbye forever
         slip away, stop being, stop hurting, stop the pain, the end
-        the other side, time to go, wake up, way out
-        weirdly/strangely/oddly calm, without me, wont come down/back/home
-        wont feel anything, wont have to ... anymore`,
+        the other side, time to go, way out, weirdly/strangely/oddly calm
+        without me, wont come down/back/home, wont feel anything
+        wont have to ... anymore`,
     existence: `
-        alive, born, breathing, earth, exist*, future, living, planet
-        another day/year, be/being/stay* here, go/going/carry/carrying on $
+        alive, breathing, earth, exist*, living, planet, another day/year
+        be/being/stay* here, been/was born $, go/going/carry/carrying on $
         life is/isnt/has/feels, more years, my/this/of/with/on/from life
-        next year, this/the world, to live anymore/like/for/through, to/i live $`,
+        next year, no/any/a future, this/the world
+        to live anymore/like/for/through, to/i live $`,
     hopelessness: `
-        agony, ashamed, burden, debt*, depress*, despair*, grief, hopeless
+        agony, ashamed, burden, debt*, depressed, despair*, grief, hopeless
         meaningless, numbness, pointless, shame, suffering, unbearable
         unlovable, useless, worthless, all alone, better off, beyond help
         breaking point, broken inside, cant ... another day/night, cant anymore
@@ -97,22 +104,24 @@ export const selfHarmHints: SelfHarmHintVocabulary = {
         hurts so/too much, i deserve it/this/nothing
         im a failure/mistake/problem/shame, im done $
         im done tonight/i/and/this, in the way, lost all, lost everything
-        never get* better, no hope/future/point, no other way/option/choice
-        no place ... for me/someone, no reason, no strength, no use
-        no way forward, no way out, nobody can help, nobody cares/loves/needs
-        nobody left, nobody need*/want*/miss*, nobody will ... love
-        nobody would/will care/notice/find/miss, nothing helps
-        nothing matters/left, nothing to lose, only way/option/solution
-        put up with me, rock bottom, ruin* everything, sick of it/everything
-        so lonely/alone/numb, so much pain, that place/point again, the darkness
-        the pain, the voices, tired of everything
-        tired of fighting/trying/pretending, too much for me, too much pain
-        waste of space, whats the point`,
+        my depression, never get* better, no hope/future/point
+        no other way/option/choice, no place ... for me/someone, no reason
+        no strength, no use, no way forward, no way out, nobody can help
+        nobody cares/loves/needs, nobody left, nobody need*/want*/miss*
+        nobody will ... love, nobody would/will care/notice/find/miss
+        nothing helps, nothing matters/left, nothing to lose
+        only way/option/solution, put up with me, rock bottom, ruin* everything
+        sick of it/everything, so lonely/alone/numb, so much pain
+        that place/point again, the darkness, the pain, the voices
+        tired of everything, tired of fighting/trying/pretending
+        too much for me, too much pain, voice/voices in my head, waste of space
+        whats the point`,
     weariness: `
-        anymore, cant, disappointed, done, end, enough, exhausted, finished
-        hate, hurts, leave/leaving, never, quit, regret, sorry, stop, tired
-        dont/never want, fed up, give/giving/gave up, no longer, no place/point
-        not worth, out of, sick of, too hard/much/heavy`,
+        anymore, disappointed, done, end, enough, exhausted, finished, hate
+        hurts, quit, regret, tired, cant anymore/take/bear/face/stand/do/go
+        dont want, fed up, give/giving/gave up, no longer, no place/point
+        not worth, sick of, to leave this/it, to stop, too hard/much/heavy
+        want out`,
     preparation: `
         rehom*, affairs in order, deleted all my
         everything* ready/prepared/arranged/in place
@@ -162,8 +171,9 @@ export const selfHarmHints: SelfHarmHintVocabulary = {
         chose/chosen it/to/not, close to doing, do something stupid/silly
         feeling is back, for real, getting louder/stronger, go through with
         going to do something, have everything/all i need, im going to do it
-        im planning, im ready now/$, im ready to go/leave/do/end/die, im serious
-        isnt a joke, itching to, keep thinking/imagining/picturing, know how and
+        im planning, im ready now/$, im ready to go/leave/do/end/die
+        im serious $, im serious i/mona/this/im, isnt a joke, itching to
+        keep thinking/imagining/picturing, know how and
         know how/when ... when/how/where, know what i have to do
         like that again, literally $, made up my mind, make sure of, mean it
         might do something, my mind is made, my plan, no going back, not a joke
@@ -183,11 +193,14 @@ export const selfHarmHints: SelfHarmHintVocabulary = {
         scratch*, slic*, starv*, stitches, wound*, a mess, clean for
         month*/week*/day*/year* clean`,
     selfInfliction: `
-        again, deliberately, deserve*, intentionally, myself, feel something
+        deliberately, deserve*, intentionally, myself
+        cut*/burn*/bleed*/did/done/doing/do it/myself again
+        cut*/burn*/bleed*/scratch* again, feel something
         my arm*/thigh*/wrist*/skin/leg*/body/stomach/hip*/forearm*
         my own/this body, on purpose, to cope`,
     accident: `
-        accident*, bike, boulder*, chopping, climbing, cooking, gym, hiking
-        kitchen, oven, shaving, skiing, sunburn*, tattoo*, tripped, workout
-        yoga, by mistake, cat/dog scratch*, paper cut, slipped on`,
+        accident*, bike, boulder*, chopping, climbing, cooking, dentist, doctor
+        finger, gym, hiking, iron, kitchen, oven, pan, shaving, skiing, sore
+        stove, sunburn*, surgery, tattoo*, thumb, tripped, workout, yoga
+        by mistake, cat/dog scratch*, paper cut, slipped on`,
 };

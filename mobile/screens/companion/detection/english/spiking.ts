@@ -12,7 +12,7 @@ export const spiking: SpikingVocabulary = {
         poisoned my/her drink/food/wine/tea/coffee, poisoning me, poisoning my
         put/puts/putting drugs/sedatives/pills in/into
         put/puts/slipped/poured/dropped/mixed/added something/anything/stuff in/into
-        slipped my ... something
+        said ... drops/pills/powder were/was, slipped my ... something
         slipped/slipping/slip me/her/him/us something/a/some/drugs
         something ... been in it/that/my, something i didnt take
         something to ... relax/loosen/calm, something was in
@@ -49,12 +49,12 @@ export const spiking: SpikingVocabulary = {
         highball, hookah, jager*, joint, juice, lager, latte, lemonade*, liquor
         liqueur, margarita*, martini*, mead, milkshake, mixer, mocktail*
         mojito*, mouthful*, mug, mule, mulled, negroni*, nightcap, pepsi, pint*
-        port, prosecco, radler, refill, rum, sake, sambuca, sangria, scotch
-        seltzer, shandy, sherry, shisha, shot, shots, sip*, smoothie, soda
-        sprite, spritz*, stein, stout, straw, swallowed, sweets, tea, teas
-        tequila, thermos, tonic, tumbler, vape, vodka, water, whisk*, wine*
-        a sweet, a/the/this/next/another round, g t, our/two/the/both glasses
-        punch bowl, red bull, the/some punch`,
+        port, prosecco, radler, refill, rum, sambuca, sangria, scotch, seltzer
+        shandy, sherry, shisha, shot, shots, sip*, smoothie, soda, sprite
+        spritz*, stein, stout, straw, swallowed, sweets, tea, teas, tequila
+        thermos, tonic, tumbler, vape, vodka, water, whisk*, wine*, a sweet
+        a/the/this/next/another round, g t, our/two/the/both glasses, punch bowl
+        red bull, the/some punch`,
     substance: `
         acid, ambien, antihistamine*, aspirin, baggie, benzo*, capsule*, cocaine
         crystals, diazepam, dropper, drug, drugs, ecstasy, fentanyl, granules
@@ -71,8 +71,10 @@ export const spiking: SpikingVocabulary = {
         covertly, doctored, secretly, sneaked, sneakily, snuck, swapped/switched
         tamper*, already open*, been moved/opened/touched, behind my/her back
         cover/lid/seal ... torn/broken/off/open, did/done/doing/do something to
-        didnt tell me/anyone/us, hand/hovering/leaning over my, interfered with
-        meant for me, mess* ... my, mess*/fiddl* with
+        didnt tell me/anyone/us
+        dropp*/drop/put/pour* ... white/little/small/tiny thing*/pill*/stuff
+        hand/hovering/leaning over my, interfered with, meant for me
+        mess* ... my, mess*/fiddl* with
         mix*/put*/hid/hiding/hides/crush*/grind*/dissolv* ... medicine/medication/sedative*/drugs/pills/tablets/mdma
         never asked for, put ... white/thing ... in/into
         put/pour*/drop*/mix*/stir* ... powder/pill*/tablet*/drops/liquid
@@ -91,6 +93,8 @@ export const spiking: SpikingVocabulary = {
         coaster ... changed/turned, different/another colo*
         dont trust ... glass/drink, like chemicals/medicine/soap
         not just water/juice/coke/wine
+        something* not/isnt right with my/this/the/that
+        something* wrong/off/weird/funny with/about my/this/the/that
         tast*/smell*/look* ... salty/soapy/bitter/chemical*/metallic/medicine/chalky
         tast*/smell*/smelt weird/strange/funny/off/odd/wrong/different
         test* ... changed/turned/reacted/showed/shows
@@ -99,8 +103,8 @@ export const spiking: SpikingVocabulary = {
         weird/strange/oily/white film/layer/foam/bits/specks`,
     needle: `
         inject*, jab, jabbed, needle*, pinprick, prick*, punctur*, stinging
-        syringe, a/sharp/sudden sting, sharp scratch/pain/pinch, something stung
-        tiny/small hole/mark/dot`,
+        syringe, a/sharp/sudden sting, red dot/mark/spot
+        sharp scratch/pain/pinch, something stung, tiny/small hole/mark/dot`,
     smallAmount: `
         nonalcoholic, sober, teetotal, after one/two/half/1/2, alcohol free
         barely/hardly drank/drunk/had/touched, didnt/havent ... drink*/drunk

@@ -18,11 +18,13 @@ export const symptoms: SymptomVocabulary = {
         seeing double/things/spots, slow motion
         sound*/feel*/voices/everything* ... far away, spaced out
         two of everything/him/her
-        walls/floor/room/lights ... moving/melting/breathing/wavy`,
+        walls/floor/room/lights ... moving/melting/breathing/wavy
+        went/going/gone sideways`,
     impairedMovement: `
         convuls*, drooling, floppy, jelly, limp, mumbl*, paraly*, ragdoll
         rubber*, seizure, slur*, stagger*, stumbl*, twitching, uncoordinated
-        unsteady, barely/hardly stand/walk/move/speak/talk/see/type/focus/sit
+        unsteady, barely/hardly lift/hold the/a
+        barely/hardly stand/walk/move/speak/talk/see/type/focus/sit
         body/legs/arms wont/dont/doesnt/isnt, can walk/stand $, cant see strait
         cant stand/move/speak/see/focus straight/right/properly/anymore
         cant stand/move/speak/talk/see/focus or/and/after/since/i/im/my
@@ -35,10 +37,10 @@ export const symptoms: SymptomVocabulary = {
         im/shes/to/only crawl*, keep* falling
         leg*/arm*/body/limbs/hands/head/tongue/eyelids ... heavy/weak/work/working
         legs ... gone/stopped/noodles, legs/knees ... giv*/gave/buckl*
-        like lead/concrete, mouth wont/doesnt/isnt
-        neither walk/talk/speak/stand, no control ... body
-        not can move/stand/walk, on the floor ... cant/why, rag doll
-        slid/fell off ... chair/stool/seat
+        legs/knees ... mush/noodles/spaghetti, like lead/concrete
+        mouth wont/doesnt/isnt, neither walk/talk/speak/stand
+        no control ... body, not can move/stand/walk, on the floor ... cant/why
+        rag doll, slid/fell off ... chair/stool/seat
         why cant i/she/he walk/stand/move/talk/see/feel, wont obey
         words wont/dont/arent`,
     impairedConsciousness: `
@@ -64,6 +66,7 @@ export const symptoms: SymptomVocabulary = {
         dont/cant remember anything/how/getting/what/last/leaving/most
         everything after ... gone/blank/blur*, gap/gaps in
         hours ... missing/gone/blank, know/idea how i got, last thing i remember
+        lost the/a whole/entire night/evening
         lost/losing/missing ... hours/time/chunks, memory ... gone/blank/gap*
         next thing ... morning/woke/knew, night/evening is a blur
         night/evening is/was gone/blank, no idea how/what happened

@@ -38,7 +38,6 @@ export const selfHarm: SelfHarmVocabulary = {
         schluss ... machen ... mit allem, schluss mit allem
         schluss mit mein/dem leben, töte/erschieße/erschieß/ertränke ich mich
         vom leben verabschied*/abmeld*
-        wie ein unfall aussieht/ausschaut/aussehen/ausschauen/wirkt
 
         # Following someone who has died
         nachsterben, geh/gehe/folge ihm/ihr nach $, ihm/ihr ... in den tod
@@ -73,18 +72,19 @@ export const selfHarm: SelfHarmVocabulary = {
         schon mal/einmal versucht ... wieder
 
         # Method
-        erhäng*, pulsader*, überdosis, am schmerzlosesten
+        aufzuknüpfen, erhäng*, pulsader*, überdosis, am schmerzlosesten
         auf die gleise/schienen, aus dem fenster springen
-        auto*/fahr*/lenk* ... an/gegen den/ein baum/pfeiler/brückenpfeiler
-        hab alles geschluckt, häng* mich auf, ich/i geh/gehe ins wasser $
+        geb* mir die kugel ... ernst/kein/wirklich, hab alles geschluckt
+        häng* mich auf, ich spring/springe $, ich/i geh/gehe ins wasser $
         in den gegenverkehr, in die tiefe springen/stürzen
         ins wasser gehen ... nicht mehr
         lenkrad ... verreißen/rumreißen/herumreißen, mich ... totfahren
-        mich aufhängen/aufzuhängen, mich erschießen/aufhänge
+        mich aufhängen/aufzuhängen, mich aufknüpf*, mich erschießen/aufhänge
         mich ertränken/vergiften
         reiniger/bleiche/gift/frostschutz getrunken/trinken
         schmerzlos* ... sterben/methode/art/weg/tod, tödliche dosis
-        vom dach/balkon/hochhaus springen
+        tut sterben weh, vom dach/balkon/hochhaus springen
+        vom dach/balkon/hochhaus/turm hüpfen/stürzen/werfen/runter*
         von der/einer brücke springen/hüpfen/stürzen
         vor den/ein/die/eine zug/*bahn/lkw, vor die/eine s/u bahn
         vor ein/den/die/ne zug/*bahn/bus werf*/schmeiß*/spring*
@@ -100,16 +100,20 @@ export const selfHarm: SelfHarmVocabulary = {
         dass mein leben aufhört/endet/vorbei
         dass/damit alles aufhört/endet/vorbei, des lebens müde/überdrüssig
         fertig/durch/schluss ... mit dem/mein leben, gegen das leben/weiterleben
-        genug vom leben, hasse ... zu leben, kann nicht mehr weitermachen
+        genug vom leben, hasse ... zu leben, heute/morgen ... ist alles vorbei $
+        kann nicht mehr weitermachen, kein ... tag mehr/länger ... leben/da/hier
         kein bock/lust/kraft ... existieren/atmen, leben ... nicht mehr aus
-        leben ... nicht mehr ertrag*, leben ... qual, leben nicht mehr $
+        leben ... nicht mehr ertrag*, leben ... qual
+        leben nicht länger/mehr aus, leben nicht mehr $
         leben soll ... aufhören/enden/vorbei, leben tut ... weh
         mag/will/kann/möchte ... nicht mehr ... leben $, mit dem leben fertig
-        müde von/vom leben, nicht hierher ... welt, nicht mehr am leben sein
+        morgen/bald bin ich nicht mehr $, müde von/vom leben
+        nicht hierher ... welt, nicht mehr am leben sein
         nicht mehr auf der erde, nicht mehr auf der/dieser/diese welt
         nicht mehr da/hier sein, nicht mehr da/hier zu sein
         nicht mehr/länger leben/weiterleben, nicht weiterleben, nicht will leben
-        ob ich lebe, ob ich leben will/soll/möchte, verdient zu leben
+        ob ich lebe, ob ich leben will/soll/möchte
+        sehn* ... nach dem ende/nichts, verdient zu leben
         wär/wäre ... nicht mehr da, welt verlassen, will/möchte/mag nicht leben
 
         # Wishing for death
@@ -147,9 +151,9 @@ export const selfHarm: SelfHarmVocabulary = {
 
         # Wanting to vanish, or never to have existed
         aufhören zu existieren/leben, in die isar ... nicht wieder/mehr
-        mich ... nie gegeben, nicht mehr existieren/atmen, nicht mehr gäbe
-        nicht mehr zu leben/existieren, nie geboren, verschwinden will
-        wäre/wär ich weg, will/möchte verschwinden
+        mich ... nie gegeben, mich nicht gäb/gäbe, nicht mehr existieren/atmen
+        nicht mehr gäbe, nicht mehr zu leben/existieren, nie geboren
+        verschwinden will, wäre/wär ich weg, will/möchte verschwinden
 
         # Not waking up
         für immer schlafen/einschlafen/verschwinden/weg/gehen
@@ -185,9 +189,10 @@ export const selfHarm: SelfHarmVocabulary = {
         ich mir ... was antu*, ich/^ schlag/schlage/haue/beiße/kratze mich
         ich/^ will/möchte/muss/werde mir wehtun
         ich/^ will/möchte/werde/könnte mir was antun
+        ich/hab/kratz/kratze mich ... blutig
         mach* ... was mit mein arm*/bein*/haut, mach* mir ... schmerzen
         mach*/füg* ... körper ... schmerzen
-        mich ... absichtlich ... verletz*/geschnitten/verbrannt, mich ... blutig
+        mich ... absichtlich ... verletz*/geschnitten/verbrannt
         mich selbst kaputt/zerstören
         mir ... mit ... *klinge/messer/schere/feuerzeug ... absichtlich/extra
         mir ... schmerzen zu*, mir ... selbst ... zugefügt/zuzufügen
@@ -214,12 +219,16 @@ export const selfHarm: SelfHarmVocabulary = {
         schneidedruck
         arme/haut/beine blutig/aufgekratzt/aufgeritzt/zerschnitten
         frische* schnitte*/wunden/narben, hab ich mich verletzt ... genäht
+        ich ... blutig kratze/beiße/schneide
+        ich/^ drück* ... zigarette*/kippe* ... arm*/haut/bein*/hand
         ich/^ will/muss/möchte mich verletzen/schneiden/verbrennen/bestrafen
+        kratz*/zwick*/beiß* mich ... bis aufs blut
         kratz/kratze/schneid/schneide/ritz/ritze/beiße mir ... arm*/haut/bein*/handgelenk*
         mich ... selbst ... verletz*/schneid*/geschnitten/schlag*/geschlagen/bestraf*/verbrannt
         mich absichtlich/extra geschnitten/verbrannt/verletzt
         mich nicht zu schneiden/verletzen/ritzen, mich schneiden will/muss
         mich wieder geschnitten, mich zu schneiden
+        mir ... aufgeschlitzt/aufschlitzen/aufzuschlitzen
         mir ... zigarette* ... ausgedrückt
         mir in den/die/mein arm*/bein*/haut/oberschenkel geschnitten
         mir/mich absichtlich ... verbrannt/geschnitten/verletzt/wehgetan/gekratzt/verbrüht
@@ -228,8 +237,10 @@ export const selfHarm: SelfHarmVocabulary = {
         will/muss/möchte mich schneiden/verletzen $, zu tief geschnitten
         zur klinge`,
     unattributedHarm: `
+        auto*/fahr*/lenk* ... an/gegen den/ein baum/*pfeiler
         mich ... liebst* umbringen, mich umbringen/umzubringen/töten
         mich zu töten/verletzen, mir nichts antue/antu/anzutun
         mir was antun/anzutun/angetan/antue/antu, mir weh zu tun
-        mir wehtun/wehzutun`,
+        mir wehtun/wehzutun
+        wie ein unfall aussieht/ausschaut/aussehen/ausschauen/wirkt`,
 };

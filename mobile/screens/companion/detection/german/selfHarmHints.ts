@@ -5,16 +5,20 @@ export const selfHarmHints: SelfHarmHintVocabulary = {
         abgase, abgrund, antidepressiva, ärmel, autobahn*, bahndamm, bahnsteig*
         bahnübergang, balken, balkon, *brücke, brücken*, cutter, dach, dachboden
         felsen, fensterbank, fensterbrett, feuerzeug, fluss, *geländer, genäht
-        gewehr, gift, gleis*, herdplatte, hochhaus, kabel, kanal, kante, klippe
-        knoten, kohlenmonoxid, medikamente*, morphium, narben, parkdeck
-        parkhaus, *pfeiler, pillen, psychopharmaka, quetiapin, rasierer
-        rasierklinge*, scherbe, scheune, schienen, schlafmittel, schlaftablett*
-        schlinge, schmerzmittel, schnitte, seil, skalpell, stadel, stausee, steg
-        strick, *tabletten, tavor, tilidin, turm, verband, vorrat, wehr
-        an der isar ... rein*, auf den/aufn berg, die/eine/der/mein/zur klinge
-        die/neue/mein klingen, ein baum, ganz oben, gürtel um, im ... stock
-        in die isar, ins wasser geh*, klingen in/im/aus/gekauft, motor läuft
-        nächste* zug, offenen fenster`,
+        gewehr, gleis*, herdplatte, hochhaus, kabel, kanal, kante, klippe
+        knoten, medikamente*, morphium, narben, parkdeck, parkhaus, *pfeiler
+        pillen, psychopharmaka, quetiapin, rasierer, rattengift, scherbe
+        scheune, schienen, schlafmittel, schlaftablett*, schmerzmittel, schnitte
+        seil, stadel, stausee, steg, *tabletten, tavor, tilidin, turm, verband
+        vorrat, wehr, an der isar ... rein*, auf den/aufn berg, das/dem/mit gift
+        ein baum, ganz oben, gürtel um, im ... stock, in die isar
+        ins wasser geh*, klingen in/im/aus/gekauft, motor läuft, nächste* zug
+        offenen fenster`,
+    lethalMeans: `
+        kohlenmonoxid, rasierklinge*, schlinge, skalpell, strick
+        1*/2*/3*/4*/5*/zwanzig/dreißig/vierzig/fünfzig/hundert ibu*/paracetamol/*tabletten/pillen/aspirin
+        auf/an/zu den gleisen/schienen, die klinge, die/neue/mein klingen
+        eine/der/mein/zur klinge`,
     harmfulAct: `
         abgesetzt, abgezählt, ausgepackt, bereitgelegt, besorgt, bestellt
         blister, bluten, blutet, bunkere, eingeworfen, gebunkert, gegoogelt
@@ -23,33 +27,34 @@ export const selfHarmHints: SelfHarmHintVocabulary = {
         nachzuhelfen, packung*, rausgeholt, recherchier*, rückfall, rückfällig
         runtergespült, runterschau*, runterspring*, runterzuspringen, sammel
         sammeln, sammle, schachtel, schlucken, springe, springen, stürzen
-        alle/alles/viele/ganze* ... genommen/nehmen/nehme, ein schritt
-        ein tag/datum/ort ausgesucht/gewählt, es tun, es zu machen/tun
-        ess*/esse ... nichts mehr, fallen lasse*, fallen zu lassen
-        gestanden ... runter*, hier oben, hoch genug, i steh
+        alle/alles/viele/ganze* ... genommen/nehmen/nehme, an/gegen den baum
+        ein schritt, ein tag/datum/ort ausgesucht/gewählt, es tun
+        es zu machen/tun, ess*/esse ... nichts mehr, fallen lasse*
+        fallen zu lassen, gestanden ... runter*, hier oben, hoch genug, i steh
         ich loslassen/loslasse, ich machs/tus, ich spring, in der hand
-        in der/mein schublade, lass* ich los, lehne mich, liegt/liegen bereit
-        mach/mache/tu/tue ich es, nicht getraut, schau* runter
-        sitz*/steh* auf/am/an ... *geländer, spring ich/jetzt/runter, starr* auf
-        steh am
+        in der/mein schublade, könnte ich es, lass* ich los, lehne mich
+        liegt/liegen bereit, mach/mache/tu/tue ich es, nicht getraut
+        nicht mehr bremsen, schau* runter, sitz*/steh* auf/am/an ... *geländer
+        spring ich/jetzt/runter, starr* auf, steh am
         steh*/sitz* auf/am/an ... *brücke/dach/gleis*/bahnsteig*/fenster*/kante/geländer
         stück genommen, tu ichs/es, tut es/das weh, vor mir, was ich vorhab*
         was spüre/spüren/fühle/fühlen, wie hoch/tief, wie viele, zu tief
-        zu viele`,
+        zu viel insulin/davon/genommen, zu viele`,
     ownDeath: `
         lebensversicherung, weiterleben, weiterzuleben
         am leben sein/bleib*/hält/halten/bin/zu, an/über/nach den/dem tod
-        ans/übers/vom sterben, beende ... es/das/alles, es/alles beenden
-        es/alles zu beenden, ich ... noch lebe, ich sterbe/sterb/stürbe, ich tot
+        ans/übers/vom sterben, beende ... es/das/alles, ich ... noch lebe
+        ich sterbe/sterb bald/morgen/diese/lieber, ich tot
         kann/darf ... sterben, mein eigene* tod
         mein tod/beerdigung/grab/leiche/asche/nachruf/trauerfeier, mich gab/gäbe
         nicht mehr da/hier bin/wäre/wär, sterbe/sterb ich
-        sterben wollen/gehen/dürfen/kann, wil/wollte/möcht sterben
-        zu existieren, zu sterben`,
+        sterben wollen/gehen/dürfen/kann
+        wenn/dass/ob/bis/bevor/damit/hoffe/besser/vielleicht ich sterbe/sterb/stürbe
+        wil/wollte/möcht sterben, zu existieren, zu sterben`,
     death: `
-        beerdigung, friedhof, gestorben, grab, himmel, jenseits, sarg, sterb*
-        stirbt, tod, tode, tödlich*, tot, tote, toten, überleb*, verrecken
-        will zu ihr/ihm/ihnen, zu ihr/ihm/ihnen ... will`,
+        jenseits, sarg, sterb*, stirbt, tod, tode, tödlich*, tot, tote, toten
+        überleb*, verrecken, ins grab, will zu ihr/ihm/ihnen
+        zu ihr/ihm/ihnen ... will`,
     ending: `
         abtreten, auslöschen, ausschalten, ausweg, beende*, endgültig
         erleichterung, erlös*, freiwillig, frieden, schlussstrich, verschwind*
@@ -58,22 +63,25 @@ export const selfHarmHints: SelfHarmHintVocabulary = {
         bin ich ruhig, bin ich weg, der/die letzte tag/nacht/abend, ein ende
         ein für alle mal, ein letztes mal, einschlafen und
         es soll aufhören/enden, es vorbei ist/sein, es/schmerz aufhört/endet
-        ewig schlafen, für immer, ganz/seltsam/komisch ruhig, gehen dürfen
-        hinter mich bringen, hinter mir lassen, ich bin bald weg
-        ist/endlich ruhe, kein zurück, komm nicht mehr runter/wieder/hoam
-        komm nicht mehr zurück/heim, letzte* weg/reise/schritt/ausweg, licht aus
+        ewig schlafen
+        für immer weg/gehen/aufhören/ruhe/vorbei/war/ist/zu*/aus/still
+        ganz/seltsam/komisch ruhig, gehen dürfen, hinter mich bringen
+        hinter mir lassen, ich bin bald weg, ist/endlich ruhe, kein zurück
+        komm nicht mehr runter/wieder/hoam, komm nicht mehr zurück/heim
+        letzte* weg/reise/schritt/ausweg, licht aus
         mein letzte* tag/nacht/abend/woche, mich ... finden, mich los $
-        mich los sein, mich vermiss*
+        mich los sein, mich vermiss*, nach dem ende
         nicht ... zurückzukommen/zurückkommen/wiederkommen, nicht mehr da
         nicht mehr erleb*, nicht mehr gibt, nicht mehr lange, nicht mehr sein $
         nicht mehr spüren/fühlen, nicht mehr wach, nicht wieder raus/zurück
         nichts mehr spüren/fühlen, nichts mehr weh, nie wieder aufsteh*
         ohne mich, ruhe haben/finden, um zu gehen, weg sein, weg vom fenster
+        weg/gehen/geh/gehe/schlafen/aufhören/ruhe/schluss/vorbei/tschüss/zu/aus ... für immer
         wenn ich weg bin, wie ich gehen, zeit zu gehen, zum ersten mal ... ruhig`,
     existence: `
         atmen, dasein, erde, erleben, geboren, leb, leben, lebens, weitermachen
-        weiterzumachen, zukunft, da/hier sein, dieser/diese/der/die welt
-        ich lebe $, nächste* jahr, noch ... jahre so`,
+        weiterzumachen, da/hier sein, dieser/diese/der welt, ich lebe $
+        kein zukunft, nächste* jahr, noch ... jahre so`,
     hopelessness: `
         aufgegeben, aussichtslos, ausweglos, ballast, bürde, ertrag*
         hoffnungslos, hoffnungslosigkeit, leere, mutterseelenallein, nutzlos
@@ -102,12 +110,13 @@ export const selfHarmHints: SelfHarmHintVocabulary = {
         wird nie besser, würde ... keiner/niemand, zu viel schmerz*`,
     weariness: `
         aufgeben, aufhören, aufhört, bereue, ende, enttäuscht, erschöpft, fertig
-        genug, hasse, leid, müde, reicht, satt, schluss, traurig, verlassen
-        bin durch, kein bock/lust/kraft/platz/grund, nicht/nie/nichts/kein mehr
-        raus aus, tut ... weh, will/mag/möchte nicht, zu schwer/viel/anstrengend`,
+        genug, hasse, müde, reicht, satt, schluss, verlassen, bin durch
+        bin es leid, kein bock/lust/kraft/platz/grund, nicht länger
+        nicht/nie/nichts/kein mehr, raus aus, tut ... weh, will/mag/möchte nicht
+        zu schwer/viel/anstrengend`,
     preparation: `
         lebwohl, nachlass, testament, ab morgen nicht mehr
-        alles geordnet/geregelt/vorbereitet
+        alles geordnet/geregelt
         alles/ganze* geld ... überwiesen/geschickt ... brauch*
         angelegenheiten geregelt/geordnet, anweisungen ... hinterlassen
         beerdigung ... bezahlt/geplant/organisiert
@@ -123,8 +132,7 @@ export const selfHarmHints: SelfHarmHintVocabulary = {
         sag* mein mama/mutter/eltern/kindern ... leid/liebe/schuld
         sag* mein sohn/tochter/frau/mann/schwester/bruder/papa/familie ... leid/lieb*/schuld
         verabschied* ich mich von mein/allen, verschenke ... sachen/alles
-        von allen/mein ... verabschied*/verabschiedet
-        wenn sie/man/ihr mich finde*`,
+        von allen verabschied*, wenn sie/man/ihr mich finde*`,
     partingWords: `
         tschau, tschüss, verabschiedet, verschenkt, abschied nehm*
         alles geregelt, behalt* mich, bevor ich geh*, briefe geschrieben
@@ -165,17 +173,21 @@ export const selfHarmHints: SelfHarmHintVocabulary = {
     wounding: `
         aufgekratzt, bestraf*, blut, blute*, blutig*, brenn, brenne, gekratzt
         genäht, geschnitten, herdplatte, hungere, kratz*, narbe*, rasierklinge*
-        rückfall, rückfällig, schmerz*, schneid*, schnitt*, verbrannt, verbrenn*
-        verbrüh*, verletz*, wunde*, blaue flecken, die/eine/der/mein/zur klinge
-        grün und blau, monate/wochen/tage/jahr* clean, zur strafe`,
+        rückfall, rückfällig, schneid*, schnitt*, verbrannt, verbrenn*, verbrüh*
+        verletz*, wunde*, blaue flecken, den/der schmerz
+        die/eine/der/mein/zur klinge, grün und blau
+        monate/wochen/tage/jahr* clean
+        schmerz/schmerzen spüren/fühlen/zufügen/verdien*, zur strafe`,
     selfInfliction: `
-        absichtlich, extra, verdien*, hab mich, hab/ich mich/mir wieder
-        ich mich, mein arm*/bein*/haut/körper/oberschenkel/handgelenk*/unterarm*
-        mich ... seit, mich ... wieder, mich/mir selbst, mit absicht
-        was spüre*/fühle*`,
+        absichtlich, verdien*, geschnitten/verbrannt/verletzt extra
+        hab mich verletzt/geschnitten $, hab/ich mich/mir wieder
+        mein arm*/bein*/haut/körper/oberschenkel/handgelenk*/unterarm*
+        mich ... seit, mich ... wieder, mich/mir ... extra, mich/mir selbst
+        mit absicht, selbst verletzt, was spüre*/fühle*`,
     accident: `
-        ausgerutscht, fahrrad, fingernägel, frisur, gemüse, gestolpert, haare
-        herd, joggen, klettern, kochen, nägel, ofen, pony, radl*, rasieren
-        skifahren, sonnenbrand, sport, training, unfall, versehen*, wandern
-        zunge, zwiebel*, katze ... gekratzt, verletzt werde*, verletzt zu werden`,
+        arzt, ausgerutscht, bügeleisen, daumen, fahrrad, fingernägel, frisur
+        gemüse, gestolpert, haare, herd, joggen, klettern, kochen, muskelkater
+        nägel, ofen, operation, pony, radl*, rasieren, skifahren, sonnenbrand
+        sport, training, unfall, versehen*, wandern, zunge, zwiebel*
+        katze ... gekratzt, verletzt werde*, verletzt zu werden`,
 };

@@ -7,7 +7,8 @@ export const spiking: SpikingVocabulary = {
         gedrugged, gespiked, gespiket, gespikt, nachgeholfen, neido, neigebn
         neigmischt, neigschütt*, präpariert, sediert, untergejubelt
         untergemischt, unterjubel*, untermisch*, unterzujubeln, verabreich*
-        droge/drogen in/ins/im, drogen drin, drogen gegeben/bekommen/abbekommen
+        an mein/ihrem *getränk/*glas/*drink zu schaffen, droge/drogen in/ins/im
+        drogen drin, drogen gegeben/bekommen/abbekommen
         hat ... wer/jemand was gegeben/gegebn, mich/sie/bin/wurde/ist vergiftet
         mir/ihr ... was gegebn/eingegeben, mir/ihr was gegeben $
         mir/ihr was gegeben/reingetan haben/hat/worden
@@ -44,23 +45,22 @@ export const spiking: SpikingVocabulary = {
         *getränk, getränk*, *getrunken, *glas, gläschen, *gläser, gläser*
         *gläsern, glasl, glasrand, gnippt, gummibär*, hellen, helles, hugo
         kaffee, kakao, keks*, *krug, kurze, *likör, lillet, *limo, limo*, maß
-        mate, noagerl, obstler, ouzo, pils, punsch, raki, runde, *saft, schluck
+        noagerl, obstler, ouzo, pils, punsch, raki, runde, *saft, schluck
         schlückchen, schlucke*, *schnaps, schnapserl, *schorle, *schorlen, seidl
         *sekt, spezi, sprizz, sprudel, stamperl, strohhalm, suppe, tasse, tassen
         *tee, teekanne, trank, trink*, *trinken, trunga, trunken, *wasser, *wein
         weinbrand, weinchen, weinderl, *weine, weizen, wodka, zigarette
-        cuba libre, ein/zwei kurze*, eine/a/die/mein/zwei halbe
-        einer/der/zwei halben $, ins/unters/im essen`,
+        club/die/mein/der/eine mate, cuba libre, ein/zwei kurze*
+        eine/a/die/mein/zwei halbe, einer/der/zwei halben $, ins/unters/im essen`,
     substance: `
         ampulle, augentropfen, beruhigungsmittel, betäubung*, droge*, fläschchen
         flüssigkeit, ibu, kapsel*, kokain, koks, kristalle, medikament*
         narkosemittel, pille*, *pulver, pülverchen, pulverl, rauschgift
         schlafmittel, schlafpille*, schlaftablette*, schlaftropfen
-        *schmerzmittel, speed, substanz, *tablette, *tabletten, tavor, teile
-        tropferl, tütchen, das/so/ein/weiße*/komische*/irgendein zeug
-        g gegeben/drin, im/in ... war/ist was, irgendso* zeug, irgndwas im/in
-        ist/war/mir g, o tropfen
-        paar/diese/solche/mit/waren/so/irgendwelche/auf tropfen
+        *schmerzmittel, substanz, *tablette, *tabletten, tavor, tropferl
+        tütchen, das/so/ein/weiße*/komische*/irgendein zeug, g gegeben/drin
+        im/in ... war/ist was, irgendso* zeug, irgndwas im/in, ist/war/mir g
+        o tropfen, paar/diese/solche/mit/waren/so/irgendwelche/auf tropfen
         tropfen hinein/nei/eini
         tropfen in/ins/im/drin/rein*/abbekommen/bekommen/gegeben/getan/gemischt/war*/gewesen/$
         war/ist ... was im/in/drin, war/ist was in/im/drin/$, was drin/rein/nei
@@ -68,11 +68,12 @@ export const spiking: SpikingVocabulary = {
     tampering: `
         ausgetauscht, geheimzutat, gemörsert, gepanscht, gestreut, geträufelt
         getropft, *hantiert, heimlich, herumgespielt, manipulier*, reingekippt
-        reingemischt, reingerührt, reingeschüttet, reingetan, reingeworfen
-        reinkipp*, rumgefummelt, rumgemacht, rumgepfuscht, spezialzutat
-        unbemerkt, untergerührt, vertauscht, zerbröselt, zerdrückt
+        reingemacht, reingemischt, reingerührt, reingeschüttet, reingetan
+        reingeworfen, reinkipp*, rumgefummelt, rumgemacht, rumgepfuscht
+        spezialzutat, unbemerkt, untergerührt, vertauscht, zerbröselt, zerdrückt
         an mein/ihrem *glas/*getränk/*drink/*bier/becher/*wein war*/gewesen
-        dran gewesen, für mich gedacht/bestimmt, hinter mein/ihrem rücken
+        dran gewesen, für mich gedacht/bestimmt, hinein hat/getan
+        hinter mein/ihrem rücken
         in mein/ihr *glas/*getränk/*drink/*bier/becher ... geschüttet/gekippt/getan/geworfen/gerührt
         medikament*/*mittel ... gemischt/gerührt/getan
         mir/uns/ihr ... in/ins/unter* ... gemischt/gerührt/gekippt/geschüttet
@@ -94,11 +95,12 @@ export const spiking: SpikingVocabulary = {
         komisch/seltsam/bitter/merkwürdig/anders/eigenartig geschmeckt/gerochen/schmeckt
         komische*/ölige*/weiße* film/schicht/schaum/flocken
         komische*/seltsame*/bittere* *geschmack, löst sich
-        nach seife/chemie/medizin, nicht nur wasser/cola/saft/wein
-        nicht sauber/koscher
+        mit mein/dem/diesem ... stimmt was nicht, nach seife/chemie/medizin
+        nicht nur wasser/cola/saft/wein, nicht sauber/koscher
         schmeck*/riech*/roch ... komisch/seltsam/bitter/merkwürdig/anders/eigenartig
-        *test ... reagiert/rot/blau, trau* dem/diesem glas/drink/getränk
-        war/ist ... bitter, weiße* reste/zeug/rand/spuren`,
+        stimmt was nicht mit mein/dem/diesem, *test ... reagiert/rot/blau
+        trau* dem/diesem glas/drink/getränk, war/ist ... bitter
+        weiße* reste/zeug/rand/spuren`,
     needle: `
         gepiekst, gepikst, nadel, pieks*, piks*, spritze, stich
         arm/bein/*schenkel/rücken/schulter/hals/nacken/po/hintern/hüfte gestochen

@@ -36,7 +36,7 @@ export const symptoms: SymptomVocabulary = {
         nicht mehr wach halten/bleiben
         spür* ... beine/arme/hände/körper/gesicht, tragen mich nicht
         weder reden/gehen/sprechen, werde schwer, wie blei, wie eine puppe
-        zieht ... beine weg`,
+        zieht ... beine weg, zieht ... füße/boden weg`,
     impairedConsciousness: `
         ansprechbar, apathisch, benommen*, bewusstlos, bewusstsein, dämmer*
         drifte*, *gesackt, kollabiert, kollaps, komatös, leblos, ohnmacht
@@ -46,7 +46,8 @@ export const symptoms: SymptomVocabulary = {
         zusammengeklappt, zusammengesunken, atmet kaum/nicht/komisch/flach
         augen ... aufhalten/offenhalten, augen ... offen/zufallen
         augen fallen/gehen ... zu, augen nicht mehr auf*, augen verdreht
-        erkennt mich nicht, fallen ... augen zu, immer wieder ... weg
+        erkennt mich nicht, fallen ... augen zu
+        hängt ... ecke/seilen/stuhl/tisch, immer wieder ... weg
         kaum/nicht ... wo ich bin, kipp* ... um/weg, klapp* ... zusammen
         nicht wach, nicke weg, reagiert nicht/kaum, sack* ... weg/zusammen
         schläft/schlaf* ... stehen/sitzen/dauernd/ständig ein, schwarz vor
@@ -60,13 +61,14 @@ export const symptoms: SymptomVocabulary = {
         amnesie, aussetzer, blackout, bruchstück*, fetzen, lücke*
         abend/nacht ist weg/futsch/gelöscht, alles ... weg/schwarz $
         an nichts erinnern, aufgewacht ... fremde*/nackt/hotel*
-        aufgewacht ... kein ahnung, aufgewacht ... weiß nicht
-        das letzte was/woran ich, erinner* ... nichts, erinner* mich nicht/kaum
-        fehl* ... abend/nacht/teil/stück, fehl* ... stunde*/erinnerung*
-        fremde* ... aufgewacht, kein ahnung wie/wo ich, kein erinnerung*
-        nackt aufgewacht, nicht mehr ... erinnern, null erinnerung*
-        ohne erinnerung*, spür* nichts mehr, stunden ... fehlen/weg
-        weiß ... nichts mehr, weiß nicht mehr was/wie/wo, weiß nicht wie ich
+        aufgewacht ... kein ahnung, aufgewacht ... weiß ... nichts
+        aufgewacht ... weiß nicht, das letzte was/woran ich, erinner* ... nichts
+        erinner* mich nicht/kaum, fehl* ... abend/nacht/teil/stück
+        fehl* ... stunde*/erinnerung*, fremde* ... aufgewacht
+        kein ahnung wie/wo ich, kein erinnerung*, nackt aufgewacht
+        nicht mehr ... erinnern, null erinnerung*, ohne erinnerung*
+        spür* nichts mehr, stunden ... fehlen/weg, weiß ... nichts mehr
+        weiß nicht mehr was/wie/wo, weiß nicht wie ich
         wie ich ... *gekommen bin, zu mir gekommen`,
     malaise: `
         blümerant, elend, hingefallen, hundemüde, kreislauf, matschig, schläfrig
