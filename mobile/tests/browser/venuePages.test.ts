@@ -27,6 +27,17 @@ test("both venue pages pass axe", async () => {
     }
 });
 
+test("the staff page's QR code for the tablet loads", async () => {
+    const venue = await server.post("/dev/venues", {});
+    const page = await openPage(venue.staffPageUrl);
+
+    const imageWidth = await page
+        .getByAltText("QR code that opens the check-in page")
+        .evaluate((image) => image.naturalWidth);
+
+    expect(imageWidth).toBeGreaterThan(0);
+});
+
 test("the QR page shows the next code without a reload", async () => {
     const { page } = await openQrPage();
     const firstDigits = await page.locator("#digits").textContent();
