@@ -10,7 +10,7 @@ interface StateViewProps {
     title: string;
     message: string;
     icon?: IconName;
-    /** Shown instead of `icon`. */
+    /** Shown instead of `icon`. Omitted at large text sizes, where it would push the buttons off the screen. */
     illustration?: ReactNode;
     /** The buttons that say what to do next. */
     children?: ReactNode;
@@ -28,7 +28,7 @@ export function StateView({
     return (
         <View style={styles.container}>
             <View aria-hidden style={styles.illustration}>
-                {illustration ??
+                {(hasLargeText ? undefined : illustration) ??
                     (icon && (
                         <IconTile icon={icon} size={hasLargeText ? 56 : 88} />
                     ))}
