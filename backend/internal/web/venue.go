@@ -59,14 +59,18 @@ func (p venuePages) requireToken(page venue.Page, handle func(*gin.Context, data
 		}
 		switch {
 		case errors.Is(err, venue.ErrInactive):
-			renderPage(c, http.StatusGone, venueUnavailablePage, "venue.inactive")
+			p.renderUnavailablePage(c, http.StatusGone, "venue.inactive")
 		case apperror.HasKind(err, apperror.NotFound):
-			renderPage(c, http.StatusNotFound, venueUnavailablePage, "venue.revoked")
+			p.renderUnavailablePage(c, http.StatusNotFound, "venue.revoked")
 		case err != nil:
 			_ = c.Error(err)
-			renderPage(c, http.StatusInternalServerError, venueUnavailablePage, "venue.failed")
+			p.renderUnavailablePage(c, http.StatusInternalServerError, "venue.failed")
 		}
 	}
+}
+
+func (p venuePages) renderUnavailablePage(c *gin.Context, status int, messageID string) {
+	renderPage(c, status, venueUnavailablePage, gin.H{"MessageID": messageID, "OperatorEmail": p.venues.Config.OperatorEmail})
 }
 
 func (p venuePages) renderQRPage(c *gin.Context, row database.Venue) error {

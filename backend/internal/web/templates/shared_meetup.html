@@ -3,6 +3,7 @@
 {{define "head"}}
 <style nonce="{{.Nonce}}">
 dl, dd { margin: 0; }
+dl.card { --text-muted: #d5ecea; gap: 16px; border: 0; border-radius: 24px; background: #146166 linear-gradient(#0b3437, #146166); color: #fff; }
 dd strong { font-size: 20px; }
 .cancelled strong { color: var(--text-muted); text-decoration: line-through; }
 </style>

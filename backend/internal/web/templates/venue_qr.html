@@ -3,7 +3,7 @@
 {{define "head"}}
 <style nonce="{{.Nonce}}">
 /* The brand gradient, in both colour schemes. */
-:root { --text: #fff; --text-muted: #d5ecea; --primary: #fff; --divider: #3c7d81; }
+:root { --text: #fff; --text-muted: #d5ecea; --primary: #fff; --divider: #3c7d81; --warning-text: #6b4500; --warning-container: #fff3d6; }
 body { background: #146166 linear-gradient(160deg, #0b3437, #146166); }
 [hidden] { display: none !important; }
 main { max-width: 1080px; min-height: 100vh; align-content: center; gap: 2.5vmin; text-align: center; }

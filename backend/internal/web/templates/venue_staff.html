@@ -10,7 +10,7 @@
   content: counter(step); display: grid; place-items: center; height: 36px; border-radius: 18px;
   background: var(--primary-container); color: var(--primary); font-weight: 700;
 }
-.calls { position: sticky; bottom: 0; display: flex; gap: 8px; margin: -8px -18px; padding: 12px 18px; background: var(--background); }
+.calls { display: flex; gap: 8px; }
 .calls .button { padding-inline: 8px; }
 .link-code { justify-self: center; width: 200px; border-radius: 12px; image-rendering: pixelated; }
 </style>
@@ -28,6 +28,10 @@
   <p class="muted">{{.Translate "venue.staff.noSafeWord"}}</p>
   {{end}}
 </section>
+<div class="calls">
+  <a class="button danger" href="tel:112">{{.Translate "venue.staff.call112"}}</a>
+  <a class="button secondary" href="tel:110">{{.Translate "venue.staff.call110"}}</a>
+</div>
 <section class="card">
   <h2>{{.Translate "venue.staff.stepsTitle"}}</h2>
   <ol class="steps">
@@ -36,10 +40,6 @@
     <li><strong>{{.Translate "venue.staff.step3Title"}}</strong><p>{{.Translate "venue.staff.step3Body"}}</p></li>
   </ol>
 </section>
-<div class="calls">
-  <a class="button danger" href="tel:112">{{.Translate "venue.staff.call112"}}</a>
-  <a class="button secondary" href="tel:110">{{.Translate "venue.staff.call110"}}</a>
-</div>
 <p class="muted">{{.Translate "venue.staff.disclaimer"}}</p>
 <section class="card">
   <h2>{{.Translate "venue.staff.codeTitle"}}</h2>
