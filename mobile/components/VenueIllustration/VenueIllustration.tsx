@@ -37,7 +37,8 @@ export function VenueIllustration({ category, size }: VenueIllustrationProps) {
                     <Path
                         key={x}
                         d={`M${x} 0h20v18a10 10 0 0 1-20 0z`}
-                        fill={index % 2 === 0 ? accent : "#FFFFFF"}
+                        fill={accent}
+                        opacity={index % 2 === 0 ? 1 : 0.4}
                     />
                 ))}
             </Svg>

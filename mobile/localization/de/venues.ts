@@ -54,7 +54,7 @@ export const venues: typeof en.venues = {
         namedRowTitle: "Codewort für %{name}",
         show: "Zum Anzeigen tippen",
         hide: "Zum Verbergen tippen",
-        verifyToShow: "Prüfe deinen Ausweis, um es zu sehen",
+        verifyToShow: "Sichtbar nach der Ausweisprüfung",
         usage: "Sag es jemandem vom Personal. Bei Gefahr ruf die 112.",
         unsupported:
             "Dieses Lokal hat kein Codewort. Du kannst das Personal trotzdem jederzeit um Hilfe bitten.",

@@ -29,7 +29,7 @@ export function PlanCard({ meetup }: { meetup: Meetup }) {
                 place.address,
             ]
                 .filter(Boolean)
-                .join(" · ")}
+                .join("\n")}
             isCancelled={isCancelled}
         >
             {checkIn?.completedAt && (

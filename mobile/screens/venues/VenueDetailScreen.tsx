@@ -1,4 +1,3 @@
-import { useGetVenueQuery } from "@/api/generated";
 import { Button } from "@/components/Button/Button";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
@@ -9,12 +8,13 @@ import { useTranslation } from "@/localization/useTranslation";
 import type { ScreenProps } from "@/navigation/routes";
 import { LockedState } from "@/screens/verification/LockedState";
 import { useNavigation } from "@react-navigation/native";
+import { useVenue } from "./useVenue";
 import { VenueDetails } from "./VenueDetails";
 
 export function VenueDetailScreen({ route }: ScreenProps<"VenueDetail">) {
     const { venueId } = route.params;
     const isLocked = useIsLocked();
-    const query = useGetVenueQuery({ id: venueId }, { skip: isLocked });
+    const query = useVenue(venueId, { skip: isLocked });
     return (
         <Page
             header={<Header hasBackButton hasEmergencyButton />}

@@ -61,6 +61,16 @@ test("the safe word shows only between a tap and leaving the app", async () => {
     expect(screen.queryByText(safeWord)).toBeNull();
 });
 
+test("a listed venue opens without a connection", async () => {
+    const { setOnline } = await openVenues();
+    await screen.findByText("Café Föhnwind");
+    setOnline(false);
+
+    await pressControl(/^Café Föhnwind/);
+
+    expect(await screen.findByText("Opening hours")).toBeOnTheScreen();
+});
+
 test("a scan without a meetup leads to the planner", async () => {
     const { lena, getVenueCode } = await createMeetupFixture(server);
     const app = await launchApp({ user: lena });

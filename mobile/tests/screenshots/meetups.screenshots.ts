@@ -130,6 +130,12 @@ test("detail and timer", async () => {
     await server.advanceClock(5 * 3600);
     await waitForText(page, "Ran out at");
     await captureAfterText(page, "Confirm cancellation", "timer-fired");
+    await pressControl(page, "Confirm cancellation");
+    await captureAfterText(
+        page,
+        "this plan is cancelled",
+        "meetup-confirm-cancellation",
+    );
 });
 
 test("invitation", async () => {

@@ -6,8 +6,10 @@ import {
     server,
     setUpBrowser,
 } from "../browser/support/browser";
+import { createMeetupFixture } from "../support/meetup";
 import { captureScreen, captureWebPage } from "./capture";
 import { captureAfterText } from "./captureAfterText";
+import { openChatWithJonas } from "./openChatWithJonas";
 
 setUpBrowser();
 
@@ -71,15 +73,21 @@ test("loading, offline, empty, denied and trial", async () => {
     );
 });
 
-test("detail loading, offline and without a safe word", async () => {
-    await server.post("/dev/venues", {});
-    const page = await openVenues();
+test("detail from a meetup, loading and offline", async () => {
+    const { lena, planMeetup } = await createMeetupFixture(server);
+    await planMeetup();
+    const page = await openChatWithJonas(lena);
+    await pressControl(page, /^Meetup planned, /);
     await page.route("**/venues/*", () => {});
-    await pressControl(page, /^Café Lindenblatt, /);
+    await pressControl(page, "About this venue");
     await captureScreen(page, "venue-detail-loading");
     await captureAfterText(page, "Try again", "venue-detail-offline");
-    await page.unroute("**/venues/*");
-    await pressControl(page, "Try again");
+});
+
+test("detail without a safe word", async () => {
+    await server.post("/dev/venues", {});
+    const page = await openVenues();
+    await pressControl(page, /^Café Lindenblatt, /);
     await captureAfterText(page, "no safe word", "venue-detail-no-safe-word");
 });
 

@@ -159,4 +159,4 @@ function PlaceTextField() {
     );
 }
 
-const styles = StyleSheet.create({ place: { gap: spacing.sm } });
+const styles = StyleSheet.create({ place: { gap: spacing.md } });
