@@ -77,10 +77,7 @@ export function Banner({
                     <Touchable
                         label={action.label}
                         onPress={action.onPress}
-                        style={[
-                            styles.action,
-                            !hasLargeText && styles.overlappingAction,
-                        ]}
+                        style={styles.action}
                     >
                         <Text
                             variant="labelStrong"
@@ -114,8 +111,12 @@ const styles = StyleSheet.create({
     },
     title: { width: "100%" },
     message: { flexGrow: 1, flexShrink: 1 },
-    action: { maxWidth: "100%", justifyContent: "center" },
-    // The touch target extends into the body's padding, unless large text fills it.
-    overlappingAction: { marginVertical: -spacing.md },
+    // The touch target extends into the body's padding.
+    action: {
+        maxWidth: "100%",
+        justifyContent: "center",
+        marginVertical: -spacing.md,
+        paddingVertical: spacing.md,
+    },
     actionLabel: { textDecorationLine: "underline" },
 });

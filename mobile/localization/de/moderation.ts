@@ -8,7 +8,7 @@ export const moderation: typeof en.moderation = {
     blockUnnamed: "Dieses Mitglied blockieren",
     blocked: "%{name} ist blockiert und wird nicht benachrichtigt.",
     blockedUnnamed: "Blockiert. Die Person wird nicht benachrichtigt.",
-    reportFailed: "Deine Meldung wurde nicht gesendet",
+    reportFailed: "Meldung nicht gesendet",
     blockFailed: "Noch nicht blockiert",
     blockFailedMessage:
         "Bis es klappt, kann die Person dein Profil weiter sehen und dir schreiben.",

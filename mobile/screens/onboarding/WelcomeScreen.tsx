@@ -66,16 +66,21 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
                         {t("account.welcome.tagline")}
                     </Text>
                 </View>
-                <View style={styles.features}>
-                    {features.map(({ icon, key }) => (
-                        <View key={key} style={styles.feature}>
-                            <Icon name={icon} color="textMuted" />
-                            <Text variant="label" style={styles.featureLabel}>
-                                {t(key)}
-                            </Text>
-                        </View>
-                    ))}
-                </View>
+                {!hasExpiredSession && (
+                    <View style={styles.features}>
+                        {features.map(({ icon, key }) => (
+                            <View key={key} style={styles.feature}>
+                                <Icon name={icon} color="textMuted" />
+                                <Text
+                                    variant="label"
+                                    style={styles.featureLabel}
+                                >
+                                    {t(key)}
+                                </Text>
+                            </View>
+                        ))}
+                    </View>
+                )}
             </View>
         </Page>
     );

@@ -15,7 +15,7 @@ import { RejectionNote } from "./RejectionNote";
 import { type ProfileStatus, useProfileStatus } from "./useProfileStatus";
 
 const statusIcons = {
-    rejected: "error-outline",
+    rejected: "edit",
     pending: "hourglass-top",
     needsPhoto: "add-a-photo",
     unverified: "badge",

@@ -1,3 +1,4 @@
+import { isConnectionError } from "@/api/errors";
 import { useDeleteAccountMutation } from "@/api/generated";
 import { Button } from "@/components/Button/Button";
 import { ListCard } from "@/components/Card/Card";
@@ -74,7 +75,12 @@ function DeletionSheet({ onClose }: { onClose: () => void }) {
             title={t("account.deletion.confirmTitle")}
             message={t("account.deletion.confirmMessage")}
             confirmLabel={t("account.deletion.confirm")}
-            cancelLabel={t("account.deletion.keep")}
+            // After a connection error the account may already be deleted.
+            cancelLabel={t(
+                isConnectionError(error)
+                    ? "common.close"
+                    : "account.deletion.keep",
+            )}
             isLoading={isLoading}
             error={error}
             onConfirm={() => void deleteAccount()}
