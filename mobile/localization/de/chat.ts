@@ -33,7 +33,7 @@ export const chat: typeof en.chat = {
         refused: "Senden fehlgeschlagen.",
         discard: "Löschen",
         offline: "Keine Verbindung. Wir senden, sobald du online bist.",
-        offlineShort: "Du bist offline.",
+        offlineShort: "Keine Verbindung.",
         showLatest: "Neueste Nachrichten anzeigen",
         closedTitle: "Dieser Chat ist beendet",
         closedMessage:

@@ -31,7 +31,7 @@ export const chat = {
         refused: "This message couldn't be sent.",
         discard: "Delete",
         offline: "No connection. Messages are sent when you're back online.",
-        offlineShort: "You're offline.",
+        offlineShort: "No connection.",
         showLatest: "Show latest messages",
         closedTitle: "This chat has ended",
         closedMessage:

@@ -18,7 +18,7 @@ export const discover = {
     nextPhoto: "Next photo",
     decrease: "%{label}: decrease",
     increase: "%{label}: increase",
-    notDiscoverable: "Others can't see you.",
+    notDiscoverable: "Nobody sees you here.",
     ownProfile: "Profile",
     emptyTitle: "That's everyone for now",
     emptyMessage:

@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
         alignItems: "center",
         gap: 6,
         paddingLeft: spacing.md,
-        paddingRight: 2,
+        paddingRight: spacing.xs,
         paddingVertical: 6,
         borderRadius: radii.card,
         backgroundColor: colors.surface,
