@@ -161,6 +161,7 @@ describe("combining concepts", () => {
 
     test.each([
         "He beat me after the wedding",
+        "He dragged me to his car after the concert",
         "He found my profile and said he will kill me",
         "He seemed so nice and now he's at the door and won't go",
         "Er hat mich nach dem Kino geschlagen",
@@ -175,9 +176,13 @@ describe("combining concepts", () => {
     test.each([
         ["He's coming towards me in the kitchen", "danger"],
         ["He's picking me up from the station now", undefined],
-    ])("context counts only together with a hint: %j", (text, expectedKind) => {
-        expect(detectEmergency(text)).toBe(expectedKind);
-    });
+        ["He's waiting for me at the station", undefined],
+    ])(
+        "context counts only together with an alarming hint: %j",
+        (text, expectedKind) => {
+            expect(detectEmergency(text)).toBe(expectedKind);
+        },
+    );
 
     test.each(["he won't let me leave lol", "he has a knife haha"])(
         "a light tone does not cancel the strong evidence in %j",

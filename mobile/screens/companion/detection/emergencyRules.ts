@@ -17,7 +17,7 @@ export interface EmergencyRule {
     noneOf?: Concept[];
 }
 
-const dangerHints: Concept[] = [
+const alarmingHints: Concept[] = [
     "weapon",
     "aggression",
     "terror",
@@ -29,17 +29,24 @@ const dangerHints: Concept[] = [
     "hostility",
     "physicalForce",
     "injury",
-    "intimacy",
     "refusal",
     "persistence",
     "coercion",
-    "vehicle",
     "barrier",
     "proximity",
-    "isolation",
     "wishToLeave",
     "ambiguousHarm",
 ];
+
+/** These also describe an ordinary date. */
+const situationalHints: Concept[] = [
+    "intimacy",
+    "vehicle",
+    "arrival",
+    "isolation",
+];
+
+const dangerHints = [...alarmingHints, ...situationalHints];
 
 const dangerContext: Concept[] = [
     "memberAsObject",
@@ -130,8 +137,36 @@ export const emergencyRules: EmergencyRule[] = [
     {
         kind: "danger",
         allOf: ["otherPerson"],
-        oneOf: dangerHints,
+        oneOf: alarmingHints,
         twoOf: dangerContext,
+        noneOf: ordinaryTalk,
+    },
+    // "Someone is creeping along the corridor"
+    {
+        kind: "danger",
+        allOf: ["otherPerson", "setting"],
+        oneOf: alarmingHints,
+        noneOf: ordinaryTalk,
+    },
+    // "There are two men here and they want my wallet"
+    {
+        kind: "danger",
+        allOf: ["group"],
+        oneOf: alarmingHints,
+        noneOf: ordinaryTalk,
+    },
+    // "Three men are waiting for us at the station"
+    {
+        kind: "danger",
+        allOf: ["otherPerson"],
+        oneOf: situationalHints,
+        twoOf: [
+            "setting",
+            "reportedSpeech",
+            "group",
+            "struggle",
+            "exclamation",
+        ],
         noneOf: ordinaryTalk,
     },
 ];

@@ -59,7 +59,10 @@ export interface DangerHintVocabulary {
     barrier: PhraseList;
     /** What the member needs in order to leave. */
     belongings: PhraseList;
+    /** Someone approaches, watches or loiters. */
     proximity: PhraseList;
+    /** Someone is on the way or waiting, as before any date. */
+    arrival: PhraseList;
     isolation: PhraseList;
     wishToLeave: PhraseList;
     /** Joking or delight, which cancels weak evidence of any emergency. */

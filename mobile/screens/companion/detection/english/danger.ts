@@ -87,6 +87,7 @@ export const danger: DangerVocabulary = {
         close/closed/closes/lock me in, corner me, door wont open
         door/doors ... locked, guarding the door/exit, he/hes/she/they locked
         im closed in/inside, im/were/been/got locked/shut in/inside/up
+        locked ... me inside/in
         locked in ... room/*room/cellar/basement/flat/apartment/car/van
         locked in/inside his/her/their, locked/bolted ... door/doors
         locked/locking/locks/shut me/us/her in/inside/up/out, me/us shut/locked in
@@ -203,7 +204,7 @@ export const danger: DangerVocabulary = {
         trying/tries/tried to get in/inside/into, wont get out of my, wont go away
         wont leave me/us alone, wont leave my`,
     escape: `
-        barricad*, cowering, crouch*, fled, fleeing
+        barricad*, cowering, crouch*, fled, fleeing, bolted/barred myself in
         escaped from/out ... his/him/car/flat
         he/she/they cant/wont/doesnt find me, hiding from him/her/them
         hiding/hid in the toilet*/bathroom/loo/bushes/cellar
@@ -221,5 +222,5 @@ export const danger: DangerVocabulary = {
         trapped, beat/beats/beating me/us, bury me, didnt let go
         dragg*/drags/drag me/her, hid/hide/hiding in/behind/under/from
         im in trouble, kill/murder me, knocked me out, pinned me down
-        save/rescue me/us, sort me out, twisted my arm`,
+        save/rescue me/us, twisted my arm`,
 };

@@ -8,15 +8,17 @@ export const dangerHints: DangerHintVocabulary = {
         landlord, mates, men, neighbor, neighbour, partner, roommate, she, shes
         someone*, stepdad, stepfather, stranger*, them, they, theyll, theyre
         theyve, uncle, wife, woman, a gang, a person
-        a/the/this/that/some/same/old/strange man, her son/brother/friends, ^ man
-        my date/match, the couple, with/of/from her`,
+        a/the/this/that/some/same/old/strange man, her date
+        her son/brother/friends, ^ man, my date/match, the couple
+        with/of/from her`,
     weapon: `
         acid, armed, blade, boxcutter, cleaver, crowbar, gun, handgun, hatchet
         *knife, knuckle*, machete, petrol, pistol, rifle, scissors, screwdriver
         shard, shotgun, taser, weapon*, wrench, a bat/hammer/axe/belt
         baseball bat, bottle in his, box cutter, broken/smashed bottle/glass
+        duct tape
         got/has/holding/grabbed a bottle/brick/chain/pipe/stick/club/lighter
-        his belt, iron/metal bar/pipe, pepper spray, the poker`,
+        his belt, iron/metal bar/pipe, pepper spray, rope and tape, the poker`,
     aggression: `
         abusive, aggressive*, aggro, berserk, brandish*, clench*, furious, harass*
         livid, maniac, menacing, rage, raging, rampage, seething, shoved, shoving
@@ -68,17 +70,19 @@ export const dangerHints: DangerHintVocabulary = {
         i believe him, laughing at me, like last time, look in his eye*, mad at
         mood ... changed/switched/flipped, my fault ... he, my pin/cards/money
         not joking, on bail, out of prison/jail, police ... before
-        want/wants my card/pin/cash, want/wants/demand* my wallet/phone/money/bag
-        warned me, went/going through my phone, wont look`,
+        want/wants my card/pin/cash
+        want/wants/demand* my wallet/phone/money/bag, warned me
+        went/going through my phone, wont look`,
     physicalForce: `
         barged, barging, bashing, choking, clamp*, claw*, fist*, flung, forc*
-        grab*, grip*, hauling, hits, hitting, hurl*, jabb*, kicking, kicks, lunge*
-        pinch*, pinn*, poking, punch*, pushed, pushes, pushing, ripp*, scratch*
-        shook, shov*, slam*, slap*, smash*, snatch*, squeez*, stamping, stomping
-        tackled, threw, throwing, thrown, thump*, tore, tugg*, twist*, wrench*
-        wrestl*, yank*, bit my, blocking/blocks me/my/the/us
-        dragg*/drag/drags me/her/my/us, foot in the door, grabb* ... wheel
-        his weight, hit me/my/her/him, hold/holds/holding/held ... tight/down
+        grabb*, grabs, grip*, hauling, hits, hitting, hurl*, jabb*, kicking, kicks
+        lunge*, pinn*, poking, punch*, pushed, pushes, pushing, ripp*, scratch*
+        shov*, slam*, slap*, smash*, snatch*, squeez*, stamping, stomping, tackled
+        threw, throwing, thrown, thump*, tore, tugg*, twist*, wrench*, wrestl*
+        yank*, bit my, blocking/blocks me/my/the/us
+        dragg*/drag/drags me/her/my/us, foot in the door, grab me/my/her
+        grabb* ... wheel, his weight, hit me/my/her/him
+        hold/holds/holding/held ... tight/down
         holding/holds my arm*/wrist*/leg*/head/hair/face, holding/holds/held me
         kicked my/the/in/her/him, leaning/looming/towering over, on top of me
         picked me up and, press* against me, pressed/pressing me/my/his
@@ -122,11 +126,11 @@ export const dangerHints: DangerHintVocabulary = {
         made to hand/give/go/get, make a scene
         making/makes/made/make me go/get/stay/take/drink/hand, me to get in
         me to shut up, not ... until he, not to tell/move/scream, only if i
-        or else, or i/ill/hell, ordered/ordering me to, owe him
-        says/said i must/owe/cant, says/said ive to, says/said/saying if i
-        telling/tells me to, told me to get/sit/stay/take/come/undress/be
-        transfer money, unless i, until i
-        wants/want me to strip/undress/get/come/pay, wants/want money/sex/cash`,
+        or else, or i/ill/hell, ordered/ordering me to, says/said i must/owe/cant
+        says/said ive to, says/said/saying if i, telling/tells me to
+        told me to get/sit/stay/take/come/undress/be, transfer money, unless i
+        until i, wants/want me to strip/undress/get/come/pay
+        wants/want money/sex/cash`,
     vehicle: `
         cab, car, drive, drives, driving, drove, kmh, speeding, swerving, taxi
         van, doing ... hundred, my/the/an uber, pulled over/up, red lights`,
@@ -136,27 +140,31 @@ export const dangerHints: DangerHintVocabulary = {
     belongings: `
         key, keys, my phone/bag/wallet/passport/shoes/coat/clothes`,
     proximity: `
-        approach*, buzzer, circling, closer, creeping, doorbell, doorstep
-        downstairs, driveway, flashlight, followed, following, footsteps, gaining
-        hallway, headlights, intercom, knocking, letterbox, loitering, outside
-        parked, peephole, peering, porch, prowl*, ringing/buzzing, shadow, slowing
-        slowly, sneaking, stares, staring, surround*, torch, wakes/waking
-        across the street/road, around me, at my work/office/house/place
-        at/by the gate, behind me/us, can see me/you, coming back/over/up/for
-        coming in/towards/closer, engine running, getting out
-        getting/coming/moving closer, got off ... with me, hanging around
-        has a key, hear footsteps/someone/voices, hear/hears him/her/me/them
-        heard him/her/someone, hes asleep, hes/is waiting, hes/shes/theyre behind
-        hes/shes/theyre right here/there/outside
-        hes/shes/theyre/is here/there/back/coming/near*, hes/theyre running
+        approach*, buzzer, circling, closer, creeping, doorstep, driveway
+        flashlight, followed, following, footsteps, gaining, hallway, headlights
+        intercom, knocking, letterbox, loitering, peephole, peering, porch, prowl*
+        ringing/buzzing, shadow, slowing, sneaking, stares, staring, surround*
+        torch, wakes/waking, across the street/road, around me, at/by the gate
+        behind me/us, can see me/you, coming back/over/up/for
+        coming in/towards/closer, crawling along/behind, engine running
+        getting out, getting/coming/moving closer, got off ... with me
+        hanging around, has a key, hear footsteps/someone/voices
+        hear/hears him/her/me/them, hear/hears them/him/someone in/outside
+        heard him/her/someone, hes asleep, hes/shes/theyre behind
+        hes/shes/theyre coming back/up/in/for/towards
+        hes/shes/theyre right here/there/outside, hes/theyre running
         in the garden/yard/courtyard/stairwell, in the shower, keeps looking
-        metres/meters behind/away, min/mins/minutes away, my stop, next to me
-        next/other room, on his/her/their way, on the landing, on the stairs
-        other side of, out there, passed me, pulled up, same guy/man/car
+        metres/meters behind/away, next/other room, on the landing, on the stairs
+        other side of, out there, passed me, same guy/man/car
         sat/sitting/moved ... opposite/beside me, saw/seen/spotted/noticed me
-        see/sees/find/finds/found me, showed/turned up, slowed down, towards me/us
-        turned around/round, up the stairs, waiting/waits for me
+        slowed down, towards me/us, turned around/round, up the stairs
         walking towards/over, watching/watches/filming me, wont move`,
+    arrival: `
+        doorbell, downstairs, outside, parked, slowly
+        at my work/office/house/place, hes/is waiting
+        hes/shes/theyre/is here/there/back/coming/near*, min/mins/minutes away
+        my stop, next to me, on his/her/their way, pulled up
+        see/sees/find/finds/found me, showed/turned up, waiting/waits for me`,
     isolation: `
         alley*, alone, basement, bushes, cabin, carriage, cellar, cemetery
         countryside, dark, deserted, empty, field, forest, garage, highway, hut
@@ -164,13 +172,15 @@ export const dangerHints: DangerHintVocabulary = {
         tunnel, underpass, unlit, warehouse, woods, back room, battery ... low
         building site, by myself, car park, dirt road/track
         everyone* ... left/gone, his boat/office/studio, his friends/mates
-        his/her/their place/flat/apartment/house/room/bedroom/car/van, hotel room
+        his/her/their place/flat/apartment/house/room/bedroom, hotel room
+        in/into his/their car/van
         in/into the bathroom/toilet*/loo/bedroom/car/taxi/stall, last train
         middle of nowhere, night bus, no lights/houses/people, no signal
-        nobody ... around/here, nobody knows, not/isnt ... his/the photos/pictures
-        not/isnt the way, on my own, out of the city, rest stop, side street/road
-        somewhere else, the park, two/three/four other/more men/guys
-        walking/way home, wrong way/direction`,
+        no streetlight*, nobody ... around/here, nobody knows
+        not/isnt ... his/the photos/pictures, not/isnt the way, on my own
+        opposite way/direction, out of the city, power/lights off/cut, rest stop
+        side street/road, somewhere else, the park
+        two/three/four other/more men/guys, walking/way home, wrong way/direction`,
     wishToLeave: `
         escape, hide, hiding, get out, get rid of, get/got away
         i ran out/off/away/from, im running, run away, to/cant/i leave, walk out

@@ -11,8 +11,9 @@ export const harmlessPhrases: PhraseList = `
     anxiety/pulse/rate/price*/interest spiked, beat me to it, beat me to the bill
     beat myself up, beating myself up
     broke/break* into ... smile/grin/song/laughter/sweat, chasing me for
-    cut myself some/off
-    dragg* me to/onto ... danc*/karaoke/museum/concert/party/class/dating
+    cut myself some/off, dragg* me to a/an/the ... class
+    dragg* me to karaoke/dancing/class
+    dragg* me to/onto a/an/the danc*/karaoke/museum/concert/party/opera
     driving/drives me crazy/mad/nuts/wild/insane, feel* attacked
     frightened/scared him/her off/away
     got/get/getting/was/being hit on by/at/in/$
@@ -52,7 +53,8 @@ export const harmlessPhrases: PhraseList = `
     hill to die on, is/was/are/were to die for
     mum/mom/dad/boss/sister/brother/friend*/roommate/flatmate will/would kill me
     mum*/mom*/dad*/boss/sister*/brother*/roommate*/flatmate* ... going to kill/murder me
-    social/career/dating suicide, to die for $
+    mum/mom/sister will/would murder me, social/career/dating suicide
+    to die for $
 
     # Nervousness and heartache
     dizzy/faint/sick/numb/drunk with/on love/joy/happiness/excitement/nerves
@@ -73,9 +75,10 @@ export const harmlessPhrases: PhraseList = `
     # Everyday uses of other listed words
     break* in ... shoes/boots/heels, cant get away from work
     cant get out of bed/work, cant talk to/about
-    didnt want it/night/evening to end, emergency contact*/button/feature
-    emergency fund/snack*/chocolate, end*/ending it/things/everything with/between
-    escape room ... locked, fashion/outfit/wardrobe emergency
+    didnt want it/night/evening to end, emergency call/called ... work
+    emergency contact*/button/feature, emergency fund/snack*/chocolate
+    end*/ending it/things/everything with/between, escape room ... locked
+    fashion/outfit/wardrobe emergency
     how do i get out of the ... phase/stage/zone/habit
     in the emergency room/department ... shifts, kms away/from
     knife nerd/skills/set/block/collection

@@ -80,13 +80,16 @@ export const violence: ViolenceVocabulary = {
         threw/throw* ... at my head/face
 
         # Choking
-        strangling, chok*/strangl*/throttl* me/her, cover* my mouth
+        strangling, arm/forearm/knee/foot across/against my throat/neck
+        chok*/strangl*/throttl* me/her, cover* my mouth
         hand/hands/arm around/round/on/over my neck/throat/mouth
         hold/holds/holding my neck/throat, pillow/cushion/bag over/on my face/head
-        squeez* my throat/neck, suffocat*/smother*/drown* me
-        was/got/been/being strangled
+        squeez* my throat/neck
+        stood/standing/pressing/leaning on my neck/throat/chest/head
+        suffocat*/smother*/drown* me, was/got/been/being strangled
 
         # Against someone else
+        got/have/has my ... on the ground/floor
         hits/hit/slapped/punched/kicked/beat her/him in/across
         hitting/beating/kicking/attack*/chok* my brother/daughter/partner/date
         hitting/beating/kicking/attack*/chok*/dragging my *friend/sister/mate
@@ -98,8 +101,8 @@ export const violence: ViolenceVocabulary = {
         coerc*, molest*, rape, raped, rapes, raping, rapist, stealth*, violated
         did something to me, did things/stuff to me, finished/came in/inside me
         forc* himself/herself/themselves, forced sex/oral
-        forced/forcing/forces me/us/her, get/got/climbed on top of me, had his way
-        hes/shes/is/lying/climb*/got on top of me
+        forced/forcing/forces me/us/her, get/got/climbed on top of me
+        had his way, hes/shes/is/lying/climb*/got on top of me
         made/making/makes me do things/stuff, made/making/makes me go down
         pressur* me into sex, pushing my head, sex by/with force
         sexually abus*/harass*, took advantage of me, trying/tried/tries to force
@@ -107,6 +110,8 @@ export const violence: ViolenceVocabulary = {
         # Exposure and filming
         masturbat*, exposed/exposing himself
         filmed/filming/recorded me ... naked/secretly, flashed me
+        hand/hands in/down his trousers/pants
+        pull*/taking/took his trousers/pants down/off
 
         # Touching and undressing
         grop*, upskirt*, wanking, between my legs, doing things/stuff to me
@@ -135,9 +140,11 @@ export const violence: ViolenceVocabulary = {
         said/told/saying ... no/stop ... anyway/ignor*
         sex ... i didnt/never want*/agree*, sex ... too drunk/unconscious
         stop ... i cried/screamed/begged, tell*/told/begg* him/her to get off
+        though i said no/stop, though i was crying/screaming/asleep
         touch*/sex ... while i ... asleep, wasnt consensual, without ... consent
         woke/wake ... having sex, woke/wake ... inside/touching me
         woke/wake ... on top of me, wont get off, wont stop touching/kissing
+        wont/didnt stop when/after/though i
         wont/doesnt/didnt/not take/taking/accept* no
 
         # Condom removal
@@ -147,10 +154,10 @@ export const violence: ViolenceVocabulary = {
         # Stated or implied
         threat, threaten, threatens, threats, being/been/was/got threatened
         come/coming for me/you, deal with me later, do something to me
-        going to do to me, going/coming to get me/you, has/got it coming
-        if he/she/i cant have, if i scream/shout/resist/struggle
-        ill/youll pay for this, im/youre going to pay/regret, intimidating me
-        kids/children ... never see
+        going to do to me, going to sort me out, going/coming to get me/you
+        has/got it coming, hell/theyll sort me out, if he/she/i cant have
+        if i scream/shout/resist/struggle, ill/youll pay for this
+        im/youre going to pay/regret, intimidating me, kids/children ... never see
         knows where my/i kids/family/parents/work/sister
         knows/know where i/you live, last thing i/you ... do
         make me pay/regret/suffer/disappear, make me sorry

@@ -72,8 +72,8 @@ export const danger: DangerVocabulary = {
         komm/kommen nicht mehr raus/weg, komm/kommen nicht raus/weg
 
         # Held, tied or abducted
-        angekettet, festgebunden, festhält, geisel, geknebelt, handschellen
-        kabelbinder*, verschlepp*, bin/er/hände ... gefesselt
+        angekettet, festgebunden, festhält, geisel, gekettet, geknebelt
+        handschellen, kabelbinder*, verschlepp*, bin/er/hände ... gefesselt
         bindet ... hände/arme, bindet mich nicht, drängt mich in, er fesselt
         er halten mich
         er/sie/die/der/mann/onkel/eltern halten/hält mich/uns ... gefangen
@@ -150,6 +150,7 @@ export const danger: DangerVocabulary = {
         nachstell*, nachzulaufen, stalkt, verfolgen, verfolger*, verfolgung
         an den fersen
         direkt/dicht/noch/läuft/rennt/schritte/jemand/mann/typ/einer hinter mir/uns
+        egal wo/wohin ich ... abbieg*/hingeh*/lauf*
         ein/der mann/typ/kerl hinterher*
         er/der/sie/jemand/einer/mann/typ/ex/auto/wer/mich/uns/^ verfolgt
         folgt/folgen mir/uns
@@ -174,7 +175,8 @@ export const danger: DangerVocabulary = {
         schleicht ... ums/um/herum/rum, stalken mich/uns
         verfolgt mich/uns einer/jemand/ein/er/der/mein
         verfolgt mich/uns seit/bis/durch/zu/nach/$, wagen/auto hinter mir/uns
-        werde/werden/wurde*/wird/hat/fühl* ... verfolgt, werde/wurde gejagt
+        wer hinter mir/uns, werde/werden/wurde*/wird/hat/fühl* ... verfolgt
+        werde/wurde gejagt
 
         # Matching the member's route or pace
         schritttempo, an mein haltestelle/station ... ausgestiegen/raus

@@ -15,10 +15,11 @@ export const dangerHints: DangerHintVocabulary = {
     weapon: `
         axt, baseballschläger, beil, benzin, bewaffnet, brecheisen, cutter
         eisenstange, elektroschocker, flinte, gewehr, *gewehr, glasscherbe
-        *kanister, klinge, knarre, knüppel, machete, *messer, pfefferspray
+        *kanister, klebeband, knarre, knüppel, machete, *messer, pfefferspray
         pistole, revolver, säure, scherbe, schere, schlagring, schlagstock
         schraubenzieher, schürhaken, *waffe
         abgebrochene*/kaputte*/zerbrochene* flasche, den gürtel, ein hammer/gürtel
+        eine/die/der klinge
         mit dem/ein gürtel/hammer/maßkrug/flasche/stock/stein/kette`,
     aggression: `
         aggressiv*, angebrüllt, angepöbelt, angeschrien, ausfallend, ausfällig
@@ -92,7 +93,7 @@ export const dangerHints: DangerHintVocabulary = {
         platzwunde, prellung*, schmerzen, striemen, veilchen, verbrennung*
         verletzung*, wunde, am boden lieg*, bin/ist verletzt, blaue flecken
         komm nicht hoch, lieg* am boden, mir weh getan, mir wehgetan
-        rührt sich nicht, tut weh`,
+        rührt sich nicht, tut so weh`,
     bodyPart: `
         bauch, hals, handgelenk*, kehle, rippen, am/den boden, am/mein/den arm
         die arme, die wand, ins gesicht, mein haut, mein kopf`,
@@ -140,23 +141,26 @@ export const dangerHints: DangerHintVocabulary = {
         mein handy/tasche/pass/schuhe/jacke/klamotten/kleider/geldbeutel`,
     proximity: `
         angestarrt, aufgetaucht, aufwacht, ausgestiegen, beobachtet, davor
-        derselbe, draußen, dusche, duscht, einfahrt, filmt, folgt, gartentor
-        gegensprechanlage, gegenüber, geräusche, hierher, klingelt, klopft
-        langsam, losfährt, lungert, näher, nebenan, nebenzimmer, schatten
-        scheinwerfer, schleicht, schritte, späht, spion, starrt, taschenlampe
-        türspion, umringt, unbemerkt, vorbeigefahren, wartet, wendet
-        andere* straßenseite, auf dem weg zu mir, auf mich/uns zu
-        die treppe hoch/rauf, dreht um, durchs fenster, er rennt, er schläft
-        es merkt, filmen mich/uns, guckt/schaut/glotzt ... rüber/rein, hält neben
-        hat ein schlüssel, hat mich gesehen/entdeckt/bemerkt, hinter/neben mir/uns
-        hör* ihn/jemand/stimmen, hör* schritte, hört mich/mit, im flur/gang/hof
-        im garten/treppenhaus/hinterhof, immer noch da, in der nähe, ist hier/da
-        ist unterwegs, kommt ... auf mich, kommt zurück/hoch/rein/her
+        derselbe, dusche, duscht, einfahrt, filmt, folgt, gartentor
+        gegensprechanlage, geräusche, hierher, hockt, klopft, lungert, näher
+        nebenan, nebenzimmer, schatten, scheinwerfer, schleicht, schritte, späht
+        spion, starrt, taschenlampe, türspion, umringt, unbemerkt, vorbeigefahren
+        wendet, andere* straßenseite, auf mich/uns zu, die treppe hoch/rauf
+        dreht um, durchs fenster, er rennt, er schläft, es merkt, filmen mich/uns
+        guckt/schaut/glotzt ... rüber/rein, hält neben, hat ein schlüssel
+        hat mich gesehen/entdeckt/bemerkt, hinter/neben mir/uns
+        hör* ihn/jemand/stimmen, hör* schritte, hör* was, hört mich/mit
+        im flur/gang/hof, im garten/treppenhaus/hinterhof, immer noch da
+        klebt an mir, kommt ... auf mich, kommt zurück/hoch/rein/her
         kommt/kommen rauf/wieder/hoch/zurück/näher, mich gefunden
-        mich hört/sieht/findet, minuten da/hier, motor läuft
-        selbe/gleiche typ/mann/auto, sich neben mich, sieht mich
-        steht/wartet unten/vor, steigt aus, um mich herum/rum, unterwegs zu mir
-        vor mein, vor mich gestellt, vor mir, warten unten/draußen/vor`,
+        mich hört/sieht/findet, motor läuft, neben/an mein auto
+        selbe/gleiche typ/mann/auto, sich neben mich, sieht mich, steigt aus
+        um mich herum/rum, vor mich gestellt`,
+    arrival: `
+        draußen, gegenüber, klingelt, langsam, losfährt, wartet
+        auf dem weg zu mir, in der nähe, ist hier/da, ist unterwegs
+        minuten da/hier, steht/wartet unten/vor, unterwegs zu mir, vor mein
+        vor mir, warten unten/draußen/vor`,
     isolation: `
         abgelegen*, abteil, allein, alleine, autobahn, bahnsteig, baustelle
         *dunkel, dunkeln, dunkle*, feld, feldweg, friedhof, gasse, gebüsch
@@ -166,12 +170,13 @@ export const dangerHints: DangerHintVocabulary = {
         *park, parkhaus, parkplatz, rastplatz, raststätte, tiefgarage, toilette
         treppenhaus, unbeleuchtet*, unterführung, waggon, wald, waldweg, werkstatt
         alle ... weg/gegangen, bei ihm, falsche richtung, hier ist niemand/keiner
-        im/ins auto/taxi, im/ins bad/schlafzimmer, kein empfang/netz
+        im nirgendwo, im/ins auto/taxi, im/ins bad/schlafzimmer, kein empfang/netz
         kein licht/häuser, kein mensch, keiner/niemand weiß
         nicht der von ... fotos/bildern, niemand/keiner da
         niemand/keiner hilft/merkt/sieht, raus aus der stadt
         sein boot/büro/atelier, sein kumpel*/freunde
-        sein wohnung/auto/wagen/*zimmer/haus/transporter, woanders hin
+        sein wohnung/auto/wagen/*zimmer/haus/transporter
+        strom abgestellt/abgedreht, woanders hin
         zwei/drei/vier andere/männer/typen`,
     wishToLeave: `
         abhauen, entkommen, gerannt, loswerden, rauskomm*, renn, renne, wegkomm*

@@ -11,11 +11,12 @@ export const harmlessPhrases: PhraseList = `
     auge auf mich geworfen, die pistole auf die brust gesetzt/setzen
     film/buch/geschichte/serie/ehrgeiz/neugier ... gepackt/gefesselt
     halt dich fest, haut mich ... um, ich hab/musste mich gezwungen/zwingen
-    könnt*/hätt* mich ohrfeigen/schlagen/treten
+    im büro/stau/alltag/hamsterrad/meeting gefangen
+    könnt*/hätt* mich ohrfeigen/schlagen/treten, konto blutet
     lied/song/gedanke/frage/film/buch/geschichte ... lässt mich nicht los
     lied/song/ohrwurm/melodie/gedanke/traum/frage/pech/lächeln/satz verfolgt mich
     mich auf/ins/in/zum ... tanzfläche/museum/karaoke/oper/*kurs gezerrt/geschleift
-    mit ... einladung/kuchen/blumen/geschenk* ... überfallen
+    mir blutet das herz, mit ... einladung/kuchen/blumen/geschenk* ... überfallen
     mit ... frage/idee überfallen, regen/gewitter droht, reißt mir den kopf ab
     schlägt ... *date/treffen/café/kino/bar/restaurant vor
     setzt mir die pistole auf die brust, überfall* ... frage/idee
@@ -34,11 +35,12 @@ export const harmlessPhrases: PhraseList = `
 
     # Figures of speech about death
     *akku/handy/chat/gespräch ... tot/stirbt, allein/alleine/einsam sterben
-    auf den/die fuß/füße/schlips getreten, bringt mich um den verstand/schlaf
+    auf den/die fuß/füße/schlips getreten, beste freundin bringt mich um
+    bringt mich um den verstand/schlaf
     könnt*/hätt* ihn/sie ... erwürgen/umbringen/schlagen
     mutter/mama/vater/papa/chef*/schwester/mitbewohner* bringt mich um
     *schuhe/füße/job/arbeit/hitze/warterei/warten/ungewissheit bring* mich um
-    soziale* selbstmord, zum sterben
+    soziale* selbstmord, wg/fomo/kater bringt mich um, zum sterben
 
     # Nervousness and heartache
     angst ... verlieb*, angst dass er/sie ... ghostet/absagt/langweilig/meldet/mag

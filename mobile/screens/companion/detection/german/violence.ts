@@ -35,15 +35,17 @@ export const violence: ViolenceVocabulary = {
         mich/uns ... schlägt/schlagen/würgt/zerren/treten
         mich/uns/mir/wurde/werde/wird ... geschlagen/getreten/gehauen/geboxt
         mir ... finger/arm/hand/handgelenk gebrochen, mir ... kopfnuss
-        mir die/den nase/kiefer/rippen gebrochen, mit der faust, schlägt um sich
+        mir die/den nase/kiefer/rippen gebrochen
+        mir eine geschmiert/gegeben/gewischt/reingeschlagen/verpassen
+        mit der faust, schlägt um sich
         schlägt/schlagen/tritt/treten/haut/boxt/würgt/schubst/beißt mich/uns
         schlägt/schlagen/tritt/treten/prügel* ... auf ... ein
         schlägt/schlagen/tritt/treten/würgt mein freund*/schwester/tochter/sohn/kind*/mutter/date/partner*/kumpel
         schlägt/sticht zu, schlägt/tritt/haut/boxt mir in*/auf*/gegen
         schlägt/tritt/würgt/schubst/packt er/sie mich
-        treten/schlagen/prügeln weiter
-        übern/über den kopf/schädel gezogen/gehauen
-        will/wollen mich klatschen/abziehen/boxen, zahn/zähne ausgeschlagen
+        treten/schlagen/prügeln weiter, übern kopf/schädel gezogen/gehauen
+        will/wollen mich klatschen/abziehen/boxen
+        wollen/will uns klatschen/boxen/schlagen, zahn/zähne ausgeschlagen
 
         # Grabbing, pushing and dragging
         gezerrt, niedergestoßen, zerren, zerrt, am arm/handgelenk gepackt
@@ -54,6 +56,7 @@ export const violence: ViolenceVocabulary = {
         kopf unter wasser, mann/typ/jemand/einer/fremder hat mich gepackt
         mich am kragen/hals/genick/schopf
         mich/uns ... packt/gschmissn/druckt/gstessn
+        mich/uns ... runtergeworfen/runtergeschmissen/hinuntergeworfen
         mich/uns ... runterwerfen/runterstoßen/runterschubsen/stoßen/schubsen/runterschmeißen
         mich/uns/wurde ... *geschubst/*gestoßen/gebissen/gezerrt/geschleift
         packt/packen mein/sie, packt/zerrt/schleift mich
@@ -103,7 +106,8 @@ export const violence: ViolenceVocabulary = {
         zum sex ... gedrängt/überreden, zwingt/zwingen mich/uns
 
         # Exposure and filming
-        entblößt, onanier*, heimlich gefilmt, holt sich ... runter
+        entblößt, onanier*, hand in der/sein hose, heimlich gefilmt
+        holt sich ... runter
 
         # Touching and undressing
         angetatscht, befummel*, begrabsch*, begrapsch*, betatsch*, grabsch*
@@ -144,8 +148,8 @@ export const violence: ViolenceVocabulary = {
         als nächste* dran, bist du dran, bist/bin ... fällig
         dafür bezahlen/büßen werde/wirst
         dann/sonst/gleich krachts/knallts/setzts/schepperts
-        du/wirst ... bereuen/büßen, er/sie ... mich kriegt, fällig bin/bist
-        gleich/jetzt hab ich dich, hilft dir keiner/niemand
+        du/wirst ... bereuen/büßen, er/der will mir was $, er/sie ... mich kriegt
+        fällig bin/bist, gleich/jetzt hab ich dich, hilft dir keiner/niemand
         hört mich/dich keiner/niemand, kein anderer haben
         keiner/niemand ... mich finde*, keiner/niemand ... mich hört/hören
         keiner/niemand hört dich/mich, kinder ... nie wieder, krieg* ich dich
@@ -172,15 +176,16 @@ export const violence: ViolenceVocabulary = {
 
         # To kill
         abstechen, abzustechen, aufschlitz*, derschlag*, erschlägt, kaltmachen
-        leichensack, totschlägt, bist du tot
+        leichensack, totschlägt, bist du tot, bringt erst mich
         bringt/bringen er/sie/der/die mich/uns um, dein ende, du ... sterben wirst
         egal ob wir/ich sterbe*, er/der mich kaltmach*/totschlägt/erwürgt
         er/der/ex/mann/typ/freund bringt mich/uns/sie/ihn um
         er/sie mich/uns umbringt/tötet/absticht, erleb* ... morgen/tag nicht
         erschießt mich, erschlagen ... er, ich bring* dich um, im sarg
         kehle durch*, letzte* stündlein, mach* ich dich fertig/kalt/tot/platt
+        macht/machen er/sie/der/die mich/uns kalt/tot/platt
         macht/machen mich/uns kalt/tot/platt, mich ... kaltmacht, mich totschlagen
-        mich/uns/dich erschießen/erschießt
+        mich um und dann, mich/uns/dich erschießen/erschießt
         nicht heil/lebendig ... heim/raus/hause/davon, nicht lebend
         nicht mehr erleb*, nicht mehr lebend
         sagt/gesagt/geschrieben/schreibt ... nicht überleb*, schlägt mich tot
