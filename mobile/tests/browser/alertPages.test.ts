@@ -31,11 +31,16 @@ test("a friend acknowledges an alert without JavaScript", async () => {
     );
 });
 
-test.each(["light", "dark"])(
-    "the friend's pages pass axe in %s mode",
-    async (colorScheme) => {
+test.each([
+    { colorScheme: "light", isTest: true },
+    { colorScheme: "dark", isTest: true },
+    { colorScheme: "light", isTest: false },
+    { colorScheme: "dark", isTest: false },
+])(
+    "the friend's pages pass axe in $colorScheme mode with isTest $isTest",
+    async ({ colorScheme, isTest }) => {
         const lena = await createUserWithFriends(server);
-        await postAlarm(lena, { isTest: true });
+        await postAlarm(lena, { isTest });
         const urls = [
             await waitForAlertLink(server, annaPhone),
             await waitForIntroductionLink(server, annaPhone),
@@ -51,3 +56,18 @@ test.each(["light", "dark"])(
         }
     },
 );
+
+test("the alert page offers 112 without a scroll on a small phone", async () => {
+    await postAlarm(await createUserWithFriends(server));
+    const viewport = { width: 320, height: 568 };
+    const page = await openPage(await waitForAlertLink(server, annaPhone), {
+        viewport,
+    });
+
+    const { y, height } = await page
+        .getByRole("link", { name: "Call 112" })
+        .first()
+        .boundingBox();
+
+    expect(y + height).toBeLessThan(viewport.height);
+});

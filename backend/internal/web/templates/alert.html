@@ -32,7 +32,7 @@ ol { display: grid; gap: 8px; padding-left: 24px; }
 {{else}}
 <form method="post"><button class="button">{{.Translate "alertPage.acknowledge"}}</button></form>
 {{end}}
-<a class="button call" href="tel:112">{{.Translate "alertPage.call112"}}</a>
+{{if ne $alert.Kind "test"}}<a class="button call" href="tel:112">{{.Translate "alertPage.call112"}}</a>{{end}}
 <section class="card">
 <h2>{{.Translate "alertPage.locationTitle"}}</h2>
 {{with $alert.Location}}

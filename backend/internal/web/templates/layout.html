@@ -29,6 +29,7 @@ a { color: var(--primary); }
 .brand { color: var(--primary); font-size: 20px; font-weight: 700; }
 .muted { color: var(--text-muted); font-size: 15px; }
 .card { display: grid; gap: 12px; padding: 18px; border: 1px solid var(--divider); border-radius: 16px; background: var(--surface); }
+.card h1 { font-size: 24px; }
 .notice { padding: 12px 16px; border-radius: 12px; background: var(--warning-container); color: var(--warning-text); }
 .button {
   display: flex; align-items: center; justify-content: center; width: 100%; min-height: 52px; padding: 8px 20px;
