@@ -1,9 +1,7 @@
 import { getErrorCode } from "@/api/errors";
 import { useGetAlertQuery } from "@/api/generated";
-import { Badge } from "@/components/Badge/Badge";
 import { Banner } from "@/components/Banner/Banner";
 import { Button } from "@/components/Button/Button";
-import { Header } from "@/components/Header/Header";
 import { QueryView } from "@/components/QueryView/QueryView";
 import { StateView } from "@/components/StateView/StateView";
 import { formatDayAndTime } from "@/localization/format";
@@ -12,6 +10,7 @@ import type { ScreenProps } from "@/navigation/routes";
 import { selectIsSignedIn } from "@/store/accountSlice";
 import { useAppSelector } from "@/store/hooks";
 import { useIsFocused } from "@react-navigation/native";
+import { AlarmHeader } from "./AlarmHeader";
 import { AlarmPage } from "./AlarmPage";
 import { OpenAlertView } from "./OpenAlertView";
 import { SignInBanner } from "./SignInBanner";
@@ -35,19 +34,7 @@ export function AlertScreen({ route, navigation }: ScreenProps<"Alert">) {
     );
     return (
         <AlarmPage
-            header={
-                <Header
-                    hasBackButton
-                    leading={
-                        query.data?.kind === "test" && (
-                            <Badge
-                                tone="warning"
-                                label={t("alarm.kinds.test")}
-                            />
-                        )
-                    }
-                />
-            }
+            header={<AlarmHeader kind={query.data?.kind} />}
             disclaimer={t("alarm.notContacted")}
         >
             {!isSignedIn && query.data && (

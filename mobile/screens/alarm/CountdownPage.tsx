@@ -4,6 +4,7 @@ import { Call112Button } from "@/components/Call112Button/Call112Button";
 import { Page } from "@/components/Page/Page";
 import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useNow } from "@/hooks/useNow";
 import { formatList } from "@/localization/format";
 import { useTranslation } from "@/localization/useTranslation";
@@ -30,6 +31,7 @@ export function CountdownPage({ alarm }: { alarm: DeviceAlarm }) {
     const { t, locale } = useTranslation();
     const dispatch = useAppDispatch();
     const goBack = useGoBack();
+    const hasLargeText = useHasLargeText();
     const { haptics } = useServices();
     const { reachableFriends, isLoaded } = useTrustedFriends();
     const remainingMs = getRemainingCountdownMs(
@@ -81,13 +83,13 @@ export function CountdownPage({ alarm }: { alarm: DeviceAlarm }) {
                 </>
             }
         >
-            <View style={styles.content}>
+            <View style={[styles.content, !hasLargeText && styles.spacious]}>
                 {alarm.isTest && (
                     <View>
                         <Badge tone="warning" label={t("alarm.kinds.test")} />
                     </View>
                 )}
-                <Text variant="title" isCentered>
+                <Text variant={hasLargeText ? "heading" : "title"} isCentered>
                     {t("alarm.countdown.title")}
                 </Text>
                 <ProgressRing size={184} progress={progress}>
@@ -120,8 +122,8 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         alignItems: "center",
         justifyContent: "center",
-        gap: spacing.xl,
-        paddingTop: spacing.lg,
+        gap: spacing.sm,
     },
+    spacious: { gap: spacing.xl, paddingTop: spacing.lg },
     seconds: { fontSize: 88, lineHeight: 104 },
 });

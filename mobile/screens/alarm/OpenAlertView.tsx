@@ -39,16 +39,16 @@ export function OpenAlertView({ alert }: { alert: Alert }) {
                         isDanger={kind !== "test"}
                     />
                 )}
-                <Text variant="heading" style={styles.title}>
-                    {title}
-                </Text>
+                <View style={styles.title}>
+                    <Text variant="heading">{title}</Text>
+                    <Text color="textMuted">
+                        {t(`alarm.alert.summaries.${kind}`, {
+                            time: formatDayAndTime(alert.triggeredAt, locale),
+                        })}
+                        {alert.isDelayed && ` ${t("alarm.alert.delayed")}`}
+                    </Text>
+                </View>
             </View>
-            <Text color="textMuted">
-                {t(`alarm.alert.summaries.${kind}`, {
-                    time: formatDayAndTime(alert.triggeredAt, locale),
-                })}
-                {alert.isDelayed && ` ${t("alarm.alert.delayed")}`}
-            </Text>
             <ErrorBanner error={error} />
             {alert.acknowledgedAt ? (
                 <Banner
@@ -119,6 +119,6 @@ function MeetupCard({
 }
 
 const styles = StyleSheet.create({
-    titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-    title: { flex: 1 },
+    titleRow: { flexDirection: "row", gap: spacing.md },
+    title: { flex: 1, gap: spacing.xs },
 });

@@ -1,9 +1,7 @@
 import type { AlarmKind } from "@/api/generated";
-import { Badge } from "@/components/Badge/Badge";
 import { Button } from "@/components/Button/Button";
 import { Call112Button } from "@/components/Call112Button/Call112Button";
 import { ListCard } from "@/components/Card/Card";
-import { Header } from "@/components/Header/Header";
 import { ListRow } from "@/components/ListRow/ListRow";
 import { Text } from "@/components/Text/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -14,6 +12,7 @@ import { spacing } from "@/theme";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AlarmHeader } from "./AlarmHeader";
 import { AlarmPage } from "./AlarmPage";
 import type { AlarmSummary } from "./describeAlarm";
 import { HelplinesRow, TaxiRow } from "./HelpRows";
@@ -50,19 +49,7 @@ export function StatusLayout({
     useAnnouncement(title);
     return (
         <AlarmPage
-            header={
-                <Header
-                    hasBackButton
-                    leading={
-                        kind !== "manual" && (
-                            <Badge
-                                tone="warning"
-                                label={t(`alarm.kinds.${kind}`)}
-                            />
-                        )
-                    }
-                />
-            }
+            header={<AlarmHeader kind={kind} />}
             disclaimer={t("alarm.notContacted")}
             actions={
                 <>

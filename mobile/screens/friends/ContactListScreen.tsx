@@ -95,6 +95,7 @@ function ContactSearch({ numbers }: { numbers: ContactNumber[] }) {
                         {t("alarm.contacts.privacy")}
                     </Text>
                 }
+                ListHeaderComponentStyle={styles.privacyNote}
                 ListEmptyComponent={
                     <StateView
                         icon="person-search"
@@ -123,4 +124,5 @@ function TypeNumberButton() {
 
 const styles = StyleSheet.create({
     padded: { paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
+    privacyNote: { marginBottom: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import type { TrustedFriend, TrustedFriendStatus } from "@/api/generated";
 
-export type DisplayStatus = TrustedFriendStatus | "introductionFailed";
+type DisplayStatus = TrustedFriendStatus | "introductionFailed";
 
 export function getDisplayStatus(friend: TrustedFriend): DisplayStatus {
     return friend.hasIntroductionFailed ? "introductionFailed" : friend.status;

@@ -87,6 +87,7 @@ test("a sent alarm", async () => {
     await captureAfterText(page, "End this alarm?", "alarm-end-sheet");
     await pressControl(page, "Yes, end it");
     await waitForText(page, "Alarm ended");
+    await page.getByText("Alarm ended").waitFor({ state: "detached" });
     await pressControl(page, /^Timeline/);
     await pressControl(page, /^Alarm,/);
     await captureAfterText(page, "Last known location", "alarm-detail");
