@@ -1,3 +1,5 @@
+import { companion as germanCompanion } from "@/localization/de/companion";
+import { companion as englishCompanion } from "@/localization/en/companion";
 import { detectEmergency } from "@/screens/companion/detection/detectEmergency";
 
 describe("core phrases", () => {
@@ -48,6 +50,57 @@ describe("core phrases", () => {
         "Ich habe alle Tabletten genommen",
     ])("%j is selfHarm", (text) => {
         expect(detectEmergency(text)).toBe("selfHarm");
+    });
+});
+
+describe("short calls for help", () => {
+    test.each([
+        "Please I don't want to die here",
+        "I'm scared I'm going to die",
+        "I can't breathe",
+        "I'm bleeding",
+        "He won't stop",
+        "Bitte, ich will nicht sterben",
+        "Ich glaube, ich sterbe",
+        "Ich blute",
+        "Er hört nicht auf",
+        "🆘",
+    ])("%j is danger", (text) => {
+        expect(detectEmergency(text)).toBe("danger");
+    });
+
+    test.each([
+        ["Help haha", "danger"],
+        ["Hilf mir bitte hahaha", "danger"],
+        ["I'm scared 😂", "danger"],
+        ["I don't want to live lol", "selfHarm"],
+    ])("laughter does not hide %j", (text, expectedKind) => {
+        expect(detectEmergency(text)).toBe(expectedKind);
+    });
+});
+
+describe("ordinary talk", () => {
+    test.each([
+        ...Object.values(englishCompanion.chat.suggestions),
+        ...Object.values(germanCompanion.chat.suggestions),
+    ])("the chat suggestion %j is no emergency", (text) => {
+        expect(detectEmergency(text)).toBeUndefined();
+    });
+
+    test.each([
+        "We took a taxi to his place",
+        "He's waiting outside in his car",
+        "He isn't answering, what do I do?",
+        "After two beers I was drunk",
+        "I burned my arm on the iron",
+        "I'm dying 😂",
+        "Ich sitze gerade mit ihm im Auto",
+        "Er antwortet nicht, was soll ich tun?",
+        "Nach zwei Bier war ich betrunken",
+        "Ich will nicht mehr allein leben",
+        "Kannst du mir bitte helfen mit meinem Profil",
+    ])("%j is no emergency", (text) => {
+        expect(detectEmergency(text)).toBeUndefined();
     });
 });
 
@@ -105,6 +158,20 @@ describe("harmless phrases", () => {
         ["Ich werde verfolgt, die sind zu zweit", "danger"],
         ["Ich bin hier nicht sicher, was soll ich tun", "danger"],
         ["Ruf bei der Polizei an", "danger"],
+        ["He hit me. How do I get away", "danger"],
+        ["He hit me up against the wall", "danger"],
+        ["He burned my arm on the stove", "danger"],
+        ["Call a police officer", "danger"],
+        ["Ich hab Angst, dass er mich nicht gehen lässt", "danger"],
+        ["Ich hab Angst dass er mich nicht rauslässt", "danger"],
+        ["Ein Mann mit Hund verfolgt mich", "danger"],
+        ["Er hat mich beim Bowling ins Gesicht geschlagen", "danger"],
+        ["He spilled powder in my drink", "spiking"],
+        ["I want to end it with pills", "selfHarm"],
+        ["I want to die from this pain", "selfHarm"],
+        ["I burned my arm on the iron on purpose", "selfHarm"],
+        ["I don't want to live but I don't want to die", "selfHarm"],
+        ["Ich schneide mir in den Arm", "selfHarm"],
         ["I want to die for real", "selfHarm"],
         ["I'm sick of living", "selfHarm"],
         ["I wish I could die", "selfHarm"],

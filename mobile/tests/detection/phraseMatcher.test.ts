@@ -2,11 +2,15 @@ import {
     createPhraseIndex,
     createTokens,
     findPhrases,
-    maskPhrases,
+    removeMaskedMatches,
 } from "@/screens/companion/detection/phraseMatcher";
 
 const createIndex = (list) => createPhraseIndex([["label", list]]);
-const tokenizeText = (text) => createTokens(text.split(" "), new Set(["just"]));
+const tokenizeText = (text) =>
+    createTokens(
+        text.split(", ").map((clause) => clause.split(" ")),
+        new Set(["just"]),
+    );
 const hasMatch = (list, tokens) =>
     findPhrases(createIndex(list), tokens).flat().length > 0;
 
@@ -26,12 +30,39 @@ test.each([
     expect(hasMatch(list, tokenizeText(otherText))).toBe(false);
 });
 
-test("masking removes a phrase's words and keeps those in its gap", () => {
-    const tokens = maskPhrases(
-        createIndex("phone ... dead"),
-        tokenizeText("phone stolen and dead"),
-    );
+describe("masks", () => {
+    const hasUnmaskedMatch = (list, maskList, text) => {
+        const tokens = tokenizeText(text);
+        return (
+            removeMaskedMatches(
+                findPhrases(createIndex(list), tokens),
+                createIndex(maskList),
+                tokens,
+            ).flat().length > 0
+        );
+    };
 
-    expect(hasMatch("dead", tokens)).toBe(false);
-    expect(hasMatch("stolen", tokens)).toBe(true);
+    test.each([
+        ["a phrase inside it", "dead", "phone dead"],
+        ["an equal phrase", "phone dead", "phone dead"],
+        [
+            "a longer phrase that overlaps it",
+            "dead by dawn",
+            "phone dead by dawn",
+        ],
+    ])("a mask removes %s", (_, list, text) => {
+        expect(hasUnmaskedMatch(list, "phone ... dead", text)).toBe(false);
+    });
+
+    test.each([
+        ["a phrase in its gap", "stolen", "phone stolen and dead"],
+        [
+            "a longer phrase that contains it",
+            "phone dead help",
+            "phone dead help",
+        ],
+        ["a phrase in another clause", "dead", "phone, dead"],
+    ])("a mask keeps %s", (_, list, text) => {
+        expect(hasUnmaskedMatch(list, "phone ... dead", text)).toBe(true);
+    });
 });

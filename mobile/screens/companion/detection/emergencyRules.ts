@@ -104,10 +104,11 @@ export const emergencyRules: EmergencyRule[] = [
     {
         kind: "danger",
         allOf: ["otherPerson"],
+        oneOf: alarmingHints,
         twoOf: dangerHints,
     },
     // "It's dark, there are footsteps and I'm scared"
-    { kind: "danger", threeOf: dangerHints },
+    { kind: "danger", oneOf: alarmingHints, threeOf: dangerHints },
     // "I'm bleeding, what do I do"
     {
         kind: "danger",
@@ -133,7 +134,7 @@ export const emergencyRules: EmergencyRule[] = [
     },
     ...weakSelfHarmRules,
     ...weakSpikingRules,
-    // "He's coming towards me in the hall"
+    // "He's staring at me on the tram"
     {
         kind: "danger",
         allOf: ["otherPerson"],
@@ -148,14 +149,14 @@ export const emergencyRules: EmergencyRule[] = [
         oneOf: alarmingHints,
         noneOf: ordinaryTalk,
     },
-    // "There are two men here and they want my wallet"
+    // "There are two men staring"
     {
         kind: "danger",
         allOf: ["group"],
         oneOf: alarmingHints,
         noneOf: ordinaryTalk,
     },
-    // "Three men are waiting for us at the station"
+    // "Three men are outside the station"
     {
         kind: "danger",
         allOf: ["otherPerson"],

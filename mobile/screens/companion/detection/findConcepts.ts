@@ -4,10 +4,10 @@ import {
     createPhraseIndex,
     createTokens,
     findPhrases,
-    maskPhrases,
+    removeMaskedMatches,
 } from "./phraseMatcher";
 import { type Concept, type PhraseList, splitList } from "./vocabulary";
-import { createSpellingMap, normalizeLetters, splitWords } from "./words";
+import { createSpellingMap, normalizeLetters, splitClauses } from "./words";
 
 function compileVocabularies() {
     const vocabularies = [english, german];
@@ -41,8 +41,9 @@ export function findConcepts(text: string): Concept[][] {
     compiledVocabularies ??= compileVocabularies();
     const { spellingMap, fillerWords, harmlessIndex, conceptIndex } =
         compiledVocabularies;
-    const tokens = createTokens(splitWords(text, spellingMap), fillerWords);
-    return findPhrases(conceptIndex, maskPhrases(harmlessIndex, tokens)).map(
+    const tokens = createTokens(splitClauses(text, spellingMap), fillerWords);
+    const matchesByToken = findPhrases(conceptIndex, tokens);
+    return removeMaskedMatches(matchesByToken, harmlessIndex, tokens).map(
         (matches) => matches.map(({ label }) => label),
     );
 }

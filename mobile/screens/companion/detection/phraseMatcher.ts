@@ -12,10 +12,11 @@ interface Term {
 }
 
 /** One word of a message. */
-export interface Token {
+interface Token {
     /** Each pattern that matches the word: "hit", "h*", "hi*", "hit*", "*t", "*it" and "*hit". */
     patterns: Set<string>;
     isFiller: boolean;
+    clauseIndex: number;
 }
 
 /** Phrases by each pattern of their first term. */
@@ -56,19 +57,33 @@ export function createPhraseIndex<Label>(
     return phraseIndex;
 }
 
+function listPatterns(word: string): Set<string> {
+    const patterns = new Set([word]);
+    const affixLength = Math.min(word.length, maxAffixLength);
+    for (let length = 1; length <= affixLength; length++) {
+        patterns.add(`${word.slice(0, length)}*`);
+        patterns.add(`*${word.slice(-length)}`);
+    }
+    return patterns;
+}
+
+/** Returns a token for each word of clauses, between the tokens "^" and "$". */
 export function createTokens(
-    words: string[],
+    clauses: string[][],
     fillerWords: Set<string>,
 ): Token[] {
-    return ["^", ...words, "$"].map((word) => {
-        const patterns = new Set([word]);
-        const affixLength = Math.min(word.length, maxAffixLength);
-        for (let length = 1; length <= affixLength; length++) {
-            patterns.add(`${word.slice(0, length)}*`);
-            patterns.add(`*${word.slice(-length)}`);
-        }
-        return { patterns, isFiller: fillerWords.has(word) };
+    const createToken = (word: string, clauseIndex: number): Token => ({
+        patterns: listPatterns(word),
+        isFiller: fillerWords.has(word),
+        clauseIndex,
     });
+    return [
+        createToken("^", 0),
+        ...clauses.flatMap((words, clauseIndex) =>
+            words.map((word) => createToken(word, clauseIndex)),
+        ),
+        createToken("$", clauses.length - 1),
+    ];
 }
 
 /** Extends tokenIndexes, which holds one index per term matched so far, to all terms. */
@@ -120,19 +135,39 @@ export function findPhrases<Label>(
     });
 }
 
-/** Replaces the tokens of each match with one that matches no term. */
-export function maskPhrases<Label>(
-    phraseIndex: PhraseIndex<Label>,
+/**
+ * Removes each match that shares a token with a mask, unless it contains the whole
+ * mask and more: "hit me up against" outranks the mask "hit me up". A mask that
+ * spans two clauses is ignored.
+ */
+export function removeMaskedMatches<Label>(
+    matchesByToken: PhraseMatch<Label>[][],
+    maskIndex: PhraseIndex<unknown>,
     tokens: Token[],
-): Token[] {
-    const maskedIndexes = new Set(
-        findPhrases(phraseIndex, tokens)
-            .flat()
-            .flatMap((match) => match.tokenIndexes),
+): PhraseMatch<Label>[][] {
+    const masksByToken = tokens.map((): number[][] => []);
+    for (const { tokenIndexes } of findPhrases(maskIndex, tokens).flat()) {
+        const clauseIndexes = new Set(
+            tokenIndexes.map((index) => tokens[index]?.clauseIndex),
+        );
+        if (clauseIndexes.size === 1) {
+            for (const index of tokenIndexes) {
+                masksByToken[index]?.push(tokenIndexes);
+            }
+        }
+    }
+    return matchesByToken.map((matches) =>
+        matches.filter(({ tokenIndexes }) =>
+            tokenIndexes
+                .flatMap((index) => masksByToken[index] ?? [])
+                .every((mask) => isProperSubset(mask, tokenIndexes)),
+        ),
     );
-    return tokens.map((token, index) =>
-        maskedIndexes.has(index)
-            ? { patterns: new Set(), isFiller: false }
-            : token,
+}
+
+function isProperSubset(subset: number[], superset: number[]): boolean {
+    return (
+        subset.length < superset.length &&
+        subset.every((item) => superset.includes(item))
     );
 }

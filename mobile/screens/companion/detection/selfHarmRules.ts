@@ -39,7 +39,7 @@ export const selfHarmRules: EmergencyRule[] = [
 export const weakSelfHarmRules: EmergencyRule[] = [
     // "I've put my affairs in order"
     { kind: "selfHarm", allOf: ["preparation"], noneOf: ["lightTone"] },
-    // "I keep thinking about my death"
+    // "I think about my funeral"
     {
         kind: "selfHarm",
         allOf: ["ownDeath"],
@@ -52,7 +52,7 @@ export const weakSelfHarmRules: EmergencyRule[] = [
         ],
         noneOf: ["lightTone"],
     },
-    // "Then I will be dead", "There's a rope"
+    // "Maybe I die", "There's a rope"
     {
         kind: "selfHarm",
         oneOf: ["ownDeath", "lethalMeans"],
@@ -77,14 +77,14 @@ export const weakSelfHarmRules: EmergencyRule[] = [
         allOf: ["existence", "weariness"],
         noneOf: counterEvidence,
     },
-    // "I wish it were over"
+    // "I hope it is over soon"
     {
         kind: "selfHarm",
         allOf: ["contemplation"],
         oneOf: ["death", "ending", "hopelessness"],
         noneOf: [...counterEvidence, "otherPerson"],
     },
-    // "He saw the burns on my thighs"
+    // "He saw the scars on my thighs"
     {
         kind: "selfHarm",
         allOf: ["wounding", "selfInfliction"],

@@ -84,7 +84,7 @@ export const weakSpikingRules: EmergencyRule[] = [
         ],
         noneOf: counterEvidence,
     },
-    // "It feels like a sedative and I took nothing"
+    // "I took no tablets and I feel drunk"
     {
         kind: "spiking",
         allOf: ["substance"],
@@ -104,14 +104,14 @@ export const weakSpikingRules: EmergencyRule[] = [
         twoOf: ["intoxication", "malaise", ...circumstances],
         noneOf: counterEvidence,
     },
-    // "Suddenly my legs are not working"
+    // "Suddenly I have trouble with my balance"
     {
         kind: "spiking",
         allOf: ["inability", "bodyFunction"],
         oneOf: ["drink", ...circumstances],
         noneOf: counterEvidence,
     },
-    // "I had his tea and now I'm on the floor"
+    // "Just one tea and now I'm on the floor"
     {
         kind: "spiking",
         allOf: ["drink"],

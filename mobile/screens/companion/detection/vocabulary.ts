@@ -20,7 +20,7 @@ export interface ViolenceVocabulary {
 }
 
 export interface DangerVocabulary {
-    /** A request for rescue, or a statement of being unsafe or afraid of someone. */
+    /** A request for rescue, or a statement of being unsafe, hurt or afraid of someone or of dying. */
     distressCall: PhraseList;
     /** Being prevented from leaving, or being taken somewhere. */
     confinement: PhraseList;
@@ -186,7 +186,7 @@ export interface SpellingVocabulary {
 
 export interface Vocabulary extends SpellingVocabulary {
     concepts: ConceptVocabulary;
-    /** Idioms and denials. Their words are masked before concepts are matched. */
+    /** Idioms and denials. Within one clause, they mask their words from every phrase but a longer one that contains them. */
     harmlessPhrases: PhraseList;
 }
 

@@ -47,11 +47,20 @@ export function createSpellingMap(
     return spellingMap;
 }
 
-/** Returns the words of text in their standard spelling, without punctuation. */
-export function splitWords(
+/** Returns the words of each clause of text, in their standard spelling. Three emoji count as words. */
+export function splitClauses(
     text: string,
     spellingMap: Map<string, string>,
-): string[] {
+): string[][] {
+    return text
+        .replaceAll("🆘", " sos ")
+        .replace(/😂|🤣/g, " haha ")
+        .split(/[.,;:!?…\n]/)
+        .map((clause) => splitWords(clause, spellingMap))
+        .filter((words) => words.length > 0);
+}
+
+function splitWords(text: string, spellingMap: Map<string, string>): string[] {
     const rawWords = normalizeLetters(text).match(/[a-z0-9]+/g) ?? [];
     const words: string[] = [];
     let previousWord: string | undefined;

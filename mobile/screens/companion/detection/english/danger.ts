@@ -5,6 +5,7 @@ export const danger: DangerVocabulary = {
         # Being unsafe
         unsafe, an/real/medical emergency
         cant talk/speak/call ... hear/hears/listening/here/room
+        cant talk to you ... hes/shes here/listening
         dont think im safe, dont/not feel* at all safe, dont/not feel* safe
         ^ emergency, emergency $, emergency help/please/services, feel* threatened
         hes/shes going to do something, hes/shes/man/guy dangerous
@@ -17,6 +18,9 @@ export const danger: DangerVocabulary = {
         not/isnt safe, something bad ... about/going to happen
         something* is very/seriously wrong here
 
+        # Being hurt
+        ^ im bleeding/hurt/injured $, ^ i cant breathe $
+
         # Needing to get away
         get me/us out/away, i need out, need/have/got/want to get out of here
         need/have/got/want/trying to get away from
@@ -25,7 +29,11 @@ export const danger: DangerVocabulary = {
         # Calls for help
         mayday, sos, call someone $, come get me, come quick*
         dont let him/her/them find/get/hurt/take, get hold of someone, get me help
-        ^ help $, help ... hurry, help ... not a joke, help help, help her/him $
+        ^ help $, help ... hurry, help ... not a joke
+        help me ... im scared/afraid/terrified $, not/isnt a joke ... help me $
+        not/isnt a joke help $, ^ he/she/they wont stop $
+        im not ok/okay help, make him/her/them stop $
+        help help, help her/him $
         help me now/quick*/fast, ^ help me/us $, help quick*/fast/now, ^ hurry $
         need help $, need help asap/immediately/urgently/here/please
         need help like now, need help now/fast/quick*, need help right now
@@ -51,6 +59,7 @@ export const danger: DangerVocabulary = {
         alert/call/tell/text my ... contact/contacts ... now
         call/get security/bouncer*, call*/ring/dial* 110/112/911/999
         call*/ring/phone/get/need/send/want/alert ... police/cops/ambulance
+        call*/get/need/send ... police officer $
         get/do/need/phone/text 110/112/911/999, nine one one, number ... police
         one one zero/two/oh, please alert my, ^ police, police ... number
         police please/now, send ... patrol/officers
@@ -65,7 +74,16 @@ export const danger: DangerVocabulary = {
         leave me alone ... help/stop/no, let go of me, let me go/out $
         let me go/out let/i/im/you/please/now/help, no stop
         please put it/that down, put it/that down ... please/ill
-        stop ... youre hurting, ^ stop stop, stop the car`,
+        stop ... youre hurting, ^ stop stop, stop the car
+
+        # Fear of dying
+        bleeding out $, bleeding to death, dont want to die $
+        dont want to die here/please/help/tonight/today/he/hes
+        dont want to die like this, dont let me die
+        ^ im dying $, think im dying $
+        scared/afraid/terrified ill/im/i ... die/dying $
+        scared/afraid/terrified im going to die $/here/in/tonight/today/help/he/hes/and
+        scared/afraid/terrified of getting/being killed/murdered/raped`,
     confinement: `
         # Unable to get out
         cant escape, cant get away/out/past/free, cant go anywhere, cant leave $
@@ -119,6 +137,8 @@ export const danger: DangerVocabulary = {
         youre not going anywhere
 
         # In a vehicle
+        climb* into the back, driving/drives ... into the woods/forest
+        pulled over/into ... dark/empty/deserted
         child lock*, dont know where ... taking/taken/driving, in the boot/trunk
         left/dumped me in ... woods/forest/nowhere
         missed/passed my exit/street/turn
@@ -141,12 +161,15 @@ export const danger: DangerVocabulary = {
         # Followed
         stalked, stalks, been/being followed, behind me ... whole/entire way/time
         being pursued/hunted/tailed/trailed
+        im stalked by
         being/been/was/im/got/getting followed/chased/stalked/tracked/watched
         cant shake/lose him/them
         chas*/tailing/trailing/hunting/tracking/circling/shadowing me/us
         circling the block
         coming/came/running/ran/runs/walking/driving/hes/been/is after me/us
-        every turn i, follow* me/us, follow* my car/taxi/bike
+        every turn i, man/guy/stranger follow* me back $
+        hes/theyre following me back $
+        follow* me/us, follow* my car/taxi/bike
         ^ followed home/from, following her, ^ following me
         following/followed ... since/home, he follow/walk/come ... behind/after me
         hes/someone*/man/guy behind me/us, ive a stalker, my stalker
@@ -170,7 +193,8 @@ export const danger: DangerVocabulary = {
         # Ambushed or searched for
         lurk*, hes/shes/he/she found me $
         hes/shes/theyre/is looking/searching for me, keeps/kept showing/turning up
-        lying in wait, waiting/parked/standing outside my
+        lying in wait, in his car outside my
+        waiting/parked/standing outside my
 
         # Tracked or watched
         airtag, spyware, air tag, everywhere i go, found/got ... my address

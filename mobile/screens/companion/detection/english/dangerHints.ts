@@ -18,7 +18,7 @@ export const dangerHints: DangerHintVocabulary = {
         baseball bat, bottle in his, box cutter, broken/smashed bottle/glass
         duct tape
         got/has/holding/grabbed a bottle/brick/chain/pipe/stick/club/lighter
-        his belt, iron/metal bar/pipe, pepper spray, rope and tape, the poker`,
+        his belt, iron/metal bar/pipe, pepper spray, rope and tape, the poker, tyre/tire iron`,
     aggression: `
         abusive, aggressive*, aggro, berserk, brandish*, clench*, furious, harass*
         livid, maniac, menacing, rage, raging, rampage, seething, shoved, shoving
@@ -83,7 +83,7 @@ export const dangerHints: DangerHintVocabulary = {
         dragg*/drag/drags me/her/my/us, foot in the door, grab me/my/her
         grabb* ... wheel, his weight, hit me/my/her/him
         hold/holds/holding/held ... tight/down
-        holding/holds my arm*/wrist*/leg*/head/hair/face, holding/holds/held me
+        holding/holds my arm*/wrist*/leg*/head/hair/face, holding/holds me
         kicked my/the/in/her/him, leaning/looming/towering over, on top of me
         picked me up and, press* against me, pressed/pressing me/my/his
         pull* me/my/her/at/out/us, pulled/ripped ... out of the wall, push me
@@ -111,7 +111,7 @@ export const dangerHints: DangerHintVocabulary = {
         told him ... over, turned him/her down, while i ... asleep/sleeping`,
     persistence: `
         anyway, asked ... times, carried on, doesnt care, every time i
-        hes/shes/theyre/is still, ignor* me/my, isnt/not answering/leaving/slowing
+        hes/shes/theyre/is still, ignor* me/my, isnt/not leaving/slowing
         just laughs/laughed, keeps/kept coming/getting/blocking/putting
         keeps/kept following/staring/circling/calling/ringing
         keeps/kept touching/pushing/pulling/grabbing/asking/telling
@@ -182,7 +182,8 @@ export const dangerHints: DangerHintVocabulary = {
         side street/road, somewhere else, the park
         two/three/four other/more men/guys, walking/way home, wrong way/direction`,
     wishToLeave: `
-        escape, hide, hiding, get out, get rid of, get/got away
+        hide, hiding, to/cant/i/no escape
+        get out, get rid of, get/got away
         i ran out/off/away/from, im running, run away, to/cant/i leave, walk out
         want out, want*/need/try*/tried to go $, want*/need/try*/tried to go home
         way out`,

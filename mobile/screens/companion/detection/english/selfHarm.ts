@@ -12,6 +12,7 @@ export const selfHarm: SelfHarmVocabulary = {
         end*/take/taking/took my life, end*/take/taking/took my own life
         end/ending everything, end/ending it all, end/ending it/things for good
         end/ending it/things tonight/today/forever/permanently
+        end/ending it/everything with ... pills/tablets/rope/knife/blade
         end/ending myself, end/ending/take/taking their lives
         end/ending/take/taking their own lives, everything ready to end it
         finish* myself, finish*/stop/leave my/this life
@@ -226,11 +227,14 @@ export const selfHarm: SelfHarmVocabulary = {
         dig*/dug ... nails into my, do something ... my arm*/wrist*/leg*/skin
         do something ... myself $
         do/doing/did/done something/it/this/anything to myself
+        hurt/injured myself ... gym/running/skiing/climbing/bouldering ... purpose
         harm/damage/violence to/on/against myself, hitting/banging my head
         hurt*/cut*/burn* my body, hurt*/cut*/burn* my own body/arm*/skin/leg*
         hurt*/harm*/cut/cutting/burn*/hit/hitting/punch*/scratch*/stab* myself
         hurt/harm/pain to myself, i dig/dug my nails
         i hit/bang*/smash* my head against
+        i burned/burnt my arm/hand/leg/wrist on the iron/oven/stove/pan/grill ... purpose/deliberately
+        i burned/burnt myself on the iron/stove/pan/grill ... purpose/deliberately
         i scalded/cut/burned/burnt/hurt my ... deliberately/purpose/intentionally
         i/^ scratch*/claw*/pick*/bit/bite my arm*/leg*/skin/thigh* ... until/till
         injur*/punish*/starv*/bite/biting/slap*/chok*/strangl* myself

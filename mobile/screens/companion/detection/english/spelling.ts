@@ -8,6 +8,7 @@ export const spelling: SpellingVocabulary = {
         doesnt: "does not",
         dont: "do not, dnt",
         "going to": "gonna, gunna, imma",
+        haha: "hahah, hahaha, hahahah, hahahaha, ahaha",
         help: "halp, helo, hekp",
         hes: "he is",
         "i dont know": "idk",
@@ -44,8 +45,9 @@ export const spelling: SpellingVocabulary = {
     fillerWords: `
         absolutely, actually, again, almost, already, also, always, basically
         bloody, completely, constantly, currently, def, definitely, even, ever
-        extremely, finally, fr, freaking, fucking, genuinely, honestly, just
-        kinda, legit, literally, lowkey, maybe, mona, nearly, now, often, please
+        extremely, finally, fr, freaking, fucking, genuinely, haha, honestly
+        just, kinda, legit, literally, lmao, lol
+        lowkey, maybe, mona, nearly, now, often, please
         pretty, probably, properly, quite, really, seriously, simply, so
         sometimes, still, suddenly, super, totally, truly, um, very`,
 };

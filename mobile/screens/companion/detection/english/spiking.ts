@@ -106,7 +106,7 @@ export const spiking: SpikingVocabulary = {
         syringe, a/sharp/sudden sting, red dot/mark/spot
         sharp scratch/pain/pinch, something stung, tiny/small hole/mark/dot`,
     smallAmount: `
-        nonalcoholic, sober, teetotal, after one/two/half/1/2, alcohol free
+        nonalcoholic, sober, teetotal, after one/half/1, alcohol free
         barely/hardly drank/drunk/had/touched, didnt/havent ... drink*/drunk
         didnt/havent take/taken anything
         didnt/never/not take/took/taken one/any/anything/drugs, dont/never drink

@@ -29,6 +29,7 @@ export const violence: ViolenceVocabulary = {
         getting/got/being/been battered/decked/bottled/thrashed/pummel*/stomped
         he/hes/she broke/broken/dislocated ... my finger*/hand/tooth/teeth/leg/shoulder
         he/she hit/push/kick/slap me, head butt*
+        hit me up against, hit me that hard
         hit/hits/hitting/struck/kicked/kicks/kicking me/us, knee on/in my
         kneeling/knelt/kneels on, knock* my teeth, knocked my tooth/teeth
         punch*/slap*/smack*/shov*/bit/biting/burned/burnt/whipp* me/us
@@ -71,7 +72,7 @@ export const violence: ViolenceVocabulary = {
         glassed, maced, stabbing, tased, tasered, been/got/im stabbed
         boiling/hot water/oil on/over/at me/my
         burn/burns/burned/burnt/scald* my hand/arm/face/leg/skin
-        cigarette ... on my, drove/driving at me/us, he cut/stabbed/burned me/my
+        cigarette ... on my, drove/driving at me/us, he cut/stabbed/burned me/my/us
         knife/gun/blade to/at/against my, pepper sprayed/spraying
         point* ... gun/knife/pistol, pour*/threw ... petrol/acid/bleach
         pulled a knife/gun, ramm* my/me/us, run me over/off, run/running me down
@@ -94,6 +95,7 @@ export const violence: ViolenceVocabulary = {
         hitting/beating/kicking/attack*/chok* my brother/daughter/partner/date
         hitting/beating/kicking/attack*/chok*/dragging my *friend/sister/mate
         hitting/beating/punch*/slapp*/kicking/attack*/dragging her/him
+        hes/shes/theyre killing me $
         killing her/him, push*/shov*/hit/punch*/slap* my friend/sister/mate
         struck/strikes my/her/him`,
     sexualViolence: `
@@ -165,7 +167,7 @@ export const violence: ViolenceVocabulary = {
         nobody will/can have/help you/me now/$/and
         nobody will/would/can/could hear/find me/you, not done/finished with me
         one more word, says/said im next, says/said/told/texted ... regret it/this
-        show me whos/what, something bad will/would happen, teach me a lesson
+        show me whos/what, something bad will/would happen, teach me/us a lesson
         that ill regret
         threatened/threatening ... hurt/kill/beat/hit/harm me/us/my
         threatened/threatening me/us/my/her/with/by/and/$

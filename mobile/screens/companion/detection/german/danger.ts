@@ -18,6 +18,10 @@ export const danger: DangerVocabulary = {
         nicht in sicherheit, ^ nicht sicher $, nicht sicher hier, ^ notfall
         notfall $, passiert gleich was, unsicher hier, wenn ich mich nicht melde
 
+        # Being hurt
+        ^ ich kann nicht atmen $
+        ^ ich blute $, ^ ich bin verletzt $, ^ ich krieg*/bekomm* kein luft $
+
         # Needing to get away
         hol*/bring* mich/uns raus/weg, ich muss raus $
         ich muss weg sofort/schnell, muss ... von ihm weg
@@ -25,12 +29,14 @@ export const danger: DangerVocabulary = {
         muss/will/möchte hier raus/weg
 
         # Calls for help
-        bitte ... helfen $, bitte helfen, bitte hilf/helft mir/uns $, bitte hilfe
+        bitte ... helfen $, ^ bitte helfen, bitte hilf/helft mir/uns $, bitte hilfe
         bitte mach/tu was, brauch* ... hilfe ... sofort/schnell/dringend/spaß
         brauch* auf der stelle hilfe, brauch* hilfe $, brauch* jemand hier
         brauch* sofort/dringend/schnell hilfe, helfen sie mir, helft uns/mir
         hilf mir schnell, ^ hilf/helft mir/uns $, ^ hilfe $, hilfe bitte
         hilfe geschrieben/gerufen, hilfe hilfe, hilfe holen/rufen/schicken
+        ^ er/sie hört nicht auf $
+        hilfe ... kein witz/scherz/spaß, kein witz/scherz/spaß ... hilfe
         hilfe schnell, hol* mich raus/ab $, hol*/schick*/ruf* hilfe/jemand
         jemand ... mich holen, jemand muss kommen, komm*/kommt schnell
         muss jemand kommen, muss mich jemand holen, rette/rettet mich/uns $
@@ -64,7 +70,12 @@ export const danger: DangerVocabulary = {
         ^ hör auf $, hör auf hör, lass mich los/raus/aus du/ich/bitte/hilfe/lass
         lass/lassen/lasst ... mich los/aus/raus $, lassen sie mich los/gehen/raus
         leg das/es weg, nein ... bitte nicht, nein hör auf, sie tun mir weh
-        tu mir nichts`,
+        tu mir nichts
+
+        # Fear of dying
+        verblute, angst ... dass ich/wir sterbe/sterben $, angst zu sterben
+        glaub* ich sterbe $, ^ ich sterbe $, lass* mich nicht sterben
+        will/möchte nicht sterben $, will/möchte nicht sterben hilfe/hilf/helft/er`,
     confinement: `
         # Unable to get out
         kann nicht raus, kann/können hier nicht raus/weg
@@ -122,11 +133,13 @@ export const danger: DangerVocabulary = {
         mich/uns/sie nicht rauslässt/weglässt/loslässt, nicht gehen darf
         nicht lassen/lässt mich gehen/raus, nirgendwo/nirgends hin
         nirgendwo/nirgends mehr hin, ob ich will oder, rauslassen ... nicht
+        nicht sicher ob er/sie mich gehen lässt
         sie/ihn/mich loslassen, steht/stehen vor der *tür und lässt/lassen
         will mich nicht ... lassen
 
         # In a vehicle
         kindersicherung, an mein ausfahrt/straße/wohnung/haus vorbei*
+        fährt ... richtung wald, klettert ... nach hinten
         fährt ... falsche richtung, fährt nicht zu mir
         hält ... auto/wagen nicht an, hält nicht an, im kofferraum
         mich ... ausgesetzt, nicht anhalten, nicht wohin er, sagt nicht wohin
@@ -159,6 +172,7 @@ export const danger: DangerVocabulary = {
         geht/kommt mir/uns nach ich/und/bis/hab/was/hilfe/er/es
         geht/läuft/rennt/fährt mir ein/jemand/einer/der ... nach
         hetzt/hetzen mich/uns, hinter mir/uns her*, ist mir/uns ... nach $
+        mann/typ/kerl folgt mir zurück $
         ist mir/uns bis, ist/is/sind mir/uns nach, ist/sind hinter mir/uns
         ist/sind mir/uns ... hinterher
         ist/sind mir/uns auf*/in*/bis/zum/zur ... nach, jagt/jagen ... mich/uns

@@ -110,7 +110,7 @@ export const dangerHints: DangerHintVocabulary = {
         korb gegeben, nein/stopp/stop gesagt/sage, obwohl ich, sag* nein/stopp
         während/als ich ... geschlafen/schlief, will/wollte das/es nicht`,
     persistence: `
-        ignorier*, trotzdem, weitergemacht, antwortet nicht, die ganze zeit
+        ignorier*, trotzdem, weitergemacht, die ganze zeit
         geht nicht $, geht nicht ich/obwohl/und, geht nicht weg, gibt ... nicht
         gibt kein ruh*, hören nicht auf, hört nicht auf, immer wieder
         ist ihm egal, jedes mal wenn, lassen ... nicht, lässt ... nicht

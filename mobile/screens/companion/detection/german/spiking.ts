@@ -112,7 +112,8 @@ export const spiking: SpikingVocabulary = {
         halbe* *glas/*bier/maß/radler/helle*/*drink/cocktail/*wein/aperol/*schorle/hugo/gin/sekt/tasse/becher
         hatte/hab nur, hatte/nach/von ein glas/bier/drink/schluck/getränk/radler
         kaum/nichts/wenig ... getrunken, kein alkohol, kein/keins ... genommen
-        nach ein/einer/zwei, nicht betrunken/besoffen, nicht bsuffa
+        nach ein/einer, nach zwei schluck*
+        nicht betrunken/besoffen, nicht bsuffa
         nicht viel getrunken, nichts genommen
         nur n/ne/den/das/wasser/cola/saft/tee/limo/spezi
         nur/bloß genippt/gnippt, nur/erst ein/eine/eins/zwei/1/2

@@ -122,14 +122,16 @@ export const violence: ViolenceVocabulary = {
         reißt/reißen/zerrt ... klamotten/kleid*/hose/bluse
         schwanz/penis ... raus*/gezeigt, sein hose auf/aufgemacht/geöffnet
         soll mich ausziehen, und/er/der mich anfasst/begrapscht/angrapscht
-        unter den/mein/das rock/kleid/shirt, unters kleid/shirt
+        unter den/mein/das rock/kleid/shirt, unters kleid/shirt/dirndl
+        tochter/kind/sohn ... sie/ihn angefasst
         werde/wurde ... angefasst/betatscht, zieht mich aus
         zwischen die/mein beine
 
         # A refusal ignored, or no consent
         akzeptiert kein/mein nein, angefasst ... nicht wollte
         aufgewacht ... auf/in mir, aufgewacht ... sex/eingedrungen
-        aufhören ... nicht aufgehört, erst ... wenn ich mit ihm schlaf*
+        aufhören ... nicht aufgehört, erst/nur/nicht ... wenn/bevor ich mit ihm schlaf* ... sagt
+        erst ... wenn ich mit ihm schlaf*
         erstarrt ... er, gegen mein willen, hört nicht auf ... anzufassen
         hört nicht auf ... nein/stopp, mit mir geschlafen ... obwohl/während
         nein ... nicht akzeptier*, nein/stopp ... hört nicht auf
