@@ -5,6 +5,7 @@ import (
 	"sync"
 	"time"
 
+	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
 
 	"isara/backend/internal/database"
@@ -22,11 +23,21 @@ type syncedIndex struct {
 	db *database.DB
 	// syncLock admits one synchronization at a time. Unlike mutex, it is held during queries.
 	syncLock *semaphore.Weighted
+	// pendingLoad is nil unless a load is unfinished. syncLock guards it.
+	pendingLoad *indexLoad
 
 	mutex   sync.RWMutex
 	members memberIndex
 	// version is a value of discovery_version. members may also contain later changes.
 	version int64
+}
+
+// indexLoad is the progress of a full load. The next caller resumes it if its own caller is cancelled.
+type indexLoad struct {
+	members memberIndex
+	// version was committed before the first batch was read.
+	version    int64
+	lastUserID uuid.UUID
 }
 
 func newSyncedIndex(db *database.DB) *syncedIndex {
@@ -50,14 +61,21 @@ func (s *syncedIndex) syncToVersion(ctx context.Context, targetVersion int64) er
 		return err
 	}
 	defer s.syncLock.Release(1)
-	switch version := s.getVersion(); {
-	case version >= targetVersion:
-		return nil
-	case version == unloadedVersion:
-		return s.loadMembers(ctx, targetVersion)
-	default:
-		return s.applyChanges(ctx, version, targetVersion)
+	for s.getVersion() < targetVersion {
+		if err := s.advanceVersion(ctx, targetVersion); err != nil {
+			return err
+		}
 	}
+	return nil
+}
+
+// advanceVersion stops short of targetVersion if it completes a load that began at an earlier version.
+func (s *syncedIndex) advanceVersion(ctx context.Context, targetVersion int64) error {
+	version := s.getVersion()
+	if version == unloadedVersion {
+		return s.loadMembers(ctx, targetVersion)
+	}
+	return s.applyChanges(ctx, version, targetVersion)
 }
 
 func (s *syncedIndex) getVersion() int64 {
@@ -86,10 +104,12 @@ func (s *syncedIndex) applyChanges(ctx context.Context, version, targetVersion i
 
 // loadMembers replaces the index. The batches need no common snapshot: a row that changes meanwhile has a later version.
 func (s *syncedIndex) loadMembers(ctx context.Context, targetVersion int64) error {
-	members := newMemberIndex()
-	params := database.ListIndexRowsParams{RowLimit: loadBatchSize}
+	if s.pendingLoad == nil {
+		s.pendingLoad = &indexLoad{members: newMemberIndex(), version: targetVersion}
+	}
+	load := s.pendingLoad
 	for {
-		rows, err := s.db.ListIndexRows(ctx, params)
+		rows, err := s.db.ListIndexRows(ctx, database.ListIndexRowsParams{AfterUserID: load.lastUserID, RowLimit: loadBatchSize})
 		if err != nil {
 			return err
 		}
@@ -97,12 +117,13 @@ func (s *syncedIndex) loadMembers(ctx context.Context, targetVersion int64) erro
 			break
 		}
 		for _, row := range rows {
-			members.applyRow(row)
+			load.members.applyRow(row)
 		}
-		params.AfterUserID = rows[len(rows)-1].UserID
+		load.lastUserID = rows[len(rows)-1].UserID
 	}
+	s.pendingLoad = nil
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	s.members, s.version = members, targetVersion
+	s.members, s.version = load.members, load.version
 	return nil
 }
