@@ -12,6 +12,7 @@ import (
 	"isara/backend/internal/api"
 	"isara/backend/internal/database"
 	"isara/backend/internal/discovery"
+	"isara/backend/internal/geo"
 )
 
 func TestRemovalOnAnotherInstanceAppliesToTheNextSearch(t *testing.T) {
@@ -94,6 +95,46 @@ func TestNextPageFollowsACursorWhoseMemberHasLeft(t *testing.T) {
 	nextPage := testserver.Decode[api.DiscoverPage](viewer.Get("/discover?cursor=" + cursor))
 	require.Len(t, nextPage.Items, 1)
 	assert.Equal(t, firstOfNextPage.ID, nextPage.Items[0].ID)
+}
+
+// findEquidistantCells returns the centres of two cells of origin's row whose distances from it are exactly equal.
+func findEquidistantCells(origin geo.Cell) (west, east api.Coordinates) {
+	for offset := geo.Cell(1); ; offset++ {
+		west, east = (origin - offset).GetCenter(), (origin + offset).GetCenter()
+		if geo.ComputeDistanceKm(origin.GetCenter(), west) == geo.ComputeDistanceKm(origin.GetCenter(), east) {
+			return west, east
+		}
+	}
+}
+
+func TestNextPageRepeatsNoEquidistantCellAfterTheCursorCellBecameVacant(t *testing.T) {
+	server := startServer(t)
+	viewer := createMemberAt(server, marienplatz)
+	west, east := findEquidistantCells(geo.SnapToGrid(marienplatz))
+	for range discovery.PageSize - 1 {
+		createMemberAt(server, west)
+	}
+	lastOfPage := createMemberAt(server, east)
+	cursor := *getFirstPage(viewer).NextCursor
+
+	lastOfPage.Delete("/me").RequireSuccess()
+
+	assert.Empty(t, testserver.Decode[api.DiscoverPage](viewer.Get("/discover?cursor="+cursor)).Items)
+}
+
+func TestChangeAfterASearchReadTheVersionAppliesToTheNextSearch(t *testing.T) {
+	server := startServer(t)
+	service, viewer := server.Services.Discovery, createMemberAt(server, marienplatz)
+	require.Empty(t, listCardIDs(viewer))
+	earlier := createMemberAt(server, offsetNorth(3))
+	search, err := service.LoadSearch(t.Context(), viewer.ID)
+	require.NoError(t, err)
+
+	later := createMemberAt(server, offsetNorth(5))
+	_, err = service.ListCandidates(t.Context(), search, nil)
+	require.NoError(t, err)
+
+	assert.Equal(t, []uuid.UUID{earlier.ID, later.ID}, listCardIDs(viewer))
 }
 
 func TestIndexMissesNoChangeThatCommitsDuringSynchronization(t *testing.T) {

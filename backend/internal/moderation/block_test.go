@@ -134,6 +134,36 @@ func TestBlockFollowsBlockerToNewAccount(t *testing.T) {
 	require.Len(t, listBlockedMembers(newAccount), 1)
 }
 
+func TestBlockedListPagesThroughBothAccountsOfOnePerson(t *testing.T) {
+	const blockCount = 80
+	f := newFixture(t)
+	oldAccount := f.createPersonAccount("person-1")
+	blockMember(oldAccount, f.jonas)
+	deleteAccount(oldAccount)
+	newAccount := f.createPersonAccount("person-1")
+	expectedIDs := []uuid.UUID{f.jonas.ID}
+	for index := range blockCount {
+		blockedID, blocker := uuid.New(), []client{oldAccount, newAccount}[index%2]
+		f.ExecSQL("INSERT INTO identities (user_id) VALUES ($1)", blockedID)
+		f.ExecSQL("INSERT INTO block_records (blocker_id, blocked_id, created_at) VALUES ($1, $2, $3)",
+			blocker.ID, blockedID, testserver.StartTime.Add(-time.Duration(index+1)*time.Minute))
+		expectedIDs = append(expectedIDs, blockedID)
+	}
+
+	page := testserver.Decode[api.BlockedMemberPage](newAccount.Get("/blocks"))
+	members := page.Items
+	for page.NextCursor != nil {
+		page = testserver.Decode[api.BlockedMemberPage](newAccount.Get("/blocks?cursor=" + *page.NextCursor))
+		members = append(members, page.Items...)
+	}
+
+	var actualIDs []uuid.UUID
+	for _, member := range members {
+		actualIDs = append(actualIDs, member.ID)
+	}
+	require.Equal(t, expectedIDs, actualIDs)
+}
+
 func TestBlockedListDoesNotRevealNewAccount(t *testing.T) {
 	f := newFixture(t)
 	oldAccount := f.createPersonAccount("person-1")
