@@ -964,6 +964,7 @@ paths:
       operationId: previewMeetupCancellation
       tags:
         - Meetups
+        - Me
       x-access: session
       parameters:
         - $ref: "#/components/parameters/ID"
@@ -1076,6 +1077,8 @@ paths:
   /meetup-message:
     get:
       operationId: previewMeetupMessage
+      tags:
+        - Me
       x-access: verified
       parameters:
         - name: connectionId

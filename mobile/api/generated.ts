@@ -484,7 +484,7 @@ const injectedRtkApi = api
                 query: (queryArg) => ({
                     url: `/meetups/${encodeURIComponent(String(queryArg.id))}/cancellation`,
                 }),
-                providesTags: ["Meetups"],
+                providesTags: ["Meetups", "Me"],
             }),
             cancelMeetup: build.mutation<
                 CancelMeetupApiResponse,
@@ -543,7 +543,7 @@ const injectedRtkApi = api
                         sharesPartnerName: queryArg.sharesPartnerName,
                     },
                 }),
-                providesTags: [],
+                providesTags: ["Me"],
             }),
             getSharedMeetup: build.query<
                 GetSharedMeetupApiResponse,

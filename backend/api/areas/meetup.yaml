@@ -59,7 +59,7 @@ paths:
   /meetups/{id}/cancellation:
     get:
       operationId: previewMeetupCancellation
-      tags: [Meetups]
+      tags: [Meetups, Me]
       x-access: session
       parameters: [{ $ref: "#/components/parameters/ID" }]
       responses:
@@ -141,6 +141,7 @@ paths:
   /meetup-message:
     get:
       operationId: previewMeetupMessage
+      tags: [Me]
       x-access: verified
       parameters:
         - { name: connectionId, in: query, required: true, schema: { type: string, format: uuid } }

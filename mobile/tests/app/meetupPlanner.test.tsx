@@ -42,6 +42,30 @@ test("the friend gets the previewed message, and the chat shows the card", async
     expect(text.replace(/\w+$/, "…")).toBe(preview);
 });
 
+test("the preview follows a language that reaches the server after it has loaded", async () => {
+    let resumeLocaleRequest;
+    const localeDelay = new Promise(
+        (resolve) => (resumeLocaleRequest = resolve),
+    );
+    network.interceptor = async (request, send) => {
+        if (request.url.endsWith("/me/locale")) {
+            await localeDelay;
+        }
+        return send();
+    };
+    await fixture.lena.put("/me/locale", { locale: "de" });
+    await launchIntoPlanner();
+    await typePlace("Englischer Garten");
+    await pressControl("Anna", "checkbox");
+    await screen.findByText(/Wo: Englischer Garten/);
+
+    resumeLocaleRequest();
+
+    expect(
+        await screen.findByText(/Where: Englischer Garten/),
+    ).toBeOnTheScreen();
+});
+
 test("a venue that is closed at the chosen time gets a warning", async () => {
     await server.post("/dev/venues", {
         name: "Café Morgenröte",

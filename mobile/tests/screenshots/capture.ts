@@ -64,10 +64,16 @@ function getFilePath(stateName, variant) {
     );
 }
 
-/** Saves the app's current state in every variant, checks its controls, and returns to English, light, 390 pt. */
-export async function captureScreen(page, stateName) {
+/**
+ * Saves the app's current state in every variant, checks its controls, and returns to English, light, 390 pt.
+ * `serverTexts` maps each language to a text that the server translates, which each variant waits for.
+ */
+export async function captureScreen(page, stateName, serverTexts?) {
     for (const variant of variants) {
         await applyVariant(page, variant);
+        if (serverTexts) {
+            await page.getByText(serverTexts[variant.language]).waitFor();
+        }
         await takeStableScreenshot(page, getFilePath(stateName, variant));
     }
     await applyVariant(page, allVariants[0]);
