@@ -100,8 +100,9 @@ export const { accountLoaded, trialEnded } = accountSlice.actions;
 
 export const accountReducer = persistSlice(accountSlice.reducer, {
     key: "account",
-    version: 1,
-    schema: z.object({ me: meSchema.nullable() }),
+    version: 2,
+    schema: z.object({ me: meSchema.nullable(), isDeleted: z.boolean() }),
+    migrations: { 2: (state) => state && { ...state, isDeleted: false } },
 });
 
 /** The stored account. It outlives an expired session. */

@@ -1,9 +1,14 @@
 import { baseApi } from "@/api/baseApi";
 import { getErrorCode } from "@/api/errors";
 import { api, type Me } from "@/api/generated";
-import { accountLoaded, selectMe } from "./accountSlice";
+import {
+    accountLoaded,
+    selectIsAccountDeleted,
+    selectMe,
+} from "./accountSlice";
+import { selectHasUnsentAlarm } from "./alarmSlice";
 import type { AppThunk } from "./createStore";
-import { accountDataCleared } from "./sessionActions";
+import { accountDataCleared, sessionExpired } from "./sessionActions";
 import { tokenLoaded } from "./tokenSlice";
 
 const sessionApi = baseApi.injectEndpoints({
@@ -21,6 +26,9 @@ const sessionApi = baseApi.injectEndpoints({
 export const restoreSession =
     (): AppThunk<Promise<void>> =>
     async (dispatch, getState, { tokenStore }) => {
+        if (selectIsAccountDeleted(getState())) {
+            return;
+        }
         // The iOS keychain survives a reinstall, so a token without a stored account is ignored.
         const token = selectMe(getState()) && (await tokenStore.readToken());
         if (token) {
@@ -59,7 +67,7 @@ export const clearSession =
 /** Revokes this device's session, or all of the member's. Rejects, and keeps the session, if the server did not revoke it. */
 export const signOut =
     (scope: "device" | "everywhere"): AppThunk<Promise<void>> =>
-    async (dispatch) => {
+    async (dispatch, getState) => {
         const { revokeSession, revokeAllSessions } = api.endpoints;
         const endpoint = scope === "device" ? revokeSession : revokeAllSessions;
         const { error } = await dispatch(endpoint.initiate());
@@ -67,6 +75,11 @@ export const signOut =
             scope === "device" && getErrorCode(error) === "unauthenticated";
         if (error && !isAlreadyRevoked) {
             throw error;
+        }
+        // An alarm raised during the request must stay queued until the member signs in again.
+        if (selectHasUnsentAlarm(getState())) {
+            dispatch(sessionExpired());
+            return;
         }
         await dispatch(clearSession());
     };

@@ -16,6 +16,7 @@ export const alarm: typeof en.alarm = {
     banner: {
         show: "Ansehen",
         unsent: "Dein Alarm wurde noch nicht gesendet.",
+        unsendable: "Dein Alarm kann nicht gesendet werden.",
         manual: "Dein Alarm ist noch aktiv.",
         test: "Dein Probealarm ist noch aktiv.",
         timer: "Dein Sicherheitstimer ist abgelaufen.",
@@ -70,6 +71,13 @@ export const alarm: typeof en.alarm = {
             "Isara versucht es weiter, aber nur, solange die App offen ist. Dein Bildschirm bleibt an.",
         signedOut:
             "Du wurdest abgemeldet. Dein Alarm wird gesendet, sobald du dich anmeldest.",
+    },
+    unsendable: {
+        title: "Alarm kann nicht gesendet werden",
+        message:
+            "Wenn du in Gefahr bist, ruf jetzt die 112 an und schick selbst eine SMS. Isara kann niemanden alarmieren, weil dein Konto gelöscht wurde.",
+        endMessage:
+            "Isara löscht dann die Nummern deiner Vertrauenspersonen. Schreib ihnen vorher, wenn nötig.",
     },
     reminder: {
         title: "Alarm nicht gesendet",

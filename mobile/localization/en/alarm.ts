@@ -14,6 +14,7 @@ export const alarm = {
     banner: {
         show: "Show",
         unsent: "Your alarm hasn't been sent yet.",
+        unsendable: "Your alarm can't be sent.",
         manual: "Your alarm is still open.",
         test: "Your test alarm is still open.",
         timer: "Your safety timer ran out.",
@@ -67,6 +68,13 @@ export const alarm = {
             "Isara keeps trying, but only while it's open. Your screen stays on.",
         signedOut:
             "You've been signed out. Your alarm is sent as soon as you sign in.",
+    },
+    unsendable: {
+        title: "This alarm can't be sent",
+        message:
+            "If you're in danger, call 112 now, and text your friends from your phone. Isara can't alert them, because your account has been deleted.",
+        endMessage:
+            "Your friends' numbers are then removed from Isara. Text them first if you need them.",
     },
     reminder: {
         title: "Alarm not sent",

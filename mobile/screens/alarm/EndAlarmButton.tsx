@@ -3,8 +3,9 @@ import { Button } from "@/components/Button/Button";
 import { ConfirmSheet } from "@/components/ConfirmSheet/ConfirmSheet";
 import { useToast } from "@/components/Toast/ToastProvider";
 import { useTranslation } from "@/localization/useTranslation";
+import { selectIsAccountDeleted } from "@/store/accountSlice";
 import { alarmClosed, alarmWithdrawn } from "@/store/alarmSlice";
-import { useAppDispatch } from "@/store/hooks";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useState } from "react";
 
 interface EndAlarmButtonProps {
@@ -70,6 +71,7 @@ function SentAlarmSheet({ alarmId, onEnded, onClose }: EndSheetProps) {
 function UnsentAlarmSheet({ alarmId, onEnded, onClose }: EndSheetProps) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
+    const isAccountDeleted = useAppSelector(selectIsAccountDeleted);
 
     function handleConfirm() {
         dispatch(alarmWithdrawn(alarmId));
@@ -79,9 +81,19 @@ function UnsentAlarmSheet({ alarmId, onEnded, onClose }: EndSheetProps) {
     return (
         <ConfirmSheet
             title={t("alarm.end.title")}
-            message={t("alarm.end.unsentMessage")}
-            confirmLabel={t("alarm.end.unsentConfirm")}
-            cancelLabel={t("alarm.end.unsentKeep")}
+            message={t(
+                isAccountDeleted
+                    ? "alarm.unsendable.endMessage"
+                    : "alarm.end.unsentMessage",
+            )}
+            confirmLabel={t(
+                isAccountDeleted
+                    ? "alarm.end.confirm"
+                    : "alarm.end.unsentConfirm",
+            )}
+            cancelLabel={t(
+                isAccountDeleted ? "alarm.end.keep" : "alarm.end.unsentKeep",
+            )}
             isDestructive
             onConfirm={handleConfirm}
             onClose={onClose}

@@ -1,5 +1,7 @@
 import { Banner } from "@/components/Banner/Banner";
 import { useTranslation } from "@/localization/useTranslation";
+import { selectIsAccountDeleted } from "@/store/accountSlice";
+import { useAppSelector } from "@/store/hooks";
 import { useNavigation } from "@react-navigation/native";
 import { useOpenAlarms } from "./useOpenAlarms";
 
@@ -8,6 +10,9 @@ export function OpenAlarmBanners() {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { ownAlarm, isUnsent, receivedAlerts } = useOpenAlarms();
+    const unsentStatus = useAppSelector(selectIsAccountDeleted)
+        ? "unsendable"
+        : "unsent";
     const label = t("alarm.banner.show");
     return (
         <>
@@ -16,7 +21,7 @@ export function OpenAlarmBanners() {
                     tone={ownAlarm.kind === "test" ? "warning" : "danger"}
                     icon="notifications-active"
                     message={t(
-                        `alarm.banner.${isUnsent ? "unsent" : ownAlarm.kind}`,
+                        `alarm.banner.${isUnsent ? unsentStatus : ownAlarm.kind}`,
                     )}
                     action={{
                         label,

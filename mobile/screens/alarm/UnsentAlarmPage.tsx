@@ -1,7 +1,7 @@
 import { Banner } from "@/components/Banner/Banner";
 import { useTranslation } from "@/localization/useTranslation";
 import { useGoBack } from "@/navigation/useGoBack";
-import { selectIsSignedIn } from "@/store/accountSlice";
+import { selectIsAccountDeleted, selectIsSignedIn } from "@/store/accountSlice";
 import { type DeviceAlarm } from "@/store/alarmSlice";
 import { useAppSelector } from "@/store/hooks";
 import { EndAlarmButton } from "./EndAlarmButton";
@@ -12,24 +12,27 @@ export function UnsentAlarmPage({ alarm }: { alarm: DeviceAlarm }) {
     const { t } = useTranslation();
     const goBack = useGoBack();
     const isSignedIn = useAppSelector(selectIsSignedIn);
-    const isQueued = alarm.phase === "queued";
+    const isAccountDeleted = useAppSelector(selectIsAccountDeleted);
+    const status = isAccountDeleted
+        ? "unsendable"
+        : alarm.phase === "queued"
+          ? "queued"
+          : "sending";
     return (
         <StatusLayout
             kind={alarm.isTest ? "test" : "manual"}
-            title={t(isQueued ? "alarm.queued.title" : "alarm.sending.title")}
-            message={t(
-                isQueued ? "alarm.queued.message" : "alarm.sending.message",
-            )}
-            isUrgent={isQueued}
-            canRepeat={alarm.isTest}
+            title={t(`alarm.${status}.title`)}
+            message={t(`alarm.${status}.message`)}
+            isUrgent={status !== "sending"}
+            canRepeat={alarm.isTest && !isAccountDeleted}
             endButton={
                 <EndAlarmButton alarmId={alarm.id} isUnsent onEnded={goBack} />
             }
         >
-            {!isSignedIn && (
+            {!isSignedIn && !isAccountDeleted && (
                 <SignInBanner message={t("alarm.queued.signedOut")} />
             )}
-            {isSignedIn && isQueued && (
+            {isSignedIn && status === "queued" && (
                 <Banner
                     tone="warning"
                     icon="sync"

@@ -1,6 +1,7 @@
 import { Banner } from "@/components/Banner/Banner";
 import { ConfirmSheet } from "@/components/ConfirmSheet/ConfirmSheet";
 import { useTranslation } from "@/localization/useTranslation";
+import { selectIsAccountDeleted } from "@/store/accountSlice";
 import { selectHasUnsentAlarm } from "@/store/alarmSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectHasArmedTimer } from "@/store/meetupsSlice";
@@ -13,6 +14,7 @@ export function ExpiredSessionBanner() {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const systemPalette = useSystemPaletteName();
+    const isAccountDeleted = useAppSelector(selectIsAccountDeleted);
     const canClear = useAppSelector(
         (state) => !selectHasUnsentAlarm(state) && !selectHasArmedTimer(state),
     );
@@ -25,7 +27,11 @@ export function ExpiredSessionBanner() {
         <>
             <Banner
                 tone="overlay"
-                message={t("account.welcome.sessionExpired")}
+                message={t(
+                    isAccountDeleted
+                        ? "errors.account_deleted"
+                        : "account.welcome.sessionExpired",
+                )}
                 action={canClear ? clearAction : undefined}
             />
             {isConfirming && canClear && (

@@ -1,5 +1,6 @@
 import { useTranslation } from "@/localization/useTranslation";
 import { useServices } from "@/services/ServicesContext";
+import { selectIsAccountDeleted } from "@/store/accountSlice";
 import { selectHasUnsentAlarm } from "@/store/alarmSlice";
 import { selectIsForeground } from "@/store/deviceSelectors";
 import { useAppSelector } from "@/store/hooks";
@@ -15,6 +16,7 @@ export function useUnsentAlarmReminder(): void {
     const { t } = useTranslation();
     const hasUnsentAlarm = useAppSelector(selectHasUnsentAlarm);
     const isForeground = useAppSelector(selectIsForeground);
+    const isAccountDeleted = useAppSelector(selectIsAccountDeleted);
     const isNeeded = hasUnsentAlarm && !isForeground;
 
     useEffect(() => {
@@ -22,11 +24,15 @@ export function useUnsentAlarmReminder(): void {
             ? reminders.scheduleReminder({
                   id: reminderId,
                   title: t("alarm.reminder.title"),
-                  body: t("alarm.reminder.body"),
+                  body: t(
+                      isAccountDeleted
+                          ? "alarm.unsendable.message"
+                          : "alarm.reminder.body",
+                  ),
                   dueAt: Date.now() + reminderDelayMs,
               })
             : reminders.cancelReminder(reminderId);
         // iOS rejects without the notification permission. The alarm screen also says to keep the app open.
         update.catch(() => {});
-    }, [reminders, t, isNeeded]);
+    }, [reminders, t, isNeeded, isAccountDeleted]);
 }

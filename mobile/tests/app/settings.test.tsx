@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
+import { annaPhone, denizPhone } from "../support/alarm";
 import {
     launchOnSafetyTab,
     queuedTitle,
@@ -16,6 +17,7 @@ import {
 import { createMeetupFixture, getTimeInMinutes } from "../support/meetup";
 import { network } from "../support/network";
 
+const unsendableTitle = "This alarm can't be sent";
 const welcomeLabel = "Continue with email";
 
 async function openSettings(user) {
@@ -237,17 +239,84 @@ test("a launch after a deletion on another device clears this one", async () => 
     await waitForClearedDevice(user);
 });
 
-test("a deletion on another device keeps a queued alarm", async () => {
-    const { setOnline, user } = await launchOnSafetyTab();
-    setOnline(false);
+async function deleteAccountWithQueuedAlarm() {
+    const app = await launchOnSafetyTab();
+    app.setOnline(false);
     await sendAlarm();
     await screen.findByText(queuedTitle);
-    await user.delete("/me");
-    network.isOnline = true;
+    await app.user.delete("/me");
+    app.setOnline(true);
+    await screen.findByText(unsendableTitle);
+    return app;
+}
+
+test("the queued alarm of a deleted account offers 112 and the phone's SMS, not sign-in", async () => {
+    const { services } = await deleteAccountWithQueuedAlarm();
+
+    await pressControl("Text them from my phone");
+
+    expect(services.smsComposer.drafts).toMatchObject([
+        { phones: [annaPhone, denizPhone] },
+    ]);
+    expect(screen.getByRole("button", { name: /112/ })).toBeOnTheScreen();
+    expect(screen.queryByText(/sign in/i)).toBeNull();
+});
+
+test("the alarm of a deleted account stays unsendable after a relaunch without a connection", async () => {
+    const { setOnline } = await deleteAccountWithQueuedAlarm();
+    setOnline(false);
 
     await relaunchApp();
 
-    await screen.findByText(/as soon as you sign in/);
-    expect(screen.getByText(queuedTitle)).toBeOnTheScreen();
-    expect(await readDeviceStorage()).toContain(user.id);
+    expect(await screen.findByText(unsendableTitle)).toBeOnTheScreen();
+});
+
+test("ending the alarm of a deleted account clears the device", async () => {
+    const { user } = await deleteAccountWithQueuedAlarm();
+    await pressControl("End alarm");
+
+    await pressControl("Yes, end it");
+
+    await waitForClearedDevice(user);
+});
+
+test("an account stored at version 1 stays signed in", async () => {
+    await storeSession(await server.createUser());
+    const storedAccount = JSON.parse(
+        await AsyncStorage.getItem("persist:account"),
+    );
+    expect(JSON.parse(storedAccount._persist).version).toBe(1);
+
+    await launchApp();
+
+    expect(await screen.findByTestId("tab-Safety")).toBeOnTheScreen();
+});
+
+test("an alarm raised during a slow sign-out stays queued", async () => {
+    await launchOnSafetyTab();
+    let resumeRevocation;
+    const revocationDelay = new Promise(
+        (resolve) => (resumeRevocation = resolve),
+    );
+    network.interceptor = async (request, send) => {
+        if (request.url.endsWith("/alarms")) {
+            throw new TypeError("Network request failed");
+        }
+        if (request.method === "DELETE") {
+            await revocationDelay;
+        }
+        return send();
+    };
+    await openTab("Companion");
+    await pressControl("Profile and settings");
+    await pressControl("Sign out");
+    await pressControl("Yes, sign out");
+    await pressControl("Close");
+    await pressControl("Back");
+    await openTab("Safety");
+    await sendAlarm();
+
+    resumeRevocation();
+
+    expect(await screen.findByText(/as soon as you sign in/)).toBeOnTheScreen();
 });

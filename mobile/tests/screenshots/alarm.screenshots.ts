@@ -135,6 +135,20 @@ test("the countdown and an unsent alarm", async () => {
     await captureAfterText(page, "You've been signed out", "alarm-signed-out");
 });
 
+test("a queued alarm of a deleted account", async () => {
+    const lena = await createUserWithFriends(server);
+    const page = await openApp(lena);
+    await page.route("**/alarms", (route) => route.abort());
+    await openTab(page, "Safety");
+    await holdButton(page);
+    await waitForText(page, "Alarm queued");
+    await lena.delete("/me");
+    await page.unroute("**/alarms");
+    await captureAfterText(page, "can't be sent", "alarm-account-deleted");
+    await pressControl(page, "End alarm");
+    await captureAfterText(page, "then removed", "alarm-account-deleted-sheet");
+});
+
 test("without friends, location or account", async () => {
     const page = await openApp(await server.createUser());
     await page.getByTestId("tab-Safety").waitFor();
