@@ -25,6 +25,7 @@ export function PhotoQueue() {
         photo.memberName ?? t("moderation.unnamedMember");
     return (
         <ReviewQueue
+            queueName="photos"
             query={query}
             reasonGroup="photoRejectionReasons"
             itemHeight={560}

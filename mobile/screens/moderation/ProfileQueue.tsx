@@ -17,6 +17,7 @@ export function ProfileQueue() {
     const [rejectRevision] = useRejectRevisionMutation();
     return (
         <ReviewQueue
+            queueName="profiles"
             query={query}
             reasonGroup="revisionRejectionReasons"
             itemHeight={220}

@@ -25,7 +25,7 @@ export function QueueTabs({
 }) {
     const { t } = useTranslation();
     const styles = useStyles();
-    const { data: counts } = useGetQueueCountsQuery(undefined, {
+    const { data: counts, refetch } = useGetQueueCountsQuery(undefined, {
         pollingInterval: countPollingIntervalMs,
         skipPollingIfUnfocused: true,
     });
@@ -47,12 +47,16 @@ export function QueueTabs({
                                   })
                                 : queue
                         }
-                        onPress={() => onSelect(name)}
+                        onPress={() => {
+                            onSelect(name);
+                            void refetch();
+                        }}
                         style={[styles.tab, isSelected && styles.selected]}
                     >
                         <Text
                             variant="section"
                             role="none"
+                            maxFontSizeMultiplier={1.5}
                             color={isSelected ? "onPrimary" : "text"}
                         >
                             {counts ? formatCount(counts[name]) : "–"}

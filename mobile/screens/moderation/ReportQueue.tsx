@@ -11,9 +11,11 @@ import { CardList } from "./CardList";
 import { CaseHeading } from "./CaseHeading";
 import { EmptyQueue } from "./EmptyQueue";
 import { ReportReasonBadge } from "./ReportReasonBadge";
+import { useQueueSync } from "./useQueueSync";
 
 export function ReportQueue() {
     const query = useOpenReportsInfiniteQuery();
+    useQueueSync("reports", query);
     return (
         <CardList
             query={query}

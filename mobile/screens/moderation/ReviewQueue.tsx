@@ -10,15 +10,18 @@ import { BanSheet } from "./BanSheet";
 import { ButtonPair } from "./ButtonPair";
 import { CardList, type CardQuery } from "./CardList";
 import { EmptyQueue } from "./EmptyQueue";
+import type { QueueName } from "./QueueTabs";
 import {
     formatReason,
     listReasons,
     type Reason,
     type ReasonGroup,
 } from "./reasons";
+import { useQueueSync } from "./useQueueSync";
 import { useReviewDecisions } from "./useReviewDecisions";
 
 interface ReviewQueueProps<Item, Group extends ReasonGroup> {
+    queueName: QueueName;
     query: CardQuery<Item>;
     reasonGroup: Group;
     itemHeight: number;
@@ -36,6 +39,7 @@ export function ReviewQueue<
     Item extends { id: string; memberId: string },
     Group extends ReasonGroup,
 >({
+    queueName,
     query,
     reasonGroup,
     itemHeight,
@@ -46,6 +50,7 @@ export function ReviewQueue<
 }: ReviewQueueProps<Item, Group>) {
     const { t } = useTranslation();
     const { decidedIds, isPaused, trackDecision } = useReviewDecisions();
+    useQueueSync(queueName, query, decidedIds);
     const [banMember] = useBanMemberMutation();
     const [sheet, setSheet] = useState<{
         kind: "reject" | "ban";

@@ -31,6 +31,32 @@ test("an approved photo leaves the queue before the server answers", async () =>
     await screen.findByRole("tab", { name: "Photos, 1 waiting" });
 });
 
+test("an empty queue reloads when its count rises", async () => {
+    await openPhotoQueue(["Kim"]);
+    await pressControl("Approve: Kim");
+    await screen.findByRole("tab", { name: "Photos, 0 waiting" });
+    await server.createUser({
+        displayName: "Deniz",
+        photoStatuses: ["pending"],
+    });
+
+    // Pressing the selected tab refetches only the counts, as their poll does.
+    await pressControl(/^Photos/, "tab");
+
+    expect(await screen.findByLabelText("Photo of Deniz")).toBeOnTheScreen();
+});
+
+test("a queue empties when its count falls to zero", async () => {
+    const { members } = await openPhotoQueue(["Kim"]);
+    await members[0].delete("/me");
+
+    await pressControl(/^Photos/, "tab");
+
+    await waitFor(() =>
+        expect(screen.queryByLabelText("Photo of Kim")).toBeNull(),
+    );
+});
+
 test("a double tap cannot approve the next photo", async () => {
     await openPhotoQueue(["Kim", "Deniz"]);
 
