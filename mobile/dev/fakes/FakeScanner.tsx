@@ -19,20 +19,29 @@ export class FakeScanner implements ScannerService {
     permission: PermissionResult = "granted";
     /** Emit a payload to hold its QR code in front of the camera. */
     readonly payloads = new FakeSignal<string>();
+    /** Emit to report that the camera cannot start. */
+    readonly failures = new FakeSignal<void>();
 
     getPermission = async () => this.permission;
     requestPermission = async () => this.permission;
 
     Camera = (props: ScannerCameraProps) => (
-        <FakeCamera {...props} payloads={this.payloads} />
+        <FakeCamera
+            {...props}
+            payloads={this.payloads}
+            failures={this.failures}
+        />
     );
 }
 
 /** Draws a tablet on a bar counter. */
 function FakeCamera({
     onScan,
+    onError,
     payloads,
-}: ScannerCameraProps & { payloads: FakeSignal<string> }) {
+    failures,
+}: ScannerCameraProps & Pick<FakeScanner, "payloads" | "failures">) {
+    useEffect(() => failures.subscribe(onError), [failures, onError]);
     useEffect(() => payloads.subscribe(onScan), [payloads, onScan]);
     return (
         <Svg

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { pressControl, server, typeText } from "../support/app";
 import { createMeetupFixture } from "../support/meetup";
 import { launchIntoCheckIn, showCodeToCamera } from "../support/meetupScreens";
@@ -96,4 +96,15 @@ test("offline at the end of the countdown, the result is stated as unknown", asy
             .findByText("The 10 minutes are up")
             .finally(() => clock.mockRestore()),
     ).toBeOnTheScreen();
+});
+
+test("a camera that failed to start can be tried again", async () => {
+    const { services } = await launchIntoCheckIn(fixture.lena);
+    await screen.findByTestId("camera");
+    act(() => services.scanner.failures.emit());
+    await screen.findByText("The camera didn't start");
+
+    await pressControl("Try again");
+
+    expect(await screen.findByTestId("camera")).toBeOnTheScreen();
 });

@@ -85,6 +85,25 @@ test("check-in offline and cancelled", async () => {
     await captureAfterText(page, "was cancelled", "checkin-cancelled");
 });
 
+test("check-in with a failed camera and an unknown result", async () => {
+    const { lena, planMeetup, getVenueCode } =
+        await createMeetupFixture(server);
+    await planMeetup();
+    const page = await openChatWithJonas(lena);
+    await pressControl(page, "Check in");
+    await page.getByTestId("camera").waitFor();
+    await page.evaluate("fakeServices.scanner.failures.emit()");
+    await captureAfterText(page, "didn't start", "checkin-camera-failed");
+    await pressControl(page, "Try again");
+    await page.getByTestId("camera").waitFor();
+    await emitPayload(page, (await getVenueCode()).payload);
+    await waitForText(page, "Waiting for Jonas");
+    await page.route("**/meetups/*", (route) => route.abort());
+    await waitForText(page, "still counts");
+    await page.clock.setSystemTime(Date.now() + 11 * 60_000);
+    await captureAfterText(page, "The 10 minutes are up", "checkin-unknown");
+});
+
 test("check-in without a meetup", async () => {
     const { lena, getVenueCode } = await createMeetupFixture(server);
     const page = await openApp(lena);

@@ -19,13 +19,18 @@ import { openChatWithJonas } from "./openChatWithJonas";
 
 setUpBrowser();
 
+const cancellationTexts = {
+    en: "this plan is cancelled",
+    de: "Dieser Plan ist abgesagt",
+};
+
 /** Scrolls the text to the top, where it stays visible at every width. */
-async function captureFromText(page, text, stateName) {
+async function captureFromText(page, text, stateName, serverTexts?) {
     await page
         .getByText(text, { exact: true })
         .last()
         .evaluate((element) => element.scrollIntoView());
-    await captureScreen(page, stateName);
+    await captureScreen(page, stateName, serverTexts);
 }
 
 async function waitForToastToClose(page, text) {
@@ -70,7 +75,10 @@ test("planner", async () => {
     await pressControl(page, /^Include the name/, "checkbox");
     await pressControl(page, /^Alert my friends/, "checkbox");
     await waitForText(page, "With: Jonas");
-    await captureFromText(page, "Tell your friends", "planner-preview");
+    await captureFromText(page, "Tell your friends", "planner-preview", {
+        en: "With: Jonas",
+        de: "Mit: Jonas",
+    });
     await page.route("**/meetups", (route) => route.abort());
     await pressControl(page, "Save meetup");
     await waitForText(page, "The timer isn't confirmed");
@@ -79,6 +87,32 @@ test("planner", async () => {
     await pressControl(page, "Save meetup");
     await waitForToastToClose(page, "Your plan is saved.");
     await captureAfterText(page, "2 friends have your plan", "meetup-card");
+});
+
+test("planner while loading and failed", async () => {
+    const { lena } = await createMeetupFixture(server);
+    const page = await openChatWithJonas(lena);
+    await page.route(/before=1$/, () => {});
+    await pressControl(page, "Plan meetup");
+    await captureScreen(page, "planner-loading");
+    await captureAfterText(page, "No connection", "planner-error");
+});
+
+test("detail with a failed message and offline", async () => {
+    const { lena, friend, planMeetup } = await createMeetupFixture(server);
+    await server.advanceClock(0);
+    await server.post("/dev/gateways", { refusedRecipients: [friendPhone] });
+    await planMeetup({ notifiedFriendIds: [friend.id] });
+    await server.advanceClock(0);
+    const page = await openChatWithJonas(lena);
+    await pressControl(page, /^Meetup planned, /);
+    await waitForText(page, "Please tell them yourself");
+    await captureFromText(page, "Only you see this", "meetup-friend-failed");
+    await pressControl(page, "Back");
+    await captureScreen(page, "meetup-card-friend-failed");
+    await page.route("**/meetups/*", (route) => route.abort());
+    await pressControl(page, /^Meetup planned, /);
+    await captureAfterText(page, "couldn't be refreshed", "meetup-offline");
 });
 
 test("planner from a venue", async () => {
@@ -111,7 +145,7 @@ test("detail and timer", async () => {
     await pressControl(page, /^Meetup planned, /);
     await captureAfterText(page, "Plan sent", "meetup-detail");
     await pressControl(page, "Cancel meetup");
-    await captureAfterText(page, "this plan is cancelled", "meetup-cancel");
+    await captureScreen(page, "meetup-cancel", cancellationTexts);
     await pressControl(page, "Keep meetup");
     await pressControl(page, /^Set a safety timer/);
     await captureAfterText(page, "Set timer for", "timer-arm");
@@ -131,11 +165,7 @@ test("detail and timer", async () => {
     await waitForText(page, "Ran out at");
     await captureAfterText(page, "Confirm cancellation", "timer-fired");
     await pressControl(page, "Confirm cancellation");
-    await captureAfterText(
-        page,
-        "this plan is cancelled",
-        "meetup-confirm-cancellation",
-    );
+    await captureScreen(page, "meetup-confirm-cancellation", cancellationTexts);
 });
 
 test("invitation", async () => {

@@ -78,6 +78,13 @@ export function ScanView({
                         />
                     )}
                     {typeButton}
+                    {hasCameraFailed && permission === "granted" && (
+                        <Button
+                            variant="text"
+                            label={t("common.retry")}
+                            onPress={() => setHasCameraFailed(false)}
+                        />
+                    )}
                 </StateView>
                 {codeSheet}
             </>

@@ -57,6 +57,7 @@ export function WaitingView({
                 />
             )}
             <StateView
+                icon="hourglass-top"
                 illustration={
                     <CountdownRing remainingSeconds={remainingSeconds} />
                 }
