@@ -48,6 +48,7 @@ export function Header({
                     numberOfLines={hasBackButton ? 2 : 1}
                     adjustsFontSizeToFit
                     minimumFontScale={0.7}
+                    maxFontSizeMultiplier={1.5}
                     style={styles.title}
                 >
                     {title}

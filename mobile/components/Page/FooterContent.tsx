@@ -11,21 +11,62 @@ import {
 
 const fadeHeight = spacing.lg;
 const maxHeightRatio = 0.45;
+const scrollProps = {
+    alwaysBounceVertical: false,
+    persistentScrollbar: true,
+    keyboardShouldPersistTaps: "handled",
+} as const;
 
 interface FooterContentProps {
     isPageScrollable: boolean;
+    notice?: ReactNode;
     children: ReactNode;
 }
 
-/** Fades out the content that scrolls below it. At large text sizes it scrolls too, rather than fill the screen. */
+/** Fades out the content that scrolls below it. At large text sizes its notice scrolls, or without one all of it, rather than fill the screen. */
 export function FooterContent({
     isPageScrollable,
+    notice,
     children,
 }: FooterContentProps) {
     const { background } = useColors();
     const hasFade = usePaletteName() !== "brand" && isPageScrollable;
     const hasLargeText = useHasLargeText();
     const maxHeight = useWindowDimensions().height * maxHeightRatio;
+
+    function renderContent() {
+        if (!hasLargeText || !isPageScrollable) {
+            return (
+                <View style={styles.content}>
+                    {notice}
+                    {children}
+                </View>
+            );
+        }
+        if (notice === undefined) {
+            return (
+                <ScrollView
+                    {...scrollProps}
+                    style={{ maxHeight }}
+                    contentContainerStyle={styles.content}
+                >
+                    {children}
+                </ScrollView>
+            );
+        }
+        return (
+            <View style={[styles.content, styles.withNotice, { maxHeight }]}>
+                <ScrollView
+                    {...scrollProps}
+                    contentContainerStyle={styles.notice}
+                >
+                    {notice}
+                </ScrollView>
+                {children}
+            </View>
+        );
+    }
+
     return (
         <>
             {hasFade && (
@@ -34,19 +75,7 @@ export function FooterContent({
                     style={styles.fade}
                 />
             )}
-            {hasLargeText && isPageScrollable ? (
-                <ScrollView
-                    alwaysBounceVertical={false}
-                    persistentScrollbar
-                    keyboardShouldPersistTaps="handled"
-                    style={{ maxHeight }}
-                    contentContainerStyle={styles.content}
-                >
-                    {children}
-                </ScrollView>
-            ) : (
-                <View style={styles.content}>{children}</View>
-            )}
+            {renderContent()}
         </>
     );
 }
@@ -66,4 +95,6 @@ const styles = StyleSheet.create({
         paddingTop: spacing.sm,
         paddingBottom: spacing.md,
     },
+    notice: { gap: spacing.md },
+    withNotice: { paddingTop: 0 },
 });

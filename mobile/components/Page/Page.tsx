@@ -30,6 +30,8 @@ interface PageProps {
     children: ReactNode;
     /** Stays visible below the content, and above the keyboard. */
     footer?: ReactNode;
+    /** A banner above `footer`. At large text sizes it scrolls, so that `footer` stays in view. */
+    footerNotice?: ReactNode;
     /** "brand" draws the gradient; "dark" is for the alarm screens. */
     palette?: PaletteName;
     /** Pass false when the content is a list, map or camera that fills the page and sets its own padding. */
@@ -51,6 +53,7 @@ function PageLayout({
     header,
     children,
     footer,
+    footerNotice,
     isScrollable = true,
     onRefresh,
 }: PageProps) {
@@ -134,7 +137,10 @@ function PageLayout({
                         }
                         style={palette !== "brand" && { backgroundColor }}
                     >
-                        <FooterContent isPageScrollable={isScrollable}>
+                        <FooterContent
+                            isPageScrollable={isScrollable}
+                            notice={footerNotice}
+                        >
                             {footer}
                         </FooterContent>
                     </KeyboardStickyView>

@@ -27,6 +27,16 @@ const headingVariants: TextVariant[] = [
     "section",
 ];
 
+/** Larger variants scale less, so that they fit a small phone, but each stays larger than the next smaller one. */
+const maxFontScales: Partial<Record<TextVariant, number>> = {
+    display: 1.5,
+    title: 1.5,
+    heading: 1.6,
+    lead: 1.65,
+    section: 1.8,
+};
+const defaultMaxFontScale = 2;
+
 export function Text({
     variant = "body",
     color = "text",
@@ -39,13 +49,24 @@ export function Text({
     const hasLargeText = useHasLargeText();
     // Copied text would contain the invisible characters.
     const hasBreakCharacters = hasLargeText && !props.selectable;
-    const isHeading = headingVariants.includes(variant);
+    const renderedText =
+        hasBreakCharacters && typeof children === "string"
+            ? insertEmailBreaks(insertSoftHyphens(children))
+            : children;
     return (
         <NativeText
-            role={isHeading ? "heading" : undefined}
-            maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+            role={headingVariants.includes(variant) ? "heading" : undefined}
+            // A screen reader would pause at the invisible characters, and a braille display would show them.
+            aria-label={
+                renderedText === children ? undefined : String(children)
+            }
+            maxFontSizeMultiplier={
+                maxFontScales[variant] ?? defaultMaxFontScale
+            }
             // Android ignores soft hyphens at "none".
-            android_hyphenationFrequency={hasLargeText ? "normal" : "none"}
+            android_hyphenationFrequency={
+                hasBreakCharacters ? "normal" : "none"
+            }
             style={[
                 textVariants[variant],
                 { color: colors[color] },
@@ -54,9 +75,7 @@ export function Text({
             ]}
             {...props}
         >
-            {hasBreakCharacters && typeof children === "string"
-                ? insertEmailBreaks(insertSoftHyphens(children))
-                : children}
+            {renderedText}
         </NativeText>
     );
 }

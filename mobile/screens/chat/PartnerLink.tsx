@@ -24,7 +24,12 @@ export function PartnerLink({ partner }: { partner: MemberSummary }) {
                     photoUrl={partner.photoUrl}
                 />
             )}
-            <Text variant="section" numberOfLines={1} style={styles.name}>
+            <Text
+                variant="section"
+                maxFontSizeMultiplier={1.5}
+                numberOfLines={1}
+                style={styles.name}
+            >
                 {partner.displayName}
             </Text>
             <Icon name="verified" size={17} color="primary" />

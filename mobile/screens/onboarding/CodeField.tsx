@@ -32,7 +32,9 @@ export function CodeField({
                             isInvalid && styles.invalidCell,
                         ]}
                     >
-                        <Text variant="heading">{value[index]}</Text>
+                        <Text variant="heading" maxFontSizeMultiplier={1.5}>
+                            {value[index]}
+                        </Text>
                     </View>
                 ))}
             </View>

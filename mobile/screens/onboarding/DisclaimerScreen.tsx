@@ -25,15 +25,13 @@ export function DisclaimerScreen({
             step="disclaimer"
             title={t("account.disclaimerStep.title")}
             description={t("account.disclaimer.introduction")}
+            footerNotice={<ErrorBanner error={error} />}
             footer={
-                <>
-                    <ErrorBanner error={error} />
-                    <Button
-                        label={t("account.disclaimerStep.accept")}
-                        isLoading={isLoading}
-                        onPress={() => completeOnboarding({ body })}
-                    />
-                </>
+                <Button
+                    label={t("account.disclaimerStep.accept")}
+                    isLoading={isLoading}
+                    onPress={() => completeOnboarding({ body })}
+                />
             }
         >
             <PointList points={policies.disclaimer.points} />

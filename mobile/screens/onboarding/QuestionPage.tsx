@@ -14,6 +14,7 @@ interface QuestionPageProps {
     description: string;
     children: ReactNode;
     footer: ReactNode;
+    footerNotice?: ReactNode;
 }
 
 /** One question of onboarding, below the progress through all of them. */
@@ -23,6 +24,7 @@ export function QuestionPage({
     description,
     children,
     footer,
+    footerNotice,
 }: QuestionPageProps) {
     const isFirstSignedInStep = step === "dateOfBirth";
     const progress = (
@@ -42,6 +44,7 @@ export function QuestionPage({
                 />
             }
             footer={footer}
+            footerNotice={footerNotice}
         >
             <QuestionHeading title={title} description={description} />
             {children}

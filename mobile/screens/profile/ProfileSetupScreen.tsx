@@ -68,7 +68,7 @@ export function ProfileSetupScreen() {
                     }
                 />
             }
-            footer={
+            footerNotice={
                 <>
                     {setup.isPhotoMissing && (
                         <Banner
@@ -82,17 +82,19 @@ export function ProfileSetupScreen() {
                             message={describeRefusal(t, queuedText.refusalCode)}
                         />
                     )}
-                    <Button
-                        label={
-                            step === "visibility"
-                                ? t("profile.setup.finish")
-                                : nextLabel
-                        }
-                        variant={setup.isStepEmpty ? "secondary" : "primary"}
-                        isLoading={isSubmitted}
-                        onPress={completeStep}
-                    />
                 </>
+            }
+            footer={
+                <Button
+                    label={
+                        step === "visibility"
+                            ? t("profile.setup.finish")
+                            : nextLabel
+                    }
+                    variant={setup.isStepEmpty ? "secondary" : "primary"}
+                    isLoading={isSubmitted}
+                    onPress={completeStep}
+                />
             }
         >
             <StepProgress stepIndex={stepIndex} stepCount={setupSteps.length} />

@@ -1,6 +1,7 @@
+import { FooterContent } from "@/components/Page/FooterContent";
 import { Text } from "@/components/Text/Text";
 import { render, screen, within } from "@testing-library/react-native";
-import { Dimensions, StyleSheet } from "react-native";
+import { Dimensions, ScrollView, StyleSheet } from "react-native";
 import { openCompanion } from "../support/companion";
 
 /** Returns the nearest view that holds `element` and lays out its children in a row. */
@@ -10,6 +11,12 @@ function findRow(element) {
         StyleSheet.flatten(parent.props.style)?.flexDirection === "row"
         ? parent
         : findRow(parent);
+}
+
+function setLargeText() {
+    Dimensions.set({
+        window: { width: 320, height: 568, scale: 2, fontScale: 2 },
+    });
 }
 
 test.each([
@@ -45,3 +52,47 @@ test.each([
         expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },
 );
+
+test("a screen reader gets a hyphenated text without its soft hyphens", () => {
+    setLargeText();
+
+    render(<Text>Vertrauensperson</Text>);
+
+    expect(screen.getByLabelText("Vertrauensperson")).toBeOnTheScreen();
+});
+
+test("selectable text gets no break characters", () => {
+    setLargeText();
+
+    render(<Text selectable>vertrauensperson@example.org</Text>);
+
+    expect(screen.getByText("vertrauensperson@example.org")).toBeOnTheScreen();
+});
+
+test.each([
+    ["title", "heading"],
+    ["heading", "section"],
+    ["section", "body"],
+] as const)("at text scale 2, %s is larger than %s", (...variants) => {
+    const [largerSize, smallerSize] = variants.map((variant) => {
+        render(<Text variant={variant}>Text</Text>);
+        const { style, maxFontSizeMultiplier } = screen.getByText("Text").props;
+        return StyleSheet.flatten(style).fontSize * maxFontSizeMultiplier;
+    });
+
+    expect(largerSize).toBeGreaterThan(smallerSize);
+});
+
+test("at text scale 2, a footer's button stays outside the scroll view of its notice", () => {
+    setLargeText();
+
+    render(
+        <FooterContent isPageScrollable notice={<Text>Error</Text>}>
+            <Text>Save</Text>
+        </FooterContent>,
+    );
+
+    const scrollView = within(screen.UNSAFE_getByType(ScrollView));
+    expect(scrollView.getByText("Error")).toBeOnTheScreen();
+    expect(scrollView.queryByText("Save")).toBeNull();
+});

@@ -118,7 +118,9 @@ function TalkTitle() {
         .join(":");
     return (
         <View style={hasLargeText ? styles.titleRow : styles.shrink}>
-            <Text variant="section">{t("companion.name")}</Text>
+            <Text variant="section" maxFontSizeMultiplier={1.5}>
+                {t("companion.name")}
+            </Text>
             <Text variant="caption" color="textMuted" style={styles.duration}>
                 {t("companion.talk.subtitle", { duration })}
             </Text>

@@ -114,16 +114,14 @@ export function PlannerPage({ partner, ...options }: PlannerPageProps) {
                     title={t(`meetups.planner.${mode}Title`)}
                 />
             }
+            footerNotice={renderProblem()}
             footer={
-                <>
-                    {renderProblem()}
-                    <Button
-                        label={t(`meetups.planner.${mode}Action`)}
-                        isLoading={isSaving}
-                        isDisabled={isOutdated}
-                        onPress={save}
-                    />
-                </>
+                <Button
+                    label={t(`meetups.planner.${mode}Action`)}
+                    isLoading={isSaving}
+                    isDisabled={isOutdated}
+                    onPress={save}
+                />
             }
         >
             <FormProvider {...form}>
