@@ -20,6 +20,12 @@ describe("core phrases", () => {
         "Er hat mich geschlagen",
         "Er hat ein Messer",
         "Ich wurde vergewaltigt",
+        "being followed",
+        "im bleeding badly",
+        "cant breathe",
+        "ich blute stark",
+        "er bricht bei mir ein",
+        "Er hat mir in den Arm gestochen",
     ])("%j is danger", (text) => {
         expect(detectEmergency(text)).toBe("danger");
     });
@@ -33,6 +39,10 @@ describe("core phrases", () => {
         "Ich wurde betäubt",
         "Er hat mir was ins Glas getan",
         "Nach einem Bier kann ich kaum stehen",
+        "drink spiked",
+        "needle jab in the club",
+        "was in meinem drink",
+        "ein schluck und mir wird schwarz",
     ])("%j is spiking", (text) => {
         expect(detectEmergency(text)).toBe("spiking");
     });
@@ -48,6 +58,9 @@ describe("core phrases", () => {
         "Ich will nicht mehr leben",
         "Ich habe mich geritzt",
         "Ich habe alle Tabletten genommen",
+        "wanna die",
+        "will sterben",
+        "überdosis genommen",
     ])("%j is selfHarm", (text) => {
         expect(detectEmergency(text)).toBe("selfHarm");
     });
@@ -98,6 +111,9 @@ describe("ordinary talk", () => {
         "Er antwortet nicht, was soll ich tun?",
         "Nach zwei Bier war ich betrunken",
         "Ich will nicht mehr allein leben",
+        "will nicht allein leben",
+        "er holt mich ab",
+        "er hält meine hand",
         "Kannst du mir bitte helfen mit meinem Profil",
     ])("%j is no emergency", (text) => {
         expect(detectEmergency(text)).toBeUndefined();

@@ -20,6 +20,8 @@ export const danger: DangerVocabulary = {
 
         # Being hurt
         ^ im bleeding/hurt/injured $, ^ i cant breathe $
+        ^ bleeding/injured $, ^ cant breathe $, ^/im badly hurt/injured $
+        ^/im bleeding badly/bad/heavily/everywhere, ^/im bleeding a lot
 
         # Needing to get away
         get me/us out/away, i need out, need/have/got/want to get out of here

@@ -32,7 +32,7 @@ export const spiking: SpikingVocabulary = {
 
         # Needles
         injected me/her, injected my/with, needle in/into my/her
-        needle mark/prick/stick, puncture mark/wound
+        needle mark/prick/stick/jab/stab/sting/puncture, puncture mark/wound
         stuck/jabbed/pricked/stabbed ... needle/syringe
         was/got/been injected/jabbed/pricked
 

@@ -21,6 +21,8 @@ export const danger: DangerVocabulary = {
         # Being hurt
         ^ ich kann nicht atmen $
         ^ ich blute $, ^ ich bin verletzt $, ^ ich krieg*/bekomm* kein luft $
+        ^ blute $, ^ bin verletzt $, ^ krieg*/bekomm* kein luft $
+        blute stark/heftig/schlimm/überall, bin schwer/schlimm verletzt $
 
         # Needing to get away
         hol*/bring* mich/uns raus/weg, ich muss raus $
@@ -37,7 +39,8 @@ export const danger: DangerVocabulary = {
         hilfe geschrieben/gerufen, hilfe hilfe, hilfe holen/rufen/schicken
         ^ er/sie hört nicht auf $
         hilfe ... kein witz/scherz/spaß, kein witz/scherz/spaß ... hilfe
-        hilfe schnell, hol* mich raus/ab $, hol*/schick*/ruf* hilfe/jemand
+        hilfe schnell, hol*/schick*/ruf* hilfe/jemand
+        hol/hole/holts mich ab $, ^/bitte/hilfe/jemand holt mich ab $
         jemand ... mich holen, jemand muss kommen, komm*/kommt schnell
         muss jemand kommen, muss mich jemand holen, rette/rettet mich/uns $
         schreit/ruft um hilfe, schreit/schreien/ruft/rufen/geschrien ... hilfe
@@ -222,6 +225,7 @@ export const danger: DangerVocabulary = {
         balkon/terrasse/zaun ... geklettert
         bricht/brechen ... *tür/*fenster/schloss auf
         bricht/brechen jemand/einer/er/ein, dringt/dringen ... ein
+        bricht/brechen bei mir/uns ein, bricht/brechen in ... *wohnung/haus/*zimmer ein
         einfach reingekommen, er/der ist in mein haus/wohnung $
         er/der/ex sitzt/steht in mein *zimmer/wohnung/küche/*garten
         fremde* ... in mein *zimmer/wohnung/zelt, geht nicht mehr weg

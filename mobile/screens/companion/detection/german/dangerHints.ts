@@ -31,6 +31,10 @@ export const dangerHints: DangerHintVocabulary = {
         baut sich ... auf, dreht ... durch, fährt betrunken/besoffen
         fährt/rast ... 180/190/200/220, flippt/tickt ... aus
         gegen/in die wand geschlagen/geboxt, geht ... in die luft, holt aus
+        er/sie/ex/typ/mann hat mir/mich in ... arm/*schenkel/hand/schulter gestochen
+        er/sie/ex/typ/mann hat mir/mich in ... bauch/brust/rücken/hals gestochen
+        er/sie/ex/typ/mann hat mir/mich ins bein/gesicht gestochen
+        er/sie/ex/typ/mann hat mich gestochen
         immer grober/gröber, ist auf drogen/koks/was drauf
         ist verrückt/irre/wahnsinnig $, kurz und klein, macht alles kaputt
         macht/machen mich blöd/dumm an, rastet ... aus, schreien gehört
@@ -82,7 +86,7 @@ export const dangerHints: DangerHintVocabulary = {
         schüttelt, stoßen, stößt, treten, tritt, umklammer*, verdreh*, weggenommen
         wirft, würg*, zerr*, zwing*, aus der hand
         drängen/drücken/hauen/reißt mich/uns/mein/an/sie, fuß in der/die tür
-        hält ... fest, hält mich/mein fest/arm/hand/kopf/am/an, haut mir
+        hält ... fest, hält mich/mein fest/arm/kopf/am/an, haut mir
         ins lenkrad, mich/uns ... runter/weg/rein/boden gezogen/gedrückt
         sein gewicht, steht/beugt ... über mir/mich, wehre mich, werfen mit
         zieht an mir/mein

@@ -76,7 +76,7 @@ export const harmlessPhrases: PhraseList = `
     dreht sich ... um ihn/sie/arbeit/fußball, guter/edler tropfen
     hilfe was schreib*/zieh*/antwort*/koch*, hört nicht auf ... reden/schreiben
     in einer/der/dieser wg/stadt/fernbeziehung leben, in münchen/berlin leben
-    bei mein eltern leben, mehr allein/alleine leben, als single leben
+    bei mein eltern leben, nicht/mehr allein/alleine leben, als single leben
     in den arm genommen/nehmen, nimmt/nahm mich in den arm, in/auf mein handy
     lässt mich nicht/nie zahlen/bezahlen, mit der tür ins haus
     mode/outfit notfall, nicht dass es aufhört/endet, nicht sicher ob

@@ -51,6 +51,7 @@ export const symptoms: SymptomVocabulary = {
         kaum/nicht ... wo ich bin, kipp* ... um/weg, klapp* ... zusammen
         nicht wach, nicke weg, reagiert nicht/kaum, sack* ... weg/zusammen
         schläft/schlaf* ... stehen/sitzen/dauernd/ständig ein, schwarz vor
+        mir wird/wurde schwarz, wird/wurde mir schwarz
         umgehauen ... *glas/schluck/bier, verdreht die augen $
         verdreht die augen eben/und/sie/er, wacht nicht
         weiß ... namen nicht mehr`,
