@@ -161,6 +161,33 @@ test("spoken danger brings the card, guidance and helplines while the AI service
     expect(screen.getByText(womensHelpline)).toBeOnTheScreen();
 });
 
+test("112 can be called when nothing was detected", async () => {
+    const { services } = await openTalk();
+    await waitUntilListening(services);
+
+    await pressControl("Call 112");
+
+    expect(services.links.openedUrls).toEqual(["tel:112"]);
+});
+
+// The self-harm card offers the crisis line, so it has no 112 button of its own.
+test.each([
+    ["I don't want to live anymore", /Krisendienste Bayern/, 1],
+    ["Someone is following me", "Are you in danger?", 2],
+])(
+    "the 112 control stays visible beside the emergency card for %j",
+    async (text, expectedCardText, expectedButtonCount) => {
+        const { services } = await openTalk();
+
+        await sayToMona(services, text);
+
+        expect(await screen.findByText(expectedCardText)).toBeVisible();
+        expect(
+            screen.getAllByRole("button", { name: "Call 112" }),
+        ).toHaveLength(expectedButtonCount);
+    },
+);
+
 test.each([
     [
         "a blocked microphone",
