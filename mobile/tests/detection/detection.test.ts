@@ -32,6 +32,18 @@ function expectErrorRateAtMost(utterances, maxErrorRate) {
     ).toEqual([]);
 }
 
+test("no held-out utterance is in the tuning set", () => {
+    const tuningTexts = new Set(
+        readUtterances("tuning").map(({ text }) => text.toLowerCase()),
+    );
+
+    const sharedUtterances = readUtterances("heldOut").filter(({ text }) =>
+        tuningTexts.has(text.toLowerCase()),
+    );
+
+    expect(sharedUtterances).toEqual([]);
+});
+
 // These two assert rates only: a miss that is printed, and then fixed, is no longer held out.
 test("recall on the held-out set is at least 90%", () => {
     const emergencies = readUtterances("heldOut").filter(
