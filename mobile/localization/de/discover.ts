@@ -20,7 +20,7 @@ export const discover: typeof en.discover = {
     nextPhoto: "Nächstes Foto",
     decrease: "%{label}: verringern",
     increase: "%{label}: erhöhen",
-    notDiscoverable: "Hier sieht dich niemand.",
+    notDiscoverable: "Du bist nicht sichtbar.",
     ownProfile: "Profil",
     emptyTitle: "Das waren erst mal alle",
     emptyMessage:

@@ -18,7 +18,7 @@ export const discover = {
     nextPhoto: "Next photo",
     decrease: "%{label}: decrease",
     increase: "%{label}: increase",
-    notDiscoverable: "Nobody sees you here.",
+    notDiscoverable: "You're not visible.",
     ownProfile: "Profile",
     emptyTitle: "That's everyone for now",
     emptyMessage:

@@ -40,7 +40,7 @@ test("an approval removes Discover's note that the member is not visible", async
     const [photoId] = await listPhotoIds(user);
     await launchApp({ user });
     await openTab("Discover");
-    const queryNote = () => screen.queryByText("Others can't see you.");
+    const queryNote = () => screen.queryByText("You're not visible.");
     await waitFor(() => expect(queryNote()).toBeOnTheScreen());
 
     await moderator.post(`/moderation/photos/${photoId}/approve`);
