@@ -41,7 +41,7 @@ export function buildConfig(assetDirectory: string): ExpoConfig {
         name: "Isara",
         slug: "isara",
         scheme: "isara",
-        version: "1.0.0",
+        version: "1.1.0",
         platforms: ["ios", "android"],
         updates: { enabled: false },
         orientation: "portrait",
