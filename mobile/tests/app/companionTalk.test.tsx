@@ -181,7 +181,7 @@ test.each([
 
         await sayToMona(services, text);
 
-        expect(await screen.findByText(expectedCardText)).toBeVisible();
+        expect(await screen.findByText(expectedCardText)).toBeOnTheScreen();
         expect(
             screen.getAllByRole("button", { name: "Call 112" }),
         ).toHaveLength(expectedButtonCount);

@@ -211,8 +211,13 @@ test("a member whose profile has become unavailable leaves the deck", async () =
     const jonas = await createMemberAt("Jonas", 3);
     await createMemberAt("Kim", 6);
     await openDiscover();
-    await screen.findByText("Jonas, 30");
-    await jonas.put("/me/profile/visibility", { visibility: "hidden" });
+    // Hiding him before the tap would race with the refresh that follows the position.
+    network.interceptor = async (request, send) => {
+        if (request.url.endsWith(`/members/${jonas.id}`)) {
+            await jonas.put("/me/profile/visibility", { visibility: "hidden" });
+        }
+        return send();
+    };
 
     await pressControl(/Jonas, 30.*Open profile/);
     await pressControl("Go back");
