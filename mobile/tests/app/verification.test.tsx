@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { launchApp, openTab, pressControl, server } from "../support/app";
 import { decideIdCheck } from "../support/idCheck";
 
@@ -62,10 +62,12 @@ test("a check that was closed early can be started again", async () => {
     const links = await openVerification();
     await pressControl("Start ID check");
     await pressControl("Agree and continue");
+    await waitFor(() => expect(links.openedUrls).toHaveLength(1));
 
     await runCheck(links, /Start again/, { status: "verified" });
 
     expect(await screen.findByText("You're verified")).toBeOnTheScreen();
+    expect(links.openedUrls).toHaveLength(2);
 });
 
 test("a browser that fails to open is named as the cause", async () => {
