@@ -70,3 +70,9 @@ func TestRingHoldsEveryCellWithinItsBounds(t *testing.T) {
 		require.True(t, slices.Equal(ring.SortCells(nearbyCells), ring.SortCells(ring.ListCells())))
 	})
 }
+
+func TestRingAroundAPoleHoldsTheOppositeCell(t *testing.T) {
+	ring := Ring{Origin: newCell(3, 14).GetCenter(), OuterKm: 8}
+
+	require.Contains(t, ring.ListCells(), newCell(3, 3))
+}

@@ -11,6 +11,9 @@ import (
 // roundingMarginKm widens a ring when its cells are enumerated. SortCells then applies the exact bounds.
 const roundingMarginKm = 0.001
 
+// roundingMarginColumns keeps the cell that lies exactly on both ends of a range of 360 degrees.
+const roundingMarginColumns = 1e-9
+
 // Ring is the set of cells whose centre is at least InnerKm and less than OuterKm from Origin.
 type Ring struct {
 	Origin           api.Coordinates
@@ -68,7 +71,8 @@ func (r Ring) computeLongitudeOffset(row int, distanceDeg float64) float64 {
 func appendRowCells(cells []Cell, row int, westLng, eastLng float64) []Cell {
 	columnCount := countColumns(row)
 	convertToColumn := func(lng float64) float64 { return (lng+180)/360*float64(columnCount) - 0.5 }
-	firstColumn, lastColumn := int(math.Ceil(convertToColumn(westLng))), int(math.Floor(convertToColumn(eastLng)))
+	firstColumn := int(math.Ceil(convertToColumn(westLng) - roundingMarginColumns))
+	lastColumn := int(math.Floor(convertToColumn(eastLng) + roundingMarginColumns))
 	for _, shift := range [...]int{-columnCount, 0, columnCount} {
 		for column := max(firstColumn+shift, 0); column <= min(lastColumn+shift, columnCount-1); column++ {
 			cells = append(cells, newCell(row, column))
