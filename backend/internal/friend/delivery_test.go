@@ -10,6 +10,7 @@ import (
 
 	"isara/backend/dev/fake"
 	"isara/backend/dev/testserver"
+	"isara/backend/internal/database"
 	"isara/backend/internal/notification"
 )
 
@@ -95,5 +96,23 @@ func TestAcceptedResendClearsTheFailure(t *testing.T) {
 	server.RunDueWork()
 	server.RunDueWork()
 
+	assert.False(t, listFriends(lena)[0].HasIntroductionFailed)
+}
+
+func TestIntroductionSweepSkipsAnOwnerWhoIsBeingDeleted(t *testing.T) {
+	t.Parallel()
+	server, lena := startWithSendError(t, errGatewayDown)
+	server.ExecSQL("UPDATE notifications SET status = 'failed'")
+	ctx, cancel := context.WithTimeout(t.Context(), testserver.WaitTimeout)
+	defer cancel()
+
+	err := server.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
+		if _, err := tx.LockAccountForDeletion(ctx, lena.ID); err != nil {
+			return err
+		}
+		return server.Services.Friends.RecordIntroductionResults(ctx)
+	})
+
+	require.NoError(t, err)
 	assert.False(t, listFriends(lena)[0].HasIntroductionFailed)
 }

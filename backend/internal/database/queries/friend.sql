@@ -28,9 +28,13 @@ WHERE id = $1;
 UPDATE trusted_friends SET introduction_sms_id = NULL, has_introduction_failed = results.status = 'failed'
 FROM (
     SELECT friends.id AS friend_id, sms.status
-    FROM trusted_friends AS friends JOIN notifications AS sms ON sms.id = friends.introduction_sms_id
+    FROM trusted_friends AS friends
+    JOIN notifications AS sms ON sms.id = friends.introduction_sms_id
+    JOIN users AS owners ON owners.id = friends.owner_id
     WHERE friends.introduction_sms_id IS NOT NULL AND sms.status <> 'pending'
     FOR NO KEY UPDATE OF friends SKIP LOCKED
+    -- The push that follows references the owner, whose deletion locks her row before the friend's.
+    FOR KEY SHARE OF owners SKIP LOCKED
 ) AS results
 WHERE trusted_friends.id = results.friend_id
 RETURNING trusted_friends.*;

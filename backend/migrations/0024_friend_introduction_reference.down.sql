@@ -1,0 +1,1 @@
+ALTER TABLE trusted_friends DROP CONSTRAINT trusted_friends_introduction_sms_id_fkey;
