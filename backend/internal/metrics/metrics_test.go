@@ -28,7 +28,10 @@ func TestOutboxLagIsAgeOfOldestUndeliveredAlarm(t *testing.T) {
 
 	server.FakeClock.Advance(42 * time.Second)
 
-	assert.Contains(t, scrapeMetrics(server), `isara_outbox_lag_seconds{queue="alarm"} 42`+"\n")
+	// A scrape reports +Inf if opening the alarm pool's first connection exceeds its query timeout.
+	assert.EventuallyWithT(t, func(t *assert.CollectT) {
+		assert.Contains(t, scrapeMetrics(server), `isara_outbox_lag_seconds{queue="alarm"} 42`+"\n")
+	}, testserver.WaitTimeout, 10*time.Millisecond)
 }
 
 func TestRequestsAreCountedByRoutePattern(t *testing.T) {
