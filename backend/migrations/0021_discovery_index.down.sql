@@ -1,5 +1,6 @@
 DROP FUNCTION record_discovery_change CASCADE;
-DROP TABLE discovery_changes, discovery_version;
+DROP VIEW discovery_version;
+DROP TABLE discovery_changes;
 ALTER TABLE discovery_profiles DROP COLUMN entry_id;
 
 CREATE INDEX discovery_profiles_cell_idx ON discovery_profiles (cell_id, user_id, date_of_birth, min_age, max_age)

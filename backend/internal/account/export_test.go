@@ -50,7 +50,6 @@ var unexportedTables = map[string]string{
 	"schema_migrations": "no personal data",
 	"venues":            "no personal data",
 	"helplines":         "no personal data",
-	"discovery_version": "no personal data",
 	"discovery_changes": "row keys only, for ten minutes",
 	"alarm_requests":    "idempotency keys only",
 	"sign_in_codes":     "keyed hashes only",

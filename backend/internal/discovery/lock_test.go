@@ -16,7 +16,7 @@ import (
 )
 
 const (
-	lockTimeout      = 10 * time.Second
+	lockTimeout      = testserver.WaitTimeout
 	lockPollInterval = 10 * time.Millisecond
 )
 
@@ -65,7 +65,7 @@ func TestAlarmIsAcceptedWhileAMoveWaitsForTheVersion(t *testing.T) {
 	server := startServer(t)
 	member := createMemberAt(server, marienplatz)
 	member.AddTrustedFriend("Mia", "+4915112345678")
-	releaseLock := holdLock(t, server, "SELECT FROM discovery_version FOR UPDATE")
+	releaseLock := holdLock(t, server, "SELECT pg_advisory_xact_lock(hashtextextended('discovery_version', 0))")
 	var move errgroup.Group
 	move.Go(func() error { return server.Services.Discovery.SetLocation(t.Context(), member.ID, offsetNorth(3)) })
 	waitUntilQueryIsBlocked(t, server)

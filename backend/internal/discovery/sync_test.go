@@ -53,11 +53,11 @@ func TestIndexIsReloadedAfterUnreadChangesWereDeleted(t *testing.T) {
 	server := startServer(t)
 	viewer := createMemberAt(server, marienplatz)
 	require.Empty(t, listCardIDs(viewer))
-	member := createMemberAt(server, marienplatz)
+	member, later := createMemberAt(server, marienplatz), createMemberAt(server, offsetNorth(3))
 
-	server.ExecSQL("DELETE FROM discovery_changes")
+	server.ExecSQL("DELETE FROM discovery_changes WHERE version < (SELECT version FROM discovery_version)")
 
-	assert.Equal(t, []uuid.UUID{member.ID}, listCardIDs(viewer))
+	assert.Equal(t, []uuid.UUID{member.ID, later.ID}, listCardIDs(viewer))
 }
 
 func TestOnlyOldChangesAreDeleted(t *testing.T) {
@@ -65,10 +65,23 @@ func TestOnlyOldChangesAreDeleted(t *testing.T) {
 	member := createMemberAt(server, marienplatz)
 	server.ExecSQL("UPDATE discovery_changes SET created_at = now() - interval '11 minutes'")
 	member.Put("/discover/location", offsetNorth(3)).RequireSuccess()
+	member.Put("/discover/location", offsetNorth(5)).RequireSuccess()
 
 	server.RunDueWork()
 
-	assert.Equal(t, 1, server.CountRows("discovery_changes"))
+	assert.Equal(t, 2, server.CountRows("discovery_changes"))
+}
+
+func TestChangeAfterAllOthersHaveExpiredEntersALoadedIndex(t *testing.T) {
+	server := startServer(t)
+	viewer, member := createMemberAt(server, marienplatz), createMemberAt(server, marienplatz)
+	require.Equal(t, []uuid.UUID{member.ID}, listCardIDs(viewer))
+	server.ExecSQL("UPDATE discovery_changes SET created_at = now() - interval '11 minutes'")
+	server.RunDueWork()
+
+	member.Put("/discover/location", offsetNorth(30)).RequireSuccess()
+
+	assert.Empty(t, listCandidateIDs(t, server, viewer))
 }
 
 func TestPositionInTheSameCellRecordsNoChange(t *testing.T) {

@@ -51,4 +51,5 @@ WHERE changes.version > (SELECT @after_version::bigint) AND changes.version <= (
 
 -- name: DeleteOldDiscoveryChanges :exec
 -- A trigger cannot read the injected clock, so created_at is compared with PostgreSQL's own.
-DELETE FROM discovery_changes WHERE created_at < now() - interval '10 minutes';
+DELETE FROM discovery_changes
+WHERE created_at < now() - interval '10 minutes' AND version < (SELECT newest.version FROM discovery_version newest);
