@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { secondsInDay } from "date-fns/constants";
 import { launchApp, openTab, pressControl, server } from "../support/app";
 
@@ -17,7 +17,7 @@ test("a member who is unverified on day 2 is not listed in Discover", async () =
 
     expect(await screen.findByText("Clara, 30")).toBeOnTheScreen();
     await pressControl("Pass");
-    expect(
-        await screen.findByText("That's everyone for now"),
-    ).toBeOnTheScreen();
+    await waitFor(() =>
+        expect(screen.getByText("That's everyone for now")).toBeOnTheScreen(),
+    );
 });

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { launchApp, openTab, pressControl, server } from "../support/app";
+import { network } from "../support/network";
 
 const lockedTitle = "Verify your ID to continue";
 
@@ -32,9 +33,9 @@ test("a trial that ends on the server while the app is open locks the next tab",
 
 test("the trial also ends by the device's clock while it is offline", async () => {
     const user = await server.createUser({ state: "trial" });
-    const { setOnline, setForeground } = await launchApp({ user });
+    network.isOnline = false;
+    const { setForeground } = await launchApp({ user });
     await screen.findByText("7 days left to look around");
-    setOnline(false);
     setForeground(false);
     const readTime = Date.now;
     const nowSpy = jest

@@ -10,6 +10,7 @@ import {
     expectOneAlertPerFriend,
     launchOnSafetyTab,
     queuedTitle,
+    restoreCountdown,
     sendAlarm,
     sentTitle,
     startCountdown,
@@ -44,6 +45,7 @@ test("an app restarted during the countdown still sends the alarm", async () => 
     await launchOnSafetyTab();
     await startCountdown();
     await waitForStoredAlarms(/countdown/);
+    restoreCountdown();
 
     await relaunchApp();
 
@@ -152,6 +154,7 @@ test("with an expired session, the alarm stays queued and the screen offers 112 
     const { user, services } = await launchOnSafetyTab();
     await startCountdown();
     await user.delete("/auth/sessions");
+    await pressControl("Send now");
 
     await screen.findByText(/sent as soon as you sign in/);
     await screen.findByText(queuedTitle);
@@ -173,6 +176,7 @@ test("signing in again sends the queued alarm and returns to it", async () => {
     const { email } = await user.get("/me");
     await startCountdown();
     await user.delete("/auth/sessions");
+    await pressControl("Send now");
 
     await pressControl("Sign in");
     await signIn(email);
@@ -221,7 +225,9 @@ test("an alarm stopped while queued is ended on the server if it had arrived", a
     };
     await sendAlarm();
     await screen.findByText(queuedTitle);
-    expect((await user.get("/alarms")).sent).toHaveLength(1);
+    await waitFor(async () =>
+        expect((await user.get("/alarms")).sent).toHaveLength(1),
+    );
 
     await pressControl("End alarm");
     await pressControl("Stop sending");

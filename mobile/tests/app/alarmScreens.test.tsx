@@ -14,6 +14,7 @@ import {
     sendAlarm,
     sentTitle,
     startCountdown,
+    suspendCountdown,
 } from "../support/alarmScreen";
 import { launchApp, openTab, pressControl, server } from "../support/app";
 
@@ -128,6 +129,7 @@ test("an alarm stays open when ending it fails", async () => {
 
 test("a test alarm is sent as a test", async () => {
     await launchOnSafetyTab();
+    suspendCountdown();
 
     await pressControl(/^Test your alarm/);
     await pressControl("Send test alarm");

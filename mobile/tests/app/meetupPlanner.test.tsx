@@ -8,7 +8,7 @@ import {
     safeWord,
 } from "../support/meetup";
 import { openMeetupDetail } from "../support/meetupScreens";
-import { network } from "../support/network";
+import { holdRequests, network } from "../support/network";
 
 let fixture;
 
@@ -43,16 +43,9 @@ test("the friend gets the previewed message, and the chat shows the card", async
 });
 
 test("the preview follows a language that reaches the server after it has loaded", async () => {
-    let resumeLocaleRequest;
-    const localeDelay = new Promise(
-        (resolve) => (resumeLocaleRequest = resolve),
+    const resumeLocaleRequest = holdRequests(({ url }) =>
+        url.endsWith("/me/locale"),
     );
-    network.interceptor = async (request, send) => {
-        if (request.url.endsWith("/me/locale")) {
-            await localeDelay;
-        }
-        return send();
-    };
     await fixture.lena.put("/me/locale", { locale: "de" });
     await launchIntoPlanner();
     await typePlace("Englischer Garten");

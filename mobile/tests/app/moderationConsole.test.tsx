@@ -22,6 +22,18 @@ async function openPhotoQueue(displayNames) {
     return { app, members };
 }
 
+/** Pressing the selected tab refetches only the counts, as their poll does, or joins a running request. */
+function refetchCountsUntil(expectedTabName) {
+    return waitFor(
+        () => {
+            const tab = screen.getByRole("tab", { name: /^Photos/ });
+            fireEvent.press(tab);
+            expect(tab).toHaveAccessibleName(expectedTabName);
+        },
+        { interval: 500 },
+    );
+}
+
 test("an approved photo leaves the queue before the server answers", async () => {
     await openPhotoQueue(["Kim", "Deniz"]);
 
@@ -40,8 +52,7 @@ test("an empty queue reloads when its count rises", async () => {
         photoStatuses: ["pending"],
     });
 
-    // Pressing the selected tab refetches only the counts, as their poll does.
-    await pressControl(/^Photos/, "tab");
+    await refetchCountsUntil("Photos, 1 waiting");
 
     expect(await screen.findByLabelText("Photo of Deniz")).toBeOnTheScreen();
 });
@@ -50,7 +61,7 @@ test("a queue empties when its count falls to zero", async () => {
     const { members } = await openPhotoQueue(["Kim"]);
     await members[0].delete("/me");
 
-    await pressControl(/^Photos/, "tab");
+    await refetchCountsUntil("Photos, 0 waiting");
 
     await waitFor(() =>
         expect(screen.queryByLabelText("Photo of Kim")).toBeNull(),

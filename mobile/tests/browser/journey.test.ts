@@ -50,10 +50,13 @@ async function createProfile(page, name) {
 async function approveMember(moderatorPage, name) {
     await pressControl(moderatorPage, "Profile and settings");
     await pressControl(moderatorPage, /^Moderation/);
-    for (const queueName of [/^Photos/, /^Profiles/]) {
-        await pressControl(moderatorPage, queueName, "tab");
+    for (const queueName of ["Photos", "Profiles"]) {
+        await pressControl(moderatorPage, `${queueName}, 1 waiting`, "tab");
         await pressControl(moderatorPage, `Approve: ${name}`);
-        await waitForText(moderatorPage, "All clear");
+        // The card leaves before the server answers, and the count after.
+        await moderatorPage
+            .getByRole("tab", { name: `${queueName}, 0 waiting` })
+            .waitFor();
     }
 }
 

@@ -10,7 +10,9 @@ test("holding a photo and dragging it onto the first makes it the main photo", a
     await page.evaluate("fakeServices.photos.selectionCount = 2");
     await pressControl(page, "Add photo");
     await page.getByRole("button", { name: "Photo 2 of 2, In review" }).hover();
-    const [first, second] = (await user.get("/me/profile")).photos;
+    const listPhotoIds = async () =>
+        (await user.get("/me/profile")).photos.map(({ id }) => id);
+    const [firstId, secondId] = await listPhotoIds();
     const target = await page
         .getByRole("button", { name: /^Photo 1 of 2/ })
         .boundingBox();
@@ -33,6 +35,6 @@ test("holding a photo and dragging it onto the first makes it the main photo", a
         page.mouse.up(),
     ]);
 
-    expect((await user.get("/me/profile")).photos).toEqual([second, first]);
+    expect(await listPhotoIds()).toEqual([secondId, firstId]);
     expect(await page.getByRole("dialog").count()).toBe(0);
 });

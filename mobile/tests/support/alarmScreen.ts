@@ -1,3 +1,4 @@
+import * as countdown from "@/screens/alarm/countdown";
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
     annaPhone,
@@ -26,8 +27,24 @@ export async function launchOnSafetyTab({
 export const findHoldButton = () =>
     screen.findByRole("button", { name: "Send alarm" });
 
-/** Starts the countdown with the screen-reader action, which takes no time. */
+let countdownSpy;
+
+/** Keeps a countdown from ending by itself, so that a slow test still finds its controls. */
+export function suspendCountdown() {
+    countdownSpy = jest
+        .spyOn(countdown, "getRemainingCountdownMs")
+        .mockReturnValue(3_600_000);
+}
+
+export const restoreCountdown = () => countdownSpy?.mockRestore();
+
+afterEach(() => {
+    restoreCountdown();
+});
+
+/** Starts a suspended countdown with the screen-reader action, which takes no time. */
 export async function startCountdown() {
+    suspendCountdown();
     fireEvent(await findHoldButton(), "accessibilityAction", {
         nativeEvent: { actionName: "activate" },
     });

@@ -17,7 +17,11 @@ import { buildSessionEntries } from "./storedSession";
 export let server;
 
 beforeEach(async () => {
-    Object.assign(network, { isOnline: true, interceptor: undefined });
+    Object.assign(network, {
+        isOnline: true,
+        acceptsSockets: true,
+        interceptor: undefined,
+    });
     await AsyncStorage.clear();
     server = await startDevServer();
 });
@@ -71,7 +75,15 @@ export function relaunchApp(options?) {
 
 /** Presses the enabled control with the given accessibility label, once it exists. */
 export async function pressControl(name, role = "button") {
-    fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+    // In one step: a press on a control that has unmounted since the query is ignored.
+    await waitFor(() => {
+        fireEvent.press(screen.getByRole(role, { name, disabled: false }));
+    });
+}
+
+/** An event that the server publishes earlier reaches the app only as refetched data. */
+export function waitForOpenSocket() {
+    return waitFor(() => expect(network.hasOpenSocket()).toBe(true));
 }
 
 export async function openTab(routeName) {

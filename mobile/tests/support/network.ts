@@ -7,15 +7,33 @@ export const network = {
     isOnline: true,
     /** `(request, send) => Promise<Response>`: may delay, fail or observe each request of the app. */
     interceptor: undefined,
+    /** While false, requests work but no socket opens. */
+    acceptsSockets: true,
     dropSockets: () => openSockets.forEach((socket) => socket.terminate()),
+    hasOpenSocket: () =>
+        [...openSockets].some(
+            ({ readyState }) => readyState === NodeWebSocket.OPEN,
+        ),
 };
+
+/** Holds matching requests until the returned function is called, however long the app's request timeout is. */
+export function holdRequests(isHeld) {
+    let resumeRequests;
+    const resumption = new Promise((resolve) => (resumeRequests = resolve));
+    const intercept = network.interceptor ?? ((_request, send) => send());
+    network.interceptor = (request, send) =>
+        isHeld(request)
+            ? resumption.then(() => send({ signal: null }))
+            : intercept(request, send);
+    return resumeRequests;
+}
 
 async function fetchFromApp(input, init) {
     if (!network.isOnline) {
         throw new TypeError("Network request failed");
     }
     const request = new Request(input, init);
-    const send = () => nodeFetch(request);
+    const send = (overrides?) => nodeFetch(request, overrides);
     return network.interceptor ? network.interceptor(request, send) : send();
 }
 
@@ -26,7 +44,7 @@ class AppWebSocket extends NodeWebSocket {
         this.on("error", () => {});
         openSockets.add(this);
         this.on("close", () => openSockets.delete(this));
-        if (!network.isOnline) {
+        if (!network.isOnline || !network.acceptsSockets) {
             this.terminate();
         }
     }
