@@ -2,14 +2,18 @@ import type { CompanionTopic } from "@/api/generated";
 import { ConversationScreen } from "@/screens/companion/ConversationScreen";
 import { HelpNowScreen } from "@/screens/companion/HelpNowScreen";
 import { TopicScreen } from "@/screens/companion/TopicScreen";
+import type { VoiceProblem } from "@/screens/companion/talk/useVoiceAccess";
 import type { AccountStage } from "@/store/accountSlice";
 import { Stack } from "./Stack";
 
 export type CompanionRoutes = {
     HelpNow: undefined;
     CompanionTopic: { topic: CompanionTopic };
-    CompanionTalk: { topic: CompanionTopic } | undefined;
-    CompanionChat: { topic: CompanionTopic } | undefined;
+    Conversation: {
+        isSpoken: boolean;
+        topic?: CompanionTopic;
+        voiceProblem?: VoiceProblem;
+    };
 };
 
 export function renderCompanionScreens(stage: AccountStage) {
@@ -18,16 +22,10 @@ export function renderCompanionScreens(stage: AccountStage) {
             <Stack.Screen name="HelpNow" component={HelpNowScreen} />
             <Stack.Screen name="CompanionTopic" component={TopicScreen} />
             {stage === "active" && (
-                <>
-                    <Stack.Screen
-                        name="CompanionTalk"
-                        component={ConversationScreen}
-                    />
-                    <Stack.Screen
-                        name="CompanionChat"
-                        component={ConversationScreen}
-                    />
-                </>
+                <Stack.Screen
+                    name="Conversation"
+                    component={ConversationScreen}
+                />
             )}
         </>
     );

@@ -1,4 +1,6 @@
+import type { Locale } from "@/api/generated";
 import type {
+    RecognitionAvailability,
     RecognitionOptions,
     SpeechRecognitionService,
 } from "@/services/speechRecognition/SpeechRecognitionService";
@@ -13,15 +15,20 @@ interface Utterance {
 /** Hears only what a test or the console passes to `sayText`. */
 export class FakeSpeechRecognition implements SpeechRecognitionService {
     permission: PermissionResult = "granted";
-    isSupported = true;
+    availability: RecognitionAvailability = "available";
+    readonly requestedLanguages: Locale[] = [];
     private utterance: Utterance | undefined;
 
     get isListening(): boolean {
         return this.utterance !== undefined;
     }
 
-    isAvailable = async () => this.isSupported;
+    getAvailability = async () => this.availability;
     requestPermission = async () => this.permission;
+
+    async requestLanguageDownload(locale: Locale): Promise<void> {
+        this.requestedLanguages.push(locale);
+    }
 
     recognizeUtterance({
         signal,

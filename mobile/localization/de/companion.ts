@@ -109,6 +109,14 @@ export const companion: typeof en.companion = {
             muted: "Dein Mikrofon ist aus",
         },
     },
+    speechPack: {
+        required:
+            "Deine Stimme bleibt auf dem Handy, darum braucht Mona das Offline-Sprachpaket. Bis dahin kannst du ihr schreiben.",
+        requested:
+            "Starte das Videogespräch neu, sobald dein Handy das Sprachpaket hat. Es wartet vielleicht auf WLAN.",
+        failed: "Das Sprachpaket ließ sich nicht laden. Prüf deine Verbindung oder schreib Mona.",
+        download: "Herunterladen",
+    },
     voiceProblems: {
         denied: "Ohne Mikrofon kann Mona dich nicht hören. Du kannst ihr schreiben.",
         unavailable:

@@ -109,6 +109,14 @@ export const companion = {
             muted: "Your microphone is off",
         },
     },
+    speechPack: {
+        required:
+            "Your voice stays on this phone, so Mona needs the offline speech pack to hear you. Until then, you can write.",
+        requested:
+            "Start the video talk again once your phone has the speech pack. It may wait for Wi-Fi.",
+        failed: "The speech pack couldn't be downloaded. Check your connection, or write instead.",
+        download: "Download",
+    },
     voiceProblems: {
         denied: "Mona can't hear you without the microphone. You can write instead.",
         unavailable:

@@ -35,7 +35,7 @@ function HeroContent() {
     const hasLargeText = useHasLargeText();
     const chatAction = {
         label: t("companion.actions.chat"),
-        onPress: () => navigation.navigate("CompanionChat"),
+        onPress: () => navigation.navigate("Conversation", { isSpoken: false }),
     };
     return (
         <LinearGradient
@@ -54,7 +54,9 @@ function HeroContent() {
                 <Button
                     label={t("companion.home.startTalk")}
                     icon="videocam"
-                    onPress={() => navigation.navigate("CompanionTalk")}
+                    onPress={() =>
+                        navigation.navigate("Conversation", { isSpoken: true })
+                    }
                     style={styles.talkButton}
                 />
                 {hasLargeText ? (

@@ -75,8 +75,8 @@ export function TopicScreen({
                         subtitle={t("companion.topic.followUp")}
                         onPress={() =>
                             navigation.navigate(
-                                "CompanionChat",
-                                { topic },
+                                "Conversation",
+                                { isSpoken: false, topic },
                                 { pop: true },
                             )
                         }

@@ -110,7 +110,9 @@ function FollowUpOptions({ meetup: { partner, outcome } }: { meetup: Meetup }) {
                 <ListRow
                     leading={<MonaAvatar size={40} />}
                     title={t("meetups.outcome.talk")}
-                    onPress={() => navigation.navigate("CompanionChat")}
+                    onPress={() =>
+                        navigation.navigate("Conversation", { isSpoken: false })
+                    }
                 />
                 <ListRow
                     icon="local-taxi"

@@ -1,5 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recognition";
+import { readFileSync } from "node:fs";
+import path from "node:path";
 import { Platform } from "react-native";
 import { nativeSpeechRecognition } from "./nativeSpeechRecognition";
 
@@ -19,18 +21,22 @@ jest.mock("expo-speech-recognition", () => {
             abort: jest.fn(),
             supportsOnDeviceRecognition: jest.fn(),
             getSupportedLocales: jest.fn(),
-            requestMicrophonePermissionsAsync: async () => ({
-                granted: false,
-                canAskAgain: false,
-            }),
+            requestMicrophonePermissionsAsync: jest.fn(),
+            setCategoryIOS: jest.fn(),
+            androidTriggerOfflineModelDownload: jest.fn(),
         },
     };
 });
+
+const isAndroid = Platform.OS === "android";
+
+afterEach(() => jest.useRealTimers());
 
 beforeEach(() => {
     jest.clearAllMocks();
     recognizer.supportsOnDeviceRecognition.mockReturnValue(true);
     recognizer.getSupportedLocales.mockResolvedValue({
+        locales: ["de-DE", "de-AT", "en-US"],
         installedLocales: ["de-DE", "de-AT", "en-US"],
     });
 });
@@ -71,17 +77,34 @@ test("never starts without on-device support", async () => {
     expect(recognizer.start).not.toHaveBeenCalled();
 });
 
-test("is unavailable while the language is not installed", async () => {
-    recognizer.getSupportedLocales.mockResolvedValue({
-        installedLocales: ["en-US"],
-    });
+test.each([
+    [["en-US"], "unavailable"],
+    [["de-DE", "en-US"], isAndroid ? "downloadRequired" : "unavailable"],
+])(
+    "with %j offered, a language that is not installed is %s",
+    async (locales, expectedAvailability) => {
+        recognizer.getSupportedLocales.mockResolvedValue({
+            locales,
+            installedLocales: ["en-US"],
+        });
 
-    expect(await nativeSpeechRecognition.isAvailable("de")).toBe(false);
+        expect(await nativeSpeechRecognition.getAvailability("de")).toBe(
+            expectedAvailability,
+        );
+    },
+);
+
+test("downloads the device's variant of the language", async () => {
+    await nativeSpeechRecognition.requestLanguageDownload("de");
+
+    expect(recognizer.androidTriggerOfflineModelDownload).toHaveBeenCalledWith({
+        locale: "de-AT",
+    });
 });
 
 test("serves another language than the device's only on Android", async () => {
-    expect(await nativeSpeechRecognition.isAvailable("en")).toBe(
-        Platform.OS === "android",
+    expect(await nativeSpeechRecognition.getAvailability("en")).toBe(
+        isAndroid ? "available" : "unavailable",
     );
 });
 
@@ -118,6 +141,11 @@ test("the late end of an aborted recognition does not end the next one", async (
 });
 
 test("a permission that the system no longer asks for is blocked", async () => {
+    recognizer.requestMicrophonePermissionsAsync.mockResolvedValue({
+        granted: false,
+        canAskAgain: false,
+    });
+
     expect(await nativeSpeechRecognition.requestPermission()).toBe("blocked");
 });
 
@@ -128,4 +156,58 @@ test("a refusal without an end event rejects", async () => {
     recognizer.emit("error", { error: "not-allowed" });
 
     await expect(recognition).rejects.toThrow("not-allowed");
+});
+
+test("a granted permission sets the audio category before Mona's greeting", async () => {
+    recognizer.requestMicrophonePermissionsAsync.mockResolvedValue({
+        granted: true,
+    });
+
+    await nativeSpeechRecognition.requestPermission();
+
+    expect(recognizer.setCategoryIOS).toHaveBeenCalledWith(
+        expect.objectContaining({ category: "playAndRecord" }),
+    );
+});
+
+test("Android's continuous recognition is aborted once, at the first final result", async () => {
+    const recognition = recognizeUtterance();
+    await waitForStartCount(1);
+
+    recognizer.emit("result", {
+        results: [{ transcript: "Hallo" }],
+        isFinal: true,
+    });
+    recognizer.emit("result", { results: [], isFinal: true });
+    recognizer.emit("end");
+
+    expect(await recognition).toBe("Hallo");
+    expect(recognizer.start.mock.calls[0][0].continuous).toBe(isAndroid);
+    expect(recognizer.abort).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+});
+
+test("Android's continuous recognition is aborted after 5 s of silence", async () => {
+    jest.useFakeTimers();
+    const recognition = recognizeUtterance();
+
+    await jest.advanceTimersByTimeAsync(5000);
+    recognizer.emit("end");
+
+    expect(await recognition).toBe("");
+    expect(recognizer.abort).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+});
+
+test("the patched library logs no recognition result on Android", () => {
+    const libraryDirectory = path.dirname(
+        require.resolve("expo-speech-recognition/package.json"),
+    );
+    const source = readFileSync(
+        path.join(
+            libraryDirectory,
+            "android/src/main/java/expo/modules/speechrecognition/ExpoSpeechService.kt",
+        ),
+        "utf8",
+    );
+
+    expect(source).not.toMatch(/log\(.*\$(resultsList|nonEmptyStrings)/);
 });

@@ -3,6 +3,7 @@ import { getLocales } from "expo-localization";
 import {
     type ExpoSpeechRecognitionErrorCode,
     ExpoSpeechRecognitionModule as recognizer,
+    type SetCategoryOptions,
 } from "expo-speech-recognition";
 import { Platform } from "react-native";
 import { toPermissionResult } from "../toPermissionResult";
@@ -17,25 +18,39 @@ const silenceErrors: ExpoSpeechRecognitionErrorCode[] = [
     "speech-timeout",
     "aborted",
 ];
+/** The default mode, "measurement", stays active afterwards and makes Mona's voice very quiet. */
+const iosCategory: SetCategoryOptions = {
+    category: "playAndRecord",
+    categoryOptions: ["defaultToSpeaker", "allowBluetooth"],
+    mode: "default",
+};
+/** Android beeps at each start and stop unless recognition is continuous, which only an abort ends. */
+const isContinuous = Platform.OS === "android";
+const continuousSilenceTimeoutMs = 5000;
 
-/** Returns the installed language that serves `locale`. Android reports none before version 13. */
-async function findLanguageTag(locale: Locale): Promise<string | undefined> {
+/** Returns the installed and the offered language that serve `locale`. Android reports none before version 13. */
+async function findLanguageTags(
+    locale: Locale,
+): Promise<{ installedTag?: string; offeredTag?: string }> {
     const [deviceLocale] = getLocales();
     // iOS reports on-device support for the device's language alone, and ignores
     // requiresOnDeviceRecognition for a language that lacks it.
     const isSupportUnknown =
         Platform.OS === "ios" && deviceLocale.languageCode !== locale;
     if (isSupportUnknown || !recognizer.supportsOnDeviceRecognition()) {
-        return undefined;
+        return {};
     }
-    const { installedLocales } = await recognizer.getSupportedLocales({});
-    return [
-        deviceLocale.languageTag,
-        defaultLanguageTags[locale],
-        ...installedLocales,
-    ].find(
-        (tag) => tag.startsWith(`${locale}-`) && installedLocales.includes(tag),
+    const findTag = (tags: string[]) =>
+        [deviceLocale.languageTag, defaultLanguageTags[locale], ...tags].find(
+            (tag) => tag.startsWith(`${locale}-`) && tags.includes(tag),
+        );
+    const { installedLocales, locales } = await recognizer.getSupportedLocales(
+        {},
     );
+    return {
+        installedTag: findTag(installedLocales),
+        offeredTag: findTag(locales),
+    };
 }
 
 function runRecognition(
@@ -45,11 +60,16 @@ function runRecognition(
     return new Promise((resolve, reject) => {
         let transcript = "";
         let errorCode: ExpoSpeechRecognitionErrorCode | undefined;
-        const abortRecognition = () => recognizer.abort();
+        let silenceTimer: ReturnType<typeof setTimeout> | undefined;
+        let isAborted = false;
         const subscriptions = [
-            recognizer.addListener("result", ({ results }) => {
+            recognizer.addListener("result", ({ results, isFinal }) => {
                 transcript = results[0]?.transcript.trim() || transcript;
                 onPartialText(transcript);
+                restartSilenceTimer();
+                if (isContinuous && isFinal) {
+                    abortRecognition();
+                }
             }),
             recognizer.addListener("error", ({ error }) => {
                 errorCode = silenceErrors.includes(error) ? errorCode : error;
@@ -61,7 +81,26 @@ function runRecognition(
             recognizer.addListener("end", finishRecognition),
         ];
 
+        // Each abort emits an "end", and a second one would end the next recognition.
+        function abortRecognition() {
+            if (!isAborted) {
+                isAborted = true;
+                recognizer.abort();
+            }
+        }
+
+        function restartSilenceTimer() {
+            clearTimeout(silenceTimer);
+            if (isContinuous) {
+                silenceTimer = setTimeout(
+                    abortRecognition,
+                    continuousSilenceTimeoutMs,
+                );
+            }
+        }
+
         function finishRecognition() {
+            clearTimeout(silenceTimer);
             subscriptions.forEach((subscription) => subscription.remove());
             signal.removeEventListener("abort", abortRecognition);
             if (signal.aborted) {
@@ -74,20 +113,17 @@ function runRecognition(
         }
 
         signal.addEventListener("abort", abortRecognition);
+        restartSilenceTimer();
         recognizer.start({
             lang: languageTag,
+            continuous: isContinuous,
             requiresOnDeviceRecognition: true,
             interimResults: true,
             addsPunctuation: true,
             maxAlternatives: 1,
             // Detection needs words such as "rape" unmasked.
             androidIntentOptions: { EXTRA_MASK_OFFENSIVE_WORDS: false },
-            // The default mode, "measurement", stays active afterwards and makes Mona's voice very quiet.
-            iosCategory: {
-                category: "playAndRecord",
-                categoryOptions: ["defaultToSpeaker", "allowBluetooth"],
-                mode: "default",
-            },
+            iosCategory,
         });
     });
 }
@@ -96,24 +132,42 @@ function runRecognition(
 let previousRecognition: Promise<unknown> = Promise.resolve();
 
 export const nativeSpeechRecognition: SpeechRecognitionService = {
-    isAvailable: async (locale) =>
-        (await findLanguageTag(locale)) !== undefined,
+    async getAvailability(locale) {
+        const { installedTag, offeredTag } = await findLanguageTags(locale);
+        if (installedTag) {
+            return "available";
+        }
+        return offeredTag && Platform.OS === "android"
+            ? "downloadRequired"
+            : "unavailable";
+    },
+    async requestLanguageDownload(locale) {
+        const { offeredTag = defaultLanguageTags[locale] } =
+            await findLanguageTags(locale);
+        await recognizer.androidTriggerOfflineModelDownload({
+            locale: offeredTag,
+        });
+    },
     // Only the microphone: iOS's separate speech permission authorises recognition on Apple's servers.
-    requestPermission: async () =>
-        toPermissionResult(
-            await recognizer.requestMicrophonePermissionsAsync(),
-        ),
+    async requestPermission() {
+        const permission = await recognizer.requestMicrophonePermissionsAsync();
+        if (permission.granted) {
+            // Otherwise an iPhone's silent switch would mute the greeting, but none of the replies.
+            recognizer.setCategoryIOS(iosCategory);
+        }
+        return toPermissionResult(permission);
+    },
     recognizeUtterance(options) {
         const recognition = previousRecognition.then(async () => {
-            const languageTag = await findLanguageTag(options.locale);
-            if (languageTag === undefined) {
+            const { installedTag } = await findLanguageTags(options.locale);
+            if (installedTag === undefined) {
                 throw new Error(
                     `no on-device recogniser for locale ${options.locale}`,
                 );
             }
             return options.signal.aborted
                 ? ""
-                : runRecognition(languageTag, options);
+                : runRecognition(installedTag, options);
         });
         previousRecognition = recognition.catch(() => undefined);
         return recognition;

@@ -124,6 +124,23 @@ test("text chat", async () => {
     );
     await pressControl(page, "Back");
     await waitForText(page, "Quick topics");
+    await page.evaluate(
+        "fakeServices.speechRecognition.availability = 'downloadRequired'",
+    );
+    await pressControl(page, "Start video talk");
+    await captureAfterText(
+        page,
+        "needs the offline speech pack",
+        "companion-chat-speech-pack",
+    );
+    await pressControl(page, "Download");
+    await captureAfterText(
+        page,
+        "It may wait for Wi-Fi",
+        "companion-chat-speech-pack-requested",
+    );
+    await pressControl(page, "Back");
+    await waitForText(page, "Quick topics");
     await pressControl(page, "Write to Mona");
     await captureAfterText(page, "Something feels off", "companion-chat-empty");
     await pressControl(page, "I'm nervous about a date");

@@ -22,6 +22,9 @@ export async function openCompanion(buttonLabel, prepareServices?) {
     return { ...app, user };
 }
 
+export const openTalk = (prepareServices?) =>
+    openCompanion("Start video talk", prepareServices);
+
 export async function sendToMona(text) {
     await typeText("Message to Mona", text);
     await pressControl("Send");

@@ -76,7 +76,7 @@ export function ChatMessages({ conversation }: { conversation: Conversation }) {
             {messages.length === 0 && !topic && (
                 <Suggestions onSend={conversation.sendMessage} />
             )}
-            {failure && (
+            {failure && !isReplying && (
                 <View style={styles.guidance}>
                     <FailureGuidance conversation={conversation} />
                 </View>

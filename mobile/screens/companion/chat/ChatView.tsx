@@ -1,9 +1,6 @@
-import { Banner } from "@/components/Banner/Banner";
 import { Header } from "@/components/Header/Header";
 import { Page } from "@/components/Page/Page";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
-import { useServices } from "@/services/ServicesContext";
 import { spacing } from "@/theme";
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
@@ -12,6 +9,7 @@ import type { Conversation } from "../conversation/useConversation";
 import type { VoiceProblem } from "../talk/useVoiceAccess";
 import { ChatComposer } from "./ChatComposer";
 import { ChatMessages } from "./ChatMessages";
+import { VoiceProblemNote } from "./VoiceProblemNote";
 
 interface ChatViewProps {
     conversation: Conversation;
@@ -26,7 +24,7 @@ export function ChatView({
     onSwitchToTalk,
 }: ChatViewProps) {
     const { t } = useTranslation();
-    const { emergency, requestCount } = conversation;
+    const { emergencyCardKind, requestCount } = conversation;
     const [initialRequestCount] = useState(requestCount);
     const shownProblem =
         requestCount === initialRequestCount ? voiceProblem : undefined;
@@ -47,15 +45,15 @@ export function ChatView({
                 />
             }
         >
-            {(emergency ?? shownProblem) && (
+            {(emergencyCardKind ?? shownProblem) && (
                 <ScrollView
                     style={styles.pinned}
                     contentContainerStyle={styles.pinnedContent}
                     keyboardShouldPersistTaps="handled"
                 >
-                    {emergency ? (
+                    {emergencyCardKind ? (
                         <EmergencyCard
-                            kind={emergency}
+                            kind={emergencyCardKind}
                             onDismiss={conversation.dismissEmergency}
                         />
                     ) : (
@@ -67,23 +65,6 @@ export function ChatView({
             )}
             <ChatMessages conversation={conversation} />
         </Page>
-    );
-}
-
-function VoiceProblemNote({ problem }: { problem: VoiceProblem }) {
-    const { t } = useTranslation();
-    const { links } = useServices();
-    const message = t(`companion.voiceProblems.${problem}`);
-    useAnnouncement(message);
-    return (
-        <Banner
-            icon="mic-off"
-            message={message}
-            action={{
-                label: t("common.openSettings"),
-                onPress: () => void links.openSettings(),
-            }}
-        />
     );
 }
 

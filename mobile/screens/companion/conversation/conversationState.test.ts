@@ -30,3 +30,19 @@ test.each(["😀", "語", "\u0001"])(
 test("an emergency card outlasts later ordinary messages", () => {
     expect(sendMessages(["He is following me", "ok"]).emergency).toBe("danger");
 });
+
+test.each([
+    ["I don't want to", "live anymore", "selfHarm"],
+    ["Ich glaube, jemand hat mir was", "ins Glas getan", "spiking"],
+])("%j followed by %j is %s", (firstText, secondText, expectedKind) => {
+    expect(sendMessages([firstText, secondText]).emergency).toBe(expectedKind);
+});
+
+test("the next ordinary message does not reopen a closed card", () => {
+    const state = [
+        { type: "emergencyDismissed" },
+        { type: "messageSent", text: "ok" },
+    ].reduce(reduceConversation, sendMessages(["He is following me"]));
+
+    expect(state.isEmergencyCardOpen).toBe(false);
+});

@@ -13,12 +13,15 @@ export interface ConversationState {
     replyRequest?: CompanionMessage[];
     /** Counts retries too, so it identifies the current reply. */
     requestCount: number;
+    /** It outlasts the next message until its reply begins, so that a stray word does not remove the guidance. */
     failure?: { error: unknown };
+    /** The latest detected emergency. It still selects the guidance after its card is closed. */
     emergency?: EmergencyKind;
+    isEmergencyCardOpen?: boolean;
 }
 
 export type ConversationAction =
-    | { type: "messageSent" | "textReceived"; text: string }
+    | { type: "messageSent" | "speechAborted" | "textReceived"; text: string }
     | { type: "replyFailed"; error: unknown }
     | { type: "replyEnded" | "replyRetried" | "emergencyDismissed" };
 
@@ -28,20 +31,23 @@ export function reduceConversation(
 ): ConversationState {
     switch (action.type) {
         case "messageSent":
-            return {
-                ...requestReply(state, [
-                    ...state.messages,
-                    { author: "member", text: action.text },
-                ]),
-                emergency: detectEmergency(action.text) ?? state.emergency,
-            };
+            return requestReply(applyDetection(state, action.text), [
+                ...state.messages,
+                { author: "member", text: action.text },
+            ]);
+        case "speechAborted":
+            return applyDetection(state, action.text);
         case "replyRetried":
-            return requestReply(state, dropReply(state.messages));
+            return {
+                ...requestReply(state, dropReply(state.messages)),
+                failure: undefined,
+            };
         case "textReceived":
             return state.replyRequest
                 ? {
                       ...state,
                       messages: appendReplyText(state.messages, action.text),
+                      failure: undefined,
                   }
                 : state;
         case "replyEnded":
@@ -53,8 +59,30 @@ export function reduceConversation(
                 failure: { error: action.error },
             };
         case "emergencyDismissed":
-            return { ...state, emergency: undefined };
+            return { ...state, isEmergencyCardOpen: false };
     }
+}
+
+function applyDetection(
+    state: ConversationState,
+    text: string,
+): ConversationState {
+    const emergency =
+        detectEmergency(text) ??
+        detectSplitEmergency(findLastMemberText(state.messages), text);
+    return emergency
+        ? { ...state, emergency, isEmergencyCardOpen: true }
+        : state;
+}
+
+/** A pause ends a spoken turn, so one sentence can arrive as two messages. */
+function detectSplitEmergency(
+    previousText: string | undefined,
+    text: string,
+): EmergencyKind | undefined {
+    return previousText === undefined || detectEmergency(previousText)
+        ? undefined
+        : detectEmergency(`${previousText} ${text}`);
 }
 
 function requestReply(
@@ -66,7 +94,6 @@ function requestReply(
         messages,
         replyRequest: selectRecentMessages(messages),
         requestCount: state.requestCount + 1,
-        failure: undefined,
     };
 }
 
@@ -76,6 +103,12 @@ export function findReply(
 ): CompanionMessage | undefined {
     const lastMessage = messages.at(-1);
     return lastMessage?.author === "companion" ? lastMessage : undefined;
+}
+
+export function findLastMemberText(
+    messages: CompanionMessage[],
+): string | undefined {
+    return messages.findLast(({ author }) => author === "member")?.text;
 }
 
 function dropReply(messages: CompanionMessage[]): CompanionMessage[] {

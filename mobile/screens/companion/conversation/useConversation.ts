@@ -12,13 +12,11 @@ export function useConversation(topic: CompanionTopic | undefined) {
     const dispatch = useAppDispatch();
     const { locale } = useTranslation();
     const [session] = useState(() => dispatch(createSession(topic)));
-    const [{ replyRequest, ...state }, applyAction] = useReducer(
-        reduceConversation,
-        {
+    const [{ replyRequest, isEmergencyCardOpen, ...state }, applyAction] =
+        useReducer(reduceConversation, {
             messages: [],
             requestCount: 0,
-        },
-    );
+        });
     const getLocale = useEffectEvent(() => locale);
 
     useEffect(() => {
@@ -51,10 +49,14 @@ export function useConversation(topic: CompanionTopic | undefined) {
     return {
         ...state,
         topic,
+        emergencyCardKind: isEmergencyCardOpen ? state.emergency : undefined,
         isReplying: replyRequest !== undefined,
         /** Cuts short a reply that is still streaming, so an urgent message never waits. */
         sendMessage: (text: string) =>
             applyAction({ type: "messageSent", text }),
+        /** Checks words that were heard but will not be sent. */
+        checkAbortedSpeech: (text: string) =>
+            applyAction({ type: "speechAborted", text }),
         retryReply: () => applyAction({ type: "replyRetried" }),
         stopReply: () => applyAction({ type: "replyEnded" }),
         dismissEmergency: () => applyAction({ type: "emergencyDismissed" }),

@@ -46,7 +46,12 @@ export function TopicActions({ topic }: { topic: CompanionTopic }) {
         talk: {
             icon: "videocam",
             isAvailable: stage === "active",
-            onPress: () => navigation.navigate("CompanionTalk", { topic }),
+            onPress: () =>
+                navigation.navigate(
+                    "Conversation",
+                    { isSpoken: true, topic },
+                    { pop: true },
+                ),
         },
     };
     const actions = topics[topic].actions.filter(

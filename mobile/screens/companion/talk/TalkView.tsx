@@ -40,14 +40,16 @@ export function TalkView({ conversation, onSwitchToChat }: TalkViewProps) {
     const { t } = useTranslation();
     const goBack = useGoBack();
     const talk = useVoiceTalk(conversation, onSwitchToChat);
-    const { emergency, failure } = conversation;
+    const { emergencyCardKind, failure } = conversation;
     const { width, height } = useWindowDimensions();
     const status = t(`companion.talk.status.${talk.phase}`);
     const isInterruptible =
         talk.phase === "speaking" || talk.phase === "thinking";
     const hasLargeText = useHasLargeText();
     const isCompact =
-        hasLargeText || emergency !== undefined || failure !== undefined;
+        hasLargeText ||
+        emergencyCardKind !== undefined ||
+        failure !== undefined;
     const portraitSize = isCompact
         ? compactPortraitSize
         : Math.max(
@@ -68,9 +70,9 @@ export function TalkView({ conversation, onSwitchToChat }: TalkViewProps) {
                 />
             }
         >
-            {emergency && (
+            {emergencyCardKind && (
                 <EmergencyCard
-                    kind={emergency}
+                    kind={emergencyCardKind}
                     onDismiss={conversation.dismissEmergency}
                 />
             )}

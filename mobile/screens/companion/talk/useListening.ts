@@ -10,6 +10,8 @@ const maxSilentAttemptCount = 30;
 interface ListeningOptions {
     isEnabled: boolean;
     onUtterance: (text: string) => void;
+    /** Receives the words heard so far when listening stops in the middle of an utterance. */
+    onAbort: (partialText: string) => void;
     onLongSilence: () => void;
     onFailure: () => void;
 }
@@ -30,6 +32,7 @@ export function useListening({
         }
         const controller = new AbortController();
         const { signal } = controller;
+        let unsentText = "";
 
         async function recognizeSpeech() {
             for (
@@ -40,12 +43,16 @@ export function useListening({
                 const text = await speechRecognition.recognizeUtterance({
                     locale,
                     signal,
-                    onPartialText: setPartialText,
+                    onPartialText(heardText) {
+                        unsentText = heardText;
+                        setPartialText(heardText);
+                    },
                 });
                 if (signal.aborted) {
                     return;
                 }
                 if (text !== "") {
+                    unsentText = "";
                     getHandlers().onUtterance(text);
                     return;
                 }
@@ -61,6 +68,9 @@ export function useListening({
             clearTimeout(timer);
             controller.abort();
             setPartialText("");
+            if (unsentText !== "") {
+                getHandlers().onAbort(unsentText);
+            }
         };
     }, [isEnabled, locale, speechRecognition]);
 

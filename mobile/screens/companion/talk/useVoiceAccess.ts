@@ -4,7 +4,8 @@ import { useServices } from "@/services/ServicesContext";
 import type { SpeechRecognitionService } from "@/services/speechRecognition/SpeechRecognitionService";
 import { useEffect, useEffectEvent, useState } from "react";
 
-export type VoiceProblem = "denied" | "unavailable" | "failed";
+export type VoiceProblem =
+    "denied" | "downloadRequired" | "unavailable" | "failed";
 
 /** Checks support first, so a phone that cannot listen is never asked for its microphone. */
 async function findVoiceProblem(
@@ -12,8 +13,9 @@ async function findVoiceProblem(
     locale: Locale,
 ): Promise<VoiceProblem | undefined> {
     try {
-        if (!(await recognition.isAvailable(locale))) {
-            return "unavailable";
+        const availability = await recognition.getAvailability(locale);
+        if (availability !== "available") {
+            return availability;
         }
         return (await recognition.requestPermission()) === "granted"
             ? undefined

@@ -4,7 +4,10 @@ import { selectIsForeground } from "@/store/deviceSelectors";
 import { useAppSelector } from "@/store/hooks";
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { findReply } from "../conversation/conversationState";
+import {
+    findLastMemberText,
+    findReply,
+} from "../conversation/conversationState";
 import type { Conversation } from "../conversation/useConversation";
 import { useListening } from "./useListening";
 import { useSpeaking } from "./useSpeaking";
@@ -15,7 +18,8 @@ export type TalkPhase =
 
 /**
  * Hands-free turns. The microphone is open only in the "listening" phase, so Mona never hears
- * her own voice. Both stop under another screen, such as the silent alarm, and in the background.
+ * her own voice. Both stop under another screen, such as the silent alarm, and in the background,
+ * and stay off on return, since the member may by then be beside the person whom she fears.
  */
 export function useVoiceTalk(
     conversation: Conversation,
@@ -29,10 +33,10 @@ export function useVoiceTalk(
     const isActive = useAppSelector(selectIsForeground) && isFocused && isReady;
     useKeepAwake(isFocused);
 
-    const textWithoutReply = failure ? t("companion.talk.failure") : "";
+    const failureText = failure && !isReplying && t("companion.talk.failure");
     const hasMessages = messages.length > 0;
     const replyText = hasMessages
-        ? (findReply(messages)?.text ?? textWithoutReply)
+        ? [findReply(messages)?.text, failureText].filter(Boolean).join("\n")
         : t("companion.talk.greeting");
     const voice = useSpeaking({
         isEnabled: isActive,
@@ -41,6 +45,15 @@ export function useVoiceTalk(
         isTextComplete: !isReplying,
         skipsInitialText: hasMessages && !isReplying,
     });
+
+    const [wasActive, setWasActive] = useState(isActive);
+    if (wasActive !== isActive) {
+        setWasActive(isActive);
+        if (wasActive) {
+            voice.skipText();
+            setIsMuted(true);
+        }
+    }
 
     function getPhase(): TalkPhase {
         if (!isActive) {
@@ -59,19 +72,17 @@ export function useVoiceTalk(
     const partialText = useListening({
         isEnabled: phase === "listening",
         onUtterance: conversation.sendMessage,
+        onAbort: conversation.checkAbortedSpeech,
         onLongSilence: () => setIsMuted(true),
         onFailure: () => onProblem("failed"),
     });
-    const lastMemberText = messages
-        .filter(({ author }) => author === "member")
-        .at(-1)?.text;
 
     return {
         phase,
         isMuted,
         spokenWord: voice.word,
         captions: {
-            memberText: partialText || lastMemberText,
+            memberText: partialText || findLastMemberText(messages),
             replyText: partialText ? "" : replyText,
             spokenLength: voice.spokenLength,
         },
