@@ -27,12 +27,16 @@ export function useEventSocket(): void {
             token,
             onOpen() {
                 dispatch(eventSocketOpened());
-                // Catches up on the events that were missed.
+                // Catches up on missed events: these are all the tags that an event invalidates.
                 dispatch(
                     api.util.invalidateTags([
                         "Me",
+                        "Profile",
+                        "Reports",
                         "Chats",
                         "Meetups",
+                        "Timeline",
+                        "Alarms",
                         "Alerts",
                         "Friends",
                     ]),

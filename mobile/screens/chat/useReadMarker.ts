@@ -27,7 +27,7 @@ export function useReadMarker({
     const isDue =
         isFocused && isForeground && receivedSequence > lastReadSequence;
     useEffect(() => {
-        if (isDue && fetchedAt !== undefined) {
+        if (isDue) {
             void dispatch(
                 api.endpoints.markChatRead.initiate(
                     { id: chatId, body: { sequence: receivedSequence } },

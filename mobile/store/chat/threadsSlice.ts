@@ -79,7 +79,11 @@ function storeMessages(
 }
 
 function applyServerAction(state: ThreadsState, action: UnknownAction) {
-    if (api.endpoints.getChat.matchFulfilled(action)) {
+    // A response to `before` lacks the newest messages, so it must not start a thread.
+    if (
+        api.endpoints.getChat.matchFulfilled(action) &&
+        action.meta.arg.originalArgs.before === undefined
+    ) {
         const { id, partner, connectedAt } = action.payload;
         storeThread(state, { id, partner, connectedAt });
     }

@@ -9,6 +9,7 @@ import {
 } from "../support/app";
 import { createChat } from "../support/chat";
 import { openChat } from "../support/chatScreen";
+import { holdRequests } from "../support/network";
 
 test("a message raises the tab badge from another tab, and reading it clears the badge", async () => {
     const chat = await createChat(server);
@@ -20,6 +21,19 @@ test("a message raises the tab badge from another tab, and reading it clears the
     await pressControl("Back");
 
     expect(await screen.findByRole("tab", { name: "Chats" })).toBeOnTheScreen();
+});
+
+test("a message is marked as read as soon as its page has loaded", async () => {
+    const chat = await createChat(server);
+    await chat.sendMessage(chat.jonas, "Hello");
+    holdRequests(({ url }) => url.includes("since="));
+    await launchApp({ user: chat.lena });
+
+    await openChat();
+
+    await waitFor(async () =>
+        expect((await chat.lena.get("/chats")).items[0].unreadCount).toBe(0),
+    );
 });
 
 test("the Chats tab is locked after the trial", async () => {

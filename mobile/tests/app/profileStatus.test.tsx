@@ -1,8 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { launchApp, openTab, pressControl, server } from "../support/app";
+import { network } from "../support/network";
 import { launchIntoProfile, listPhotoIds } from "../support/profileScreen";
 
 const locationPrompt = "Others can find you once Discover knows your area.";
+const reviewNotice = /reviewing your profile/;
 
 test("the home asks a member without a location for one, until Discover has it", async () => {
     await launchApp({ user: await server.createUser({ hasNoLocation: true }) });
@@ -46,4 +48,18 @@ test("an approval removes Discover's note that the member is not visible", async
     await moderator.post(`/moderation/photos/${photoId}/approve`);
 
     await waitFor(() => expect(queryNote()).toBeNull());
+});
+
+test("an approval while the socket is closed shows once it reopens", async () => {
+    const user = await server.createUser({ photoStatuses: ["pending"] });
+    const moderator = await server.createUser({ state: "moderator" });
+    const [photoId] = await listPhotoIds(user);
+    network.acceptsSockets = false;
+    await launchApp({ user });
+    await screen.findByText(reviewNotice);
+    await moderator.post(`/moderation/photos/${photoId}/approve`);
+
+    network.acceptsSockets = true;
+
+    await waitFor(() => expect(screen.queryByText(reviewNotice)).toBeNull());
 });
