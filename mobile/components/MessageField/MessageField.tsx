@@ -10,7 +10,7 @@ import {
     View,
 } from "react-native";
 
-const inputHeight = 48;
+export const inputHeight = 48;
 const lineHeight = 20;
 const maxFontScale = 2;
 

@@ -1,3 +1,4 @@
+import { useIsSheetOpen } from "@/components/Sheet/SheetHost";
 import { Toast } from "@/components/Toast/Toast";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import {
@@ -32,6 +33,8 @@ interface PageProps {
     footer?: ReactNode;
     /** A banner above `footer`. At large text sizes it scrolls, so that `footer` stays in view. */
     footerNotice?: ReactNode;
+    /** A full-width bar at the bottom edge. The toast takes its room from the content, so the bar never moves under a finger. */
+    bottomBar?: ReactNode;
     /** "brand" draws the gradient; "dark" is for the alarm screens. */
     palette?: PaletteName;
     /** Pass false when the content is a list, map or camera that fills the page and sets its own padding. */
@@ -54,6 +57,7 @@ function PageLayout({
     children,
     footer,
     footerNotice,
+    bottomBar,
     isScrollable = true,
     onRefresh,
 }: PageProps) {
@@ -125,7 +129,7 @@ function PageLayout({
                             ]
                         }
                     >
-                        <Toast />
+                        <PageToast />
                     </KeyboardStickyView>
                 )}
                 {footer && (
@@ -145,9 +149,15 @@ function PageLayout({
                         </FooterContent>
                     </KeyboardStickyView>
                 )}
+                {bottomBar}
             </KeyboardAvoidingView>
         </View>
     );
+}
+
+/** An open sheet covers the page, and shows the toast itself. */
+function PageToast() {
+    return !useIsSheetOpen() && <Toast />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,7 @@
 import { IconButton } from "@/components/IconButton/IconButton";
 import { Text } from "@/components/Text/Text";
+import { Toast } from "@/components/Toast/Toast";
+import { CurrentToastContext } from "@/components/Toast/ToastProvider";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/localization/useTranslation";
 import { spacing, ThemeScope, usePaletteName } from "@/theme";
@@ -8,7 +10,13 @@ import BottomSheet, {
     BottomSheetTextInput,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { type ComponentType, type ReactNode, useEffect, useId } from "react";
+import {
+    type ComponentType,
+    type ReactNode,
+    useContext,
+    useEffect,
+    useId,
+} from "react";
 import {
     BackHandler,
     Keyboard,
@@ -53,6 +61,8 @@ function VisibleSheet({
     const id = useId();
     const palette = usePaletteName();
     const insets = useSafeAreaInsets();
+    // Read outside the portal, which outlives the sheet by a commit: a toast that comes with the close belongs to the page.
+    const hasToast = useContext(CurrentToastContext) !== undefined;
 
     useModalAccessibility();
     useAnnouncement(title);
@@ -122,6 +132,11 @@ function VisibleSheet({
                         </BottomSheetScrollView>
                     </BottomSheet>
                 </ThemeScope>
+                {hasToast && (
+                    <View style={[styles.toast, { top: insets.top }]}>
+                        <Toast />
+                    </View>
+                )}
             </Animated.View>
         </Portal>
     );
@@ -129,6 +144,7 @@ function VisibleSheet({
 
 const styles = StyleSheet.create({
     content: { gap: spacing.md, paddingHorizontal: spacing.page },
+    toast: { position: "absolute", left: 0, right: 0 },
     titleRow: {
         flexDirection: "row",
         alignItems: "flex-start",

@@ -12,6 +12,12 @@ const SheetCountContext = createContext<(change: 1 | -1) => void>(() => {
     throw new Error("Sheet requires a SheetHost ancestor");
 });
 
+const IsSheetOpenContext = createContext(false);
+
+export function useIsSheetOpen(): boolean {
+    return useContext(IsSheetOpenContext);
+}
+
 /** Hides the screens from TalkBack while the caller is mounted. `aria-modal` does this on iOS only. */
 export function useModalAccessibility(): void {
     const changeSheetCount = useContext(SheetCountContext);
@@ -27,17 +33,20 @@ export function SheetHost({ children }: { children: ReactNode }) {
         (count: number, change: 1 | -1) => count + change,
         0,
     );
+    const isSheetOpen = sheetCount > 0;
     return (
         <SheetCountContext value={changeSheetCount}>
             <PortalProvider>
                 <View
                     collapsable={false}
                     importantForAccessibility={
-                        sheetCount > 0 ? "no-hide-descendants" : "auto"
+                        isSheetOpen ? "no-hide-descendants" : "auto"
                     }
                     style={styles.screens}
                 >
-                    {children}
+                    <IsSheetOpenContext value={isSheetOpen}>
+                        {children}
+                    </IsSheetOpenContext>
                 </View>
             </PortalProvider>
         </SheetCountContext>

@@ -7,7 +7,7 @@ import { useContext } from "react";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 import { CurrentToastContext } from "./ToastProvider";
 
-/** The current toast, if any. The focused Page renders it above its footer. */
+/** The current toast, if any. The focused Page renders it above its footer, or an open Sheet at the top. */
 export function Toast() {
     const { t } = useTranslation();
     const styles = useStyles();

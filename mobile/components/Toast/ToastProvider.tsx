@@ -7,9 +7,7 @@ import {
     useState,
 } from "react";
 import { AccessibilityInfo } from "react-native";
-
-const minDurationMs = 4000;
-const readingMsPerCharacter = 100;
+import { getToastDurationMs } from "./getToastDurationMs";
 
 interface CurrentToast {
     message: string;
@@ -45,10 +43,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
         AccessibilityInfo.announceForAccessibility(toast.message);
         const timer = setTimeout(
             toast.dismiss,
-            Math.max(
-                minDurationMs,
-                toast.message.length * readingMsPerCharacter,
-            ),
+            getToastDurationMs(toast.message),
         );
         return () => clearTimeout(timer);
     }, [toast]);

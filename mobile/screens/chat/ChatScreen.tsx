@@ -67,7 +67,18 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">) {
     }
     if (!partner || !messages) {
         return (
-            <Page header={header}>
+            <Page
+                header={header}
+                bottomBar={
+                    partner && (
+                        <Composer
+                            chatId={chatId}
+                            partner={partner}
+                            isFieldHidden
+                        />
+                    )
+                }
+            >
                 {query.error ? (
                     <ErrorState error={query.error} onRetry={query.refetch} />
                 ) : (
@@ -77,7 +88,11 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">) {
         );
     }
     return (
-        <Page header={header} isScrollable={false}>
+        <Page
+            header={header}
+            isScrollable={false}
+            bottomBar={<Composer chatId={chatId} partner={partner} />}
+        >
             {isConnectionError(query.error) && (
                 <View style={styles.banner}>
                     <Banner
@@ -96,7 +111,6 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">) {
                 partner={partner}
                 messages={messages}
             />
-            <Composer chatId={chatId} partner={partner} />
         </Page>
     );
 }

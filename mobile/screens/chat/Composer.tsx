@@ -1,5 +1,8 @@
 import type { MemberSummary } from "@/api/generated";
-import { MessageField } from "@/components/MessageField/MessageField";
+import {
+    inputHeight,
+    MessageField,
+} from "@/components/MessageField/MessageField";
 import { useTranslation } from "@/localization/useTranslation";
 import { createThemedStyles, spacing } from "@/theme";
 import { View } from "react-native";
@@ -12,15 +15,21 @@ const maxDraftLength = 5 * maxMessageLength;
 interface ComposerProps {
     chatId: string;
     partner: MemberSummary;
+    /** The field keeps its space, so that Block is never where the field will appear. */
+    isFieldHidden?: boolean;
 }
 
-export function Composer({ chatId, partner }: ComposerProps) {
+export function Composer({
+    chatId,
+    partner,
+    isFieldHidden = false,
+}: ComposerProps) {
     const styles = useStyles();
     return (
         <View style={styles.composer}>
             <ChatActions chatId={chatId} partner={partner} />
             <View style={styles.field}>
-                <DraftField chatId={chatId} />
+                {!isFieldHidden && <DraftField chatId={chatId} />}
             </View>
         </View>
     );
@@ -56,5 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
         borderTopWidth: 1,
         borderTopColor: colors.divider,
     },
-    field: { paddingHorizontal: spacing.page },
+    field: { minHeight: inputHeight, paddingHorizontal: spacing.page },
 }));

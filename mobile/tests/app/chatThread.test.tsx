@@ -1,14 +1,22 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
-import { pressControl, relaunchApp, server, typeText } from "../support/app";
+import {
+    launchApp,
+    openTab,
+    pressControl,
+    relaunchApp,
+    server,
+    typeText,
+    waitForOpenSocket,
+} from "../support/app";
 import { createChat } from "../support/chat";
 import {
     launchIntoChat,
     listShownTexts,
     openChat,
 } from "../support/chatScreen";
-import { network } from "../support/network";
+import { holdRequests, network } from "../support/network";
 
 async function sendNumberedMessages(chat, first, last) {
     for (let number = first; number <= last; number++) {
@@ -28,6 +36,7 @@ const buildTexts = (count) =>
 test("a message arrives through the socket while every request hangs", async () => {
     const chat = await createChat(server);
     await launchIntoChat(chat.lena);
+    await waitForOpenSocket();
     network.interceptor = (request) =>
         new Promise((_resolve, reject) =>
             request.signal.addEventListener("abort", reject),
@@ -41,6 +50,7 @@ test("a message arrives through the socket while every request hangs", async () 
 test("a screen reader announces a message that arrives in the open chat", async () => {
     const chat = await createChat(server);
     await launchIntoChat(chat.lena);
+    await waitForOpenSocket();
 
     await chat.sendMessage(chat.jonas, "See you soon");
 
@@ -117,4 +127,18 @@ test("the open chat closes and leaves the list when the partner blocks", async (
 
     await pressControl("Back to chats");
     expect(await screen.findByText("No connections yet")).toBeOnTheScreen();
+});
+
+test("a chat that has not loaded can be blocked", async () => {
+    const chat = await createChat(server);
+    holdRequests(({ url }) => url.includes(`/chats/${chat.chatId}`));
+    await launchApp({ user: chat.lena });
+    await openTab("Chats");
+    await pressControl(/^Jonas, /);
+
+    await pressControl("Block");
+
+    await waitFor(async () =>
+        expect((await chat.lena.get("/chats")).items).toEqual([]),
+    );
 });
