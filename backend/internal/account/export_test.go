@@ -50,7 +50,7 @@ var unexportedTables = map[string]string{
 	"schema_migrations": "no personal data",
 	"venues":            "no personal data",
 	"helplines":         "no personal data",
-	"discovery_changes": "row keys only, for ten minutes",
+	"discovery_changes": "row keys only",
 	"alarm_requests":    "idempotency keys only",
 	"sign_in_codes":     "keyed hashes only",
 	"rate_limits":       "keyed hashes only",

@@ -10,7 +10,7 @@ import {
     View,
 } from "react-native";
 
-export const inputHeight = 48;
+const inputHeight = 48;
 const lineHeight = 20;
 const maxFontScale = 2;
 
@@ -25,6 +25,11 @@ interface MessageFieldProps extends TextInputProps {
     >;
 }
 
+export function useSingleLineHeight(): number {
+    const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+    return inputHeight + lineHeight * (fontScale - 1);
+}
+
 /** The growing input of a chat, with its round button. */
 export function MessageField({
     label,
@@ -36,8 +41,7 @@ export function MessageField({
     const styles = useStyles();
     const colors = useColors();
     // The emptied field returns to one line, whatever height the platform last measured.
-    const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
-    const singleLineHeight = inputHeight + lineHeight * (fontScale - 1);
+    const singleLineHeight = useSingleLineHeight();
     useAnnouncement(isRefused ? note : undefined);
     return (
         <View style={styles.field}>

@@ -14,7 +14,12 @@ import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useContext, useState } from "react";
-import { RefreshControl, StyleSheet, View } from "react-native";
+import {
+    type LayoutChangeEvent,
+    RefreshControl,
+    StyleSheet,
+    View,
+} from "react-native";
 import {
     KeyboardAvoidingView,
     KeyboardAwareScrollView,
@@ -33,7 +38,7 @@ interface PageProps {
     footer?: ReactNode;
     /** A banner above `footer`. At large text sizes it scrolls, so that `footer` stays in view. */
     footerNotice?: ReactNode;
-    /** A full-width bar at the bottom edge. The toast takes its room from the content, so the bar never moves under a finger. */
+    /** A full-width bar in place of `footer`. The toast appears above it, so it never moves under a finger. */
     bottomBar?: ReactNode;
     /** "brand" draws the gradient; "dark" is for the alarm screens. */
     palette?: PaletteName;
@@ -69,7 +74,9 @@ function PageLayout({
     const bottomInset = isAboveTabBar ? 0 : insets.bottom;
     const refreshControlProps = useRefreshControl(onRefresh);
     const [footerHeight, setFooterHeight] = useState(0);
-    const footerClearance = footer ? footerHeight : 0;
+    const footerClearance = footer || bottomBar ? footerHeight : 0;
+    const handleFooterLayout = ({ nativeEvent }: LayoutChangeEvent) =>
+        setFooterHeight(nativeEvent.layout.height);
     return (
         <View
             style={[
@@ -136,9 +143,7 @@ function PageLayout({
                     <KeyboardStickyView
                         enabled={isFocused && isScrollable}
                         offset={{ opened: bottomInset }}
-                        onLayout={({ nativeEvent }) =>
-                            setFooterHeight(nativeEvent.layout.height)
-                        }
+                        onLayout={handleFooterLayout}
                         style={palette !== "brand" && { backgroundColor }}
                     >
                         <FooterContent
@@ -149,7 +154,9 @@ function PageLayout({
                         </FooterContent>
                     </KeyboardStickyView>
                 )}
-                {bottomBar}
+                {bottomBar && (
+                    <View onLayout={handleFooterLayout}>{bottomBar}</View>
+                )}
             </KeyboardAvoidingView>
         </View>
     );

@@ -1,7 +1,7 @@
 import type { MemberSummary } from "@/api/generated";
 import {
-    inputHeight,
     MessageField,
+    useSingleLineHeight,
 } from "@/components/MessageField/MessageField";
 import { useTranslation } from "@/localization/useTranslation";
 import { createThemedStyles, spacing } from "@/theme";
@@ -25,10 +25,11 @@ export function Composer({
     isFieldHidden = false,
 }: ComposerProps) {
     const styles = useStyles();
+    const minHeight = useSingleLineHeight();
     return (
         <View style={styles.composer}>
             <ChatActions chatId={chatId} partner={partner} />
-            <View style={styles.field}>
+            <View style={[styles.field, { minHeight }]}>
                 {!isFieldHidden && <DraftField chatId={chatId} />}
             </View>
         </View>
@@ -65,5 +66,5 @@ const useStyles = createThemedStyles((colors) => ({
         borderTopWidth: 1,
         borderTopColor: colors.divider,
     },
-    field: { minHeight: inputHeight, paddingHorizontal: spacing.page },
+    field: { paddingHorizontal: spacing.page },
 }));

@@ -8,7 +8,7 @@ interface ReadMarkerOptions {
     chatId: string;
     /** The sequence of the partner's latest loaded message. */
     receivedSequence: number | undefined;
-    /** The marker as the server last reported it. */
+    /** The marker as the server last reported it. Nothing is due before the first report. */
     lastReadSequence: number | undefined;
     /** Changes with each poll, which repeats a failed request. */
     fetchedAt: number | undefined;
@@ -18,7 +18,7 @@ interface ReadMarkerOptions {
 export function useReadMarker({
     chatId,
     receivedSequence = 0,
-    lastReadSequence = 0,
+    lastReadSequence = Infinity,
     fetchedAt,
 }: ReadMarkerOptions): void {
     const dispatch = useAppDispatch();

@@ -24,9 +24,6 @@ const iosCategory: SetCategoryOptions = {
     categoryOptions: ["defaultToSpeaker", "allowBluetooth"],
     mode: "default",
 };
-/** Android beeps at each start and stop unless recognition is continuous, which only an abort ends. */
-const isContinuous = Platform.OS === "android";
-const continuousSilenceTimeoutMs = 5000;
 
 /** Returns the installed and the offered language that serve `locale`. Android reports none before version 13. */
 async function findLanguageTags(
@@ -60,16 +57,11 @@ function runRecognition(
     return new Promise((resolve, reject) => {
         let transcript = "";
         let errorCode: ExpoSpeechRecognitionErrorCode | undefined;
-        let silenceTimer: ReturnType<typeof setTimeout> | undefined;
-        let isAborted = false;
+        const abortRecognition = () => recognizer.abort();
         const subscriptions = [
-            recognizer.addListener("result", ({ results, isFinal }) => {
+            recognizer.addListener("result", ({ results }) => {
                 transcript = results[0]?.transcript.trim() || transcript;
                 onPartialText(transcript);
-                restartSilenceTimer();
-                if (isContinuous && isFinal) {
-                    abortRecognition();
-                }
             }),
             recognizer.addListener("error", ({ error }) => {
                 errorCode = silenceErrors.includes(error) ? errorCode : error;
@@ -81,26 +73,7 @@ function runRecognition(
             recognizer.addListener("end", finishRecognition),
         ];
 
-        // Each abort emits an "end", and a second one would end the next recognition.
-        function abortRecognition() {
-            if (!isAborted) {
-                isAborted = true;
-                recognizer.abort();
-            }
-        }
-
-        function restartSilenceTimer() {
-            clearTimeout(silenceTimer);
-            if (isContinuous) {
-                silenceTimer = setTimeout(
-                    abortRecognition,
-                    continuousSilenceTimeoutMs,
-                );
-            }
-        }
-
         function finishRecognition() {
-            clearTimeout(silenceTimer);
             subscriptions.forEach((subscription) => subscription.remove());
             signal.removeEventListener("abort", abortRecognition);
             if (signal.aborted) {
@@ -113,10 +86,8 @@ function runRecognition(
         }
 
         signal.addEventListener("abort", abortRecognition);
-        restartSilenceTimer();
         recognizer.start({
             lang: languageTag,
-            continuous: isContinuous,
             requiresOnDeviceRecognition: true,
             interimResults: true,
             addsPunctuation: true,

@@ -108,6 +108,16 @@ test("video talk", async () => {
     await captureAfterText(page, "broke off", "companion-talk-failed");
     await setModelBehavior("stall");
     await passSpeech(page, "sayText", "I think someone is following me");
+    await captureAfterText(
+        page,
+        "Are you in danger?",
+        "companion-talk-danger-after-failure",
+    );
+    await setModelBehavior("reply");
+    await pressControl(page, "End");
+    await waitForText(page, "Quick topics");
+    await pressControl(page, "Start video talk");
+    await passSpeech(page, "sayText", "I think someone is following me");
     await captureAfterText(page, "Are you in danger?", "companion-talk-danger");
 });
 

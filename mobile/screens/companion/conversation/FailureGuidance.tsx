@@ -20,23 +20,14 @@ export function FailureGuidance({
     conversation: Conversation;
 }) {
     const { t } = useTranslation();
-    const { emergency, failure, messages, retryReply } = conversation;
+    const { emergency, isReplying } = conversation;
     const topic = emergency
         ? topicByEmergencyKind[emergency]
         : conversation.topic;
     const { intro, steps } = useGuidance(topic ?? "general");
-    const message = findReply(messages)
-        ? t("companion.failure.interrupted")
-        : getErrorMessage(failure?.error, t);
-    useAnnouncement(message);
     return (
         <>
-            <Banner
-                tone="warning"
-                icon="cloud-off"
-                message={message}
-                action={{ label: t("common.retry"), onPress: retryReply }}
-            />
+            {!isReplying && <FailureBanner conversation={conversation} />}
             <Section title={t("companion.failure.title")} description={intro}>
                 <GuidanceSteps steps={steps} />
                 <HelplineList
@@ -45,5 +36,25 @@ export function FailureGuidance({
                 <QuickTopics />
             </Section>
         </>
+    );
+}
+
+function FailureBanner({
+    conversation: { failure, messages, retryReply },
+}: {
+    conversation: Conversation;
+}) {
+    const { t } = useTranslation();
+    const message = findReply(messages)
+        ? t("companion.failure.interrupted")
+        : getErrorMessage(failure?.error, t);
+    useAnnouncement(message);
+    return (
+        <Banner
+            tone="warning"
+            icon="cloud-off"
+            message={message}
+            action={{ label: t("common.retry"), onPress: retryReply }}
+        />
     );
 }

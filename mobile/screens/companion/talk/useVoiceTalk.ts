@@ -36,7 +36,7 @@ export function useVoiceTalk(
     const failureText = failure && !isReplying && t("companion.talk.failure");
     const hasMessages = messages.length > 0;
     const replyText = hasMessages
-        ? [findReply(messages)?.text, failureText].filter(Boolean).join("\n")
+        ? [findReply(messages)?.text, failureText].filter(Boolean).join("\n\n")
         : t("companion.talk.greeting");
     const voice = useSpeaking({
         isEnabled: isActive,
