@@ -45,5 +45,14 @@ module.exports = defineConfig([
     {
         files: ["tests/**", "**/*.test.*", "*.config.js"],
         languageOptions: { globals: { ...globals.jest, ...globals.node } },
+        rules: {
+            "no-restricted-syntax": [
+                "error",
+                {
+                    selector: "CallExpression[callee.name='waitFor'] MemberExpression[property.name='toBeNull']",
+                    message: "Use not.toBeOnTheScreen(): a failing toBeNull() prints the element's React tree, which blocks the app for seconds.",
+                },
+            ],
+        },
     },
 ]);

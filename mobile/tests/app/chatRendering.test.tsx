@@ -30,7 +30,9 @@ async function launchIntoChatWithHistory() {
     await launchIntoChat(chat.lena);
     // The list beneath the chat previews the last message, and changes when the unread count clears.
     await waitFor(() =>
-        expect(screen.queryByLabelText(/unread/, { hidden: true })).toBeNull(),
+        expect(
+            screen.queryByLabelText(/unread/, { hidden: true }),
+        ).not.toBeOnTheScreen(),
     );
     expect(listRenderedOldTexts()).toEqual(
         expect.arrayContaining(["Old question", "Old answer"]),

@@ -129,7 +129,9 @@ test("a trial member's Like leads to the ID check and stores nothing", async () 
 
     await pressControl("Verify ID to like");
 
-    await waitFor(() => expect(screen.queryByText("Age 30")).toBeNull());
+    await waitFor(() =>
+        expect(screen.queryByText("Age 30")).not.toBeOnTheScreen(),
+    );
     expect((await user.get("/discover")).items).toHaveLength(1);
 });
 

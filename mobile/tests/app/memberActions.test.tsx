@@ -27,7 +27,9 @@ test("Block in the report sheet also sends the reason and note", async () => {
         ]);
         expect((await lena.get("/blocks")).items).toHaveLength(1);
     });
-    await waitFor(() => expect(screen.queryByText("Report sent")).toBeNull());
+    await waitFor(() =>
+        expect(screen.queryByText("Report sent")).not.toBeOnTheScreen(),
+    );
 });
 
 test("closing the report sheet asks before it drops a note", async () => {

@@ -64,7 +64,7 @@ test("a queue empties when its count falls to zero", async () => {
     await refetchCountsUntil("Photos, 0 waiting");
 
     await waitFor(() =>
-        expect(screen.queryByLabelText("Photo of Kim")).toBeNull(),
+        expect(screen.queryByLabelText("Photo of Kim")).not.toBeOnTheScreen(),
     );
 });
 
@@ -143,7 +143,9 @@ test("an appeal is found by email and upheld", async () => {
     await pressControl("Banned members");
     await screen.findByText("Kim");
     await typeText("Search by email", ` ${jonas.email.toUpperCase()} `);
-    await waitFor(() => expect(screen.queryByText("Kim")).toBeNull());
+    await waitFor(() =>
+        expect(screen.queryByText("Kim")).not.toBeOnTheScreen(),
+    );
 
     await pressControl("Unban Jonas");
     await pressControl("Appeal upheld", "radio");

@@ -27,7 +27,7 @@ test("an adult signs up and reaches profile setup", async () => {
     await pressControl("I understand and agree");
 
     await waitFor(() =>
-        expect(screen.queryByText("Before you start")).toBeNull(),
+        expect(screen.queryByText("Before you start")).not.toBeOnTheScreen(),
     );
     expect(await user.get("/me")).toMatchObject({
         accountState: "active",

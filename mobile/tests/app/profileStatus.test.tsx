@@ -47,7 +47,7 @@ test("an approval removes Discover's note that the member is not visible", async
 
     await moderator.post(`/moderation/photos/${photoId}/approve`);
 
-    await waitFor(() => expect(queryNote()).toBeNull());
+    await waitFor(() => expect(queryNote()).not.toBeOnTheScreen());
 });
 
 test("an approval while the socket is closed shows once it reopens", async () => {
@@ -61,5 +61,7 @@ test("an approval while the socket is closed shows once it reopens", async () =>
 
     network.acceptsSockets = true;
 
-    await waitFor(() => expect(screen.queryByText(reviewNotice)).toBeNull());
+    await waitFor(() =>
+        expect(screen.queryByText(reviewNotice)).not.toBeOnTheScreen(),
+    );
 });

@@ -170,7 +170,7 @@ test("the reminder warning ends once notifications are allowed in the settings a
             screen.queryByText(
                 /^Notifications are off, so you won't be reminded/,
             ),
-        ).toBeNull(),
+        ).not.toBeOnTheScreen(),
     );
 });
 
