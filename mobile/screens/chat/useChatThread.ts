@@ -50,6 +50,7 @@ export function useChatThread(chatId: string) {
             ({ senderId }) => senderId === partner?.id,
         )?.sequence,
         lastReadSequence: query.data?.lastReadSequence,
+        unreadCount: summary?.unreadCount,
         fetchedAt: query.fulfilledTimeStamp,
     });
 

@@ -8,8 +8,10 @@ interface ReadMarkerOptions {
     chatId: string;
     /** The sequence of the partner's latest loaded message. */
     receivedSequence: number | undefined;
-    /** The marker as the server last reported it. Nothing is due before the first report. */
+    /** The marker as the server last reported it. */
     lastReadSequence: number | undefined;
+    /** From the chat list. It decides until `lastReadSequence` is known. */
+    unreadCount: number | undefined;
     /** Changes with each poll, which repeats a failed request. */
     fetchedAt: number | undefined;
 }
@@ -18,14 +20,18 @@ interface ReadMarkerOptions {
 export function useReadMarker({
     chatId,
     receivedSequence = 0,
-    lastReadSequence = Infinity,
+    lastReadSequence,
+    unreadCount,
     fetchedAt,
 }: ReadMarkerOptions): void {
     const dispatch = useAppDispatch();
     const isFocused = useIsFocused();
     const isForeground = useAppSelector(selectIsForeground);
-    const isDue =
-        isFocused && isForeground && receivedSequence > lastReadSequence;
+    const hasUnreadMessages =
+        lastReadSequence === undefined
+            ? receivedSequence > 0 && unreadCount !== 0
+            : receivedSequence > lastReadSequence;
+    const isDue = isFocused && isForeground && hasUnreadMessages;
     useEffect(() => {
         if (isDue) {
             void dispatch(
