@@ -70,3 +70,14 @@ test("an open QR page reports that the partnership has ended", async () => {
 
     await waitForText(page, "This venue is no longer a partner");
 });
+
+test("the staff page needs no sideways scroll on a phone at 200% zoom", async () => {
+    const venue = await server.post("/dev/venues", { safeWord: "Kolibri" });
+    const viewport = { width: 195, height: 422 };
+
+    const page = await openPage(venue.staffPageUrl, { viewport });
+
+    expect(await page.evaluate("document.documentElement.scrollWidth")).toBe(
+        viewport.width,
+    );
+});

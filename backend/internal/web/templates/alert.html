@@ -4,7 +4,7 @@
 .summary.real { border-color: var(--danger); background: var(--danger); color: #fff; }
 .button.call { border: 1px solid var(--danger-text); background: var(--surface); color: var(--danger-text); }
 .acknowledged { padding: 14px 16px; border-radius: 12px; background: var(--primary-container); color: var(--primary); font-weight: 600; }
-.coordinates { font-size: min(22px, 6.2vw); font-weight: 600; font-variant-numeric: tabular-nums; user-select: all; }
+.coordinates { font-size: clamp(17px, 6.2vw, 22px); font-weight: 600; font-variant-numeric: tabular-nums; user-select: all; }
 .links { display: flex; flex-wrap: wrap; justify-content: space-around; gap: 0 16px; }
 .links a { padding: 10px 0; font-weight: 600; }
 ol { display: grid; gap: 8px; padding-left: 24px; }

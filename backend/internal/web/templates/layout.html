@@ -38,6 +38,10 @@ a { color: var(--primary); }
 }
 .button.secondary { border: 1px solid var(--primary); background: none; color: var(--primary); }
 .button.danger { background: var(--danger); color: #fff; }
+@media (max-width: 280px) {
+  main { padding-inline: 8px; hyphens: auto; }
+  .card, .button { padding-inline: 12px; }
+}
 </style>
 {{block "head" .}}{{end}}
 </head>

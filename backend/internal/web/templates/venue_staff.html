@@ -10,9 +10,9 @@
   content: counter(step); display: grid; place-items: center; height: 36px; border-radius: 18px;
   background: var(--primary-container); color: var(--primary); font-weight: 700;
 }
-.calls { display: flex; gap: 8px; }
-.calls .button { padding-inline: 8px; }
-.link-code { justify-self: center; width: 200px; border-radius: 12px; image-rendering: pixelated; }
+.calls { display: flex; flex-wrap: wrap; gap: 8px; }
+.calls .button { flex: 1 1 100px; padding-inline: 8px; }
+.link-code { justify-self: center; width: min(200px, 100%); border-radius: 12px; image-rendering: pixelated; }
 </style>
 {{end}}
 
