@@ -49,8 +49,10 @@ module.exports = defineConfig([
             "no-restricted-syntax": [
                 "error",
                 {
-                    selector: "CallExpression[callee.name='waitFor'] MemberExpression[property.name='toBeNull']",
-                    message: "Use not.toBeOnTheScreen(): a failing toBeNull() prints the element's React tree, which blocks the app for seconds.",
+                    selector:
+                        "CallExpression[callee.name='waitFor'] MemberExpression[property.name='toBeNull']",
+                    message:
+                        "Use not.toBeOnTheScreen(): a failing toBeNull() prints the element's React tree, which blocks the app for seconds.",
                 },
             ],
         },
