@@ -11,7 +11,7 @@ export async function openSettings(user) {
     return app;
 }
 
-export async function readDeviceStorage() {
+async function readDeviceStorage() {
     return JSON.stringify(
         await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
     );
